@@ -1,0 +1,2 @@
+export { startInbox, type Inbox } from './inbox';
+export type { InboxMessage } from './inbox-message';
