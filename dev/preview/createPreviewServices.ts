@@ -1,0 +1,32 @@
+import { version } from '@standbook/frontend/package.json';
+import type { Services } from '@standbook/frontend/src/platform';
+import { nativeCrypto } from '@standbook/frontend/src/platform/native/nativeCrypto';
+import { nativeSqlite } from '@standbook/frontend/src/platform/native/nativeSqlite';
+
+import { browserFiles } from '../fakes/browserFiles';
+import { browserSecureStorage } from '../fakes/browserSecureStorage';
+import { createFakeDevices } from '../fakes/createFakeDevices';
+import type { PreviewConfig } from './previewWindow';
+
+export function createPreviewServices(config: PreviewConfig): Services {
+  const devices = createFakeDevices(config.locationPermission);
+  window.fakeDevices = devices;
+  window.addEventListener('online', () =>
+    devices.connectivity.setConnected(true),
+  );
+  window.addEventListener('offline', () =>
+    devices.connectivity.setConnected(false),
+  );
+  return {
+    ...devices,
+    apiUrl:
+      config.apiUrl ??
+      process.env.EXPO_PUBLIC_API_URL ??
+      window.location.origin,
+    appVersion: version,
+    crypto: nativeCrypto,
+    files: browserFiles,
+    secureStorage: browserSecureStorage,
+    sqlite: nativeSqlite,
+  };
+}

@@ -1,0 +1,17 @@
+import type { LocationPermission } from '@standbook/frontend/src/platform';
+
+import type { FakeDevices } from '../fakes/createFakeDevices';
+
+export interface PreviewConfig {
+  apiUrl?: string;
+  locationPermission?: LocationPermission;
+}
+
+declare global {
+  interface Window {
+    /** Set before the page loads, such as with Playwright's `addInitScript`. */
+    previewConfig?: PreviewConfig;
+    /** Drives the stand-ins from a test or the browser console. */
+    fakeDevices: FakeDevices;
+  }
+}

@@ -1,0 +1,11 @@
+export type * from './connectivity';
+export type * from './crashReporter';
+export type * from './crypto';
+export type * from './files';
+export type * from './haptics';
+export type * from './keepAwake';
+export type * from './location';
+export type * from './secureStorage';
+export type * from './services';
+export type * from './sqlite';
+export { ServicesContext, useServices } from './ServicesContext';

@@ -1,0 +1,20 @@
+const {
+  createNodeProject,
+  createPhoneProject,
+} = require('./frontend/jest/projects');
+
+const PHONE_TEST_DIRECTORIES = [
+  'frontend',
+  'dev',
+  'tests/screens',
+  'tests/phone-entry',
+];
+
+module.exports = {
+  projects: [
+    '<rootDir>/domain',
+    createNodeProject('frontend', ['frontend']),
+    createPhoneProject('ios', PHONE_TEST_DIRECTORIES),
+    createPhoneProject('android', PHONE_TEST_DIRECTORIES),
+  ],
+};
