@@ -1,0 +1,3 @@
+const { createNodeProject } = require('../../frontend/jest/projects');
+
+module.exports = createNodeProject('reference', ['tests/reference']);
