@@ -1,0 +1,4 @@
+export * from './active-area';
+export * from './containment';
+export * from './name-keys';
+export * from './object-types';

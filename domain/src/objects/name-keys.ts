@@ -1,0 +1,17 @@
+/** Folds case, accents and spacing, so that `mühlau  3` finds `Muhlau 3`. */
+export function createSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Prefixes each number with its digit count, so that byte order puts 2 before 10. */
+export function createSortKey(name: string): string {
+  return createSearchKey(name).replace(
+    /0*(\d+)/g,
+    (_match, digits: string) => String(digits.length).padStart(2, '0') + digits,
+  );
+}

@@ -1,0 +1,3 @@
+export * from './builtin-roles';
+export * from './permission-matrix';
+export * from './permissions';
