@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
-import { buildSquare, buildStar } from './geometry-fixtures';
-import { getPaths } from './geometry-parts';
+import {
+  buildPolygon,
+  buildRing,
+  buildSquare,
+  buildStar,
+  toPosition,
+} from './geometry-fixtures';
+import { getPaths, type Segment } from './geometry-parts';
 import type { AreaGeometry } from './geometry-schema';
 import { measureGeometry } from './measure';
 import {
@@ -10,7 +16,7 @@ import {
   subtractArea,
   uniteAreas,
 } from './overlay';
-import { getPlanarArea } from './planar';
+import { getPlanarArea, interpolatePosition } from './planar';
 import { validateGeometry } from './validate';
 
 const square = buildSquare(0, 0, 10);
@@ -51,6 +57,24 @@ describe('subtractArea', () => {
         expect(remainder && validateGeometry(remainder)).toBeNull();
       }),
       { seed: 4, numRuns: 50 },
+    );
+  });
+
+  it('returns a valid geometry when the cutter was snapped to an edge', () => {
+    const ring = buildRing([0, 0], [9.1, 3.3], [2.3, 8.7]);
+    const edge: Segment = [toPosition(0, 0), toPosition(9.1, 3.3)];
+
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 700 }), (permille) => {
+        const start = interpolatePosition(edge, permille / 1000);
+        const end = interpolatePosition(edge, permille / 1000 + 0.2);
+        const cutter = buildPolygon([start, end, toPosition(4, 4), start]);
+
+        const remainder = subtractArea(buildPolygon(ring), cutter);
+
+        expect(remainder && validateGeometry(remainder)).toBeNull();
+      }),
+      { seed: 6, numRuns: 50 },
     );
   });
 

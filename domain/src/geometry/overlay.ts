@@ -6,6 +6,7 @@ import { doBoundsIntersect, getBounds } from './bounds';
 import { createAreaGeometry, getPolygons } from './geometry-parts';
 import type { AreaGeometry, Position } from './geometry-schema';
 import { measureAreaM2, roundToHectares } from './measure';
+import { insertTouchingVertices } from './noding';
 import { getSignedRingArea } from './planar';
 
 /** About 0.01 m². Clipping along a shared edge leaves slivers below this size. */
@@ -60,7 +61,10 @@ export function subtractArea(
   area: AreaGeometry,
   cutter: AreaGeometry,
 ): AreaGeometry | null {
-  return clipAreas(difference, [area, cutter]);
+  return clipAreas(difference, [
+    insertTouchingVertices(area, cutter),
+    insertTouchingVertices(cutter, area),
+  ]);
 }
 
 /** Returns `null` when `areas` is empty. */

@@ -13,6 +13,13 @@ export function getOrientation(
   );
 }
 
+/** In square degrees. */
+export function getSquaredDistance(from: Position, to: Position): number {
+  const deltaX = to[0] - from[0];
+  const deltaY = to[1] - from[1];
+  return deltaX * deltaX + deltaY * deltaY;
+}
+
 export function interpolatePosition(
   [start, end]: Segment,
   fraction: number,

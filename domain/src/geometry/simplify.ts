@@ -1,5 +1,5 @@
 import type { Geometry, Position } from './geometry-schema';
-import { projectOntoSegment } from './planar';
+import { getSquaredDistance, projectOntoSegment } from './planar';
 
 /** A triangle and its closing position. */
 const MIN_RING_LENGTH = 4;
@@ -88,9 +88,7 @@ function findFarthestIndex(
   for (let index = startIndex + 1; index < endIndex; index++) {
     const vertex = path[index] ?? start;
     const nearest = projectOntoSegment(vertex, [start, end], 1);
-    const deltaX = vertex[0] - nearest[0];
-    const deltaY = vertex[1] - nearest[1];
-    const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+    const squaredDistance = getSquaredDistance(vertex, nearest);
     if (squaredDistance > maxSquaredDistance) {
       farthestIndex = index;
       maxSquaredDistance = squaredDistance;
