@@ -1,0 +1,17 @@
+export const validation = {
+  required: 'Füllen Sie dieses Feld aus.',
+  choice: 'Treffen Sie eine Auswahl.',
+  invalid: 'Prüfen Sie diese Eingabe.',
+  email: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
+  url: 'Geben Sie eine Webadresse ein, die mit https:// beginnt.',
+  number: 'Geben Sie eine Zahl ein.',
+  integer: 'Geben Sie eine ganze Zahl ein.',
+  minLength: 'Verwenden Sie mindestens {{limit}} Zeichen.',
+  maxLength: 'Verwenden Sie höchstens {{limit}} Zeichen.',
+  minItems: 'Wählen Sie mindestens {{limit}} aus.',
+  maxItems: 'Wählen Sie höchstens {{limit}} aus.',
+  atLeast: 'Geben Sie {{limit}} oder mehr ein.',
+  atMost: 'Geben Sie {{limit}} oder weniger ein.',
+  greaterThan: 'Geben Sie mehr als {{limit}} ein.',
+  lessThan: 'Geben Sie weniger als {{limit}} ein.',
+};

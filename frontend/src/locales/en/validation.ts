@@ -1,0 +1,17 @@
+export const validation = {
+  required: 'Fill in this field.',
+  choice: 'Choose an option.',
+  invalid: 'Check this entry.',
+  email: 'Enter an e-mail address such as name@example.com.',
+  url: 'Enter a web address that starts with https://.',
+  number: 'Enter a number.',
+  integer: 'Enter a whole number.',
+  minLength: 'Use at least {{limit}} characters.',
+  maxLength: 'Use at most {{limit}} characters.',
+  minItems: 'Choose at least {{limit}}.',
+  maxItems: 'Choose at most {{limit}}.',
+  atLeast: 'Enter {{limit}} or more.',
+  atMost: 'Enter {{limit}} or less.',
+  greaterThan: 'Enter more than {{limit}}.',
+  lessThan: 'Enter less than {{limit}}.',
+};

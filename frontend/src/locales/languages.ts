@@ -1,0 +1,17 @@
+export const LANGUAGES = ['en', 'de'] as const;
+export type Language = (typeof LANGUAGES)[number];
+export type LanguagePreference = 'system' | Language;
+
+export function findLanguage(languageTag: string): Language | undefined {
+  const [languageCode] = languageTag.toLowerCase().split('-');
+  return LANGUAGES.find((language) => language === languageCode);
+}
+
+/** Resolves `system` to the first supported entry of `deviceLanguageTags`, or English. */
+export function resolveLanguage(
+  preference: LanguagePreference,
+  deviceLanguageTags: readonly string[],
+): Language {
+  if (preference !== 'system') return preference;
+  return deviceLanguageTags.map(findLanguage).find(Boolean) ?? 'en';
+}

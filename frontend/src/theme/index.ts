@@ -1,0 +1,8 @@
+export { applyOpacity, type ColorName } from './colors';
+export { fontAssets } from './fontAssets';
+export type { MapColors } from './mapColors';
+export { getObjectIcon } from './objectAppearance';
+export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
+export { darkTheme, getSeriesColor, lightTheme, type Theme } from './themes';
+export type { TextVariant } from './typography';
+export { defineStyles, useStyles } from './useStyles';

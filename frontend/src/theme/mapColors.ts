@@ -1,0 +1,27 @@
+export const lightMapColors = {
+  background: '#efece1',
+  /** Stand fills from the youngest to the oldest age class. */
+  standFills: ['#a3d18a', '#78bb78', '#55a567', '#3f8f57', '#33744d'],
+  standOutline: '#1f6b3c',
+  satelliteOutline: '#f4f8e8',
+  selection: '#ffd84a',
+  selectionOutline: '#17351f',
+  casing: '#ffffff',
+  label: '#17351f',
+  labelHalo: '#ffffff',
+  cluster: '#17351f',
+  onMarker: '#ffffff',
+  location: '#1a73e8',
+  invalid: '#d33a2c',
+};
+
+export type MapColors = typeof lightMapColors;
+
+export const darkMapColors: MapColors = {
+  ...lightMapColors,
+  background: '#161c18',
+  standFills: ['#587f47', '#3f7344', '#2c613b', '#1f5033', '#17422b'],
+  standOutline: '#8fd3a6',
+  label: '#eaf2ea',
+  labelHalo: '#101512',
+};
