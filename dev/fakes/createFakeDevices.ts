@@ -1,5 +1,6 @@
 import type { LocationPermission } from '@standbook/frontend/src/platform';
 
+import type { DeviceHost } from './deviceHost';
 import {
   createFakeConnectivity,
   type FakeConnectivity,
@@ -8,27 +9,49 @@ import {
   createFakeCrashReporter,
   type FakeCrashReporter,
 } from './fakeCrashReporter';
+import {
+  createFakeDocumentPicker,
+  type FakeDocumentPicker,
+} from './fakeDocumentPicker';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeImagePicker, type FakeImagePicker } from './fakeImagePicker';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fakeKeepAwake';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import {
+  createFakePhotoLibrary,
+  type FakePhotoLibrary,
+} from './fakePhotoLibrary';
+import { createFakePrinter, type FakePrinter } from './fakePrinter';
+import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 
 /** The stand-ins that the preview and Jest share, with their controls. */
 export interface FakeDevices {
   connectivity: FakeConnectivity;
   crashReporter: FakeCrashReporter;
+  documentPicker: FakeDocumentPicker;
   haptics: FakeHaptics;
+  imagePicker: FakeImagePicker;
   keepAwake: FakeKeepAwake;
   location: FakeLocation;
+  photoLibrary: FakePhotoLibrary;
+  printer: FakePrinter;
+  shareSheet: FakeShareSheet;
 }
 
 export function createFakeDevices(
+  host: DeviceHost,
   locationPermission?: LocationPermission,
 ): FakeDevices {
   return {
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),
+    documentPicker: createFakeDocumentPicker(host.chooseDocument),
     haptics: createFakeHaptics(),
+    imagePicker: createFakeImagePicker(host.chooseImages),
     keepAwake: createFakeKeepAwake(),
     location: createFakeLocation(locationPermission),
+    photoLibrary: createFakePhotoLibrary(host.downloadFile),
+    printer: createFakePrinter(host.renderPdf),
+    shareSheet: createFakeShareSheet(host.downloadFile),
   };
 }

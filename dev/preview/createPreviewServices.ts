@@ -4,12 +4,15 @@ import { nativeCrypto } from '@standbook/frontend/src/platform/native/nativeCryp
 import { nativeSqlite } from '@standbook/frontend/src/platform/native/nativeSqlite';
 
 import { browserFiles } from '../fakes/browserFiles';
+import { browserHost } from '../fakes/browserHost';
 import { browserSecureStorage } from '../fakes/browserSecureStorage';
+import { browserViewCapture } from '../fakes/browserViewCapture';
+import { BrowserWebView } from '../fakes/BrowserWebView';
 import { createFakeDevices } from '../fakes/createFakeDevices';
 import type { PreviewConfig } from './previewWindow';
 
 export function createPreviewServices(config: PreviewConfig): Services {
-  const devices = createFakeDevices(config.locationPermission);
+  const devices = createFakeDevices(browserHost, config.locationPermission);
   window.fakeDevices = devices;
   window.addEventListener('online', () =>
     devices.connectivity.setConnected(true),
@@ -28,5 +31,7 @@ export function createPreviewServices(config: PreviewConfig): Services {
     files: browserFiles,
     secureStorage: browserSecureStorage,
     sqlite: nativeSqlite,
+    viewCapture: browserViewCapture,
+    WebView: BrowserWebView,
   };
 }

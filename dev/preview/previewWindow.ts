@@ -13,5 +13,7 @@ declare global {
     previewConfig?: PreviewConfig;
     /** Drives the stand-ins from a test or the browser console. */
     fakeDevices: FakeDevices;
+    /** Provided by a test through Playwright's `exposeFunction`. */
+    renderPdfAsBase64?: (html: string) => Promise<string>;
   }
 }

@@ -1,11 +1,18 @@
 export type * from './connectivity';
 export type * from './crashReporter';
 export type * from './crypto';
+export type * from './documentPicker';
+export type * from './exportFile';
 export type * from './files';
 export type * from './haptics';
+export type * from './imagePicker';
 export type * from './keepAwake';
 export type * from './location';
+export type * from './printer';
 export type * from './secureStorage';
 export type * from './services';
 export type * from './sqlite';
+export type * from './viewCapture';
+export type * from './webView';
 export { ServicesContext, useServices } from './ServicesContext';
+export { toSafeFileName } from './toSafeFileName';

@@ -5,12 +5,19 @@ import type { Services } from '../services';
 import { nativeConnectivity } from './nativeConnectivity';
 import { createNativeCrashReporter } from './nativeCrashReporter';
 import { nativeCrypto } from './nativeCrypto';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFiles } from './nativeFiles';
 import { createNativeHaptics } from './nativeHaptics';
+import { nativeImagePicker } from './nativeImagePicker';
 import { createNativeKeepAwake } from './nativeKeepAwake';
 import { nativeLocation } from './nativeLocation';
+import { nativePhotoLibrary } from './nativePhotoLibrary';
+import { nativePrinter } from './nativePrinter';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSqlite } from './nativeSqlite';
+import { nativeViewCapture } from './nativeViewCapture';
+import { NativeWebView } from './NativeWebView';
 
 function getApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -30,11 +37,18 @@ export function createNativeServices(): Services {
     connectivity: nativeConnectivity,
     crashReporter,
     crypto: nativeCrypto,
+    documentPicker: nativeDocumentPicker,
     files: nativeFiles,
     haptics: createNativeHaptics(crashReporter),
+    imagePicker: nativeImagePicker,
     keepAwake: createNativeKeepAwake(crashReporter),
     location: nativeLocation,
+    photoLibrary: nativePhotoLibrary,
+    printer: nativePrinter,
     secureStorage: nativeSecureStorage,
+    shareSheet: nativeShareSheet,
     sqlite: nativeSqlite,
+    viewCapture: nativeViewCapture,
+    WebView: NativeWebView,
   };
 }

@@ -1,0 +1,66 @@
+import {
+  type ExportFile,
+  type PickedDocument,
+  toSafeFileName,
+} from '@standbook/frontend/src/platform';
+import { nativeImagePicker } from '@standbook/frontend/src/platform/native/nativeImagePicker';
+
+import type { DeviceHost } from './deviceHost';
+
+function chooseDocument(
+  mimeTypes: string[] = [],
+): Promise<PickedDocument | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = mimeTypes.join(',');
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.item(0) ?? null;
+      resolve(
+        file && {
+          name: file.name,
+          sizeBytes: file.size,
+          uri: URL.createObjectURL(file),
+          uploadPart: file,
+        },
+      );
+    };
+    input.click();
+  });
+}
+
+function downloadFile({ name, mimeType, bytes }: ExportFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(
+    new Blob([new Uint8Array(bytes)], { type: mimeType }),
+  );
+  link.download = toSafeFileName(name);
+  link.click();
+}
+
+/** A page cannot print itself to PDF bytes, so another Chromium does it. */
+async function renderPdf(html: string): Promise<Uint8Array> {
+  if (window.renderPdfAsBase64) {
+    const base64 = await window.renderPdfAsBase64(html);
+    return Uint8Array.from(atob(base64), (text) => text.charCodeAt(0));
+  }
+  const printServerUrl = process.env.EXPO_PUBLIC_PRINT_SERVER_URL;
+  if (!printServerUrl) {
+    throw new Error(
+      'Printing needs window.renderPdfAsBase64 or EXPO_PUBLIC_PRINT_SERVER_URL.',
+    );
+  }
+  const response = await fetch(printServerUrl, { method: 'POST', body: html });
+  if (!response.ok) {
+    throw new Error(`Print server failed: ${await response.text()}`);
+  }
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export const browserHost: DeviceHost = {
+  chooseDocument,
+  chooseImages: () => nativeImagePicker.pickImages('library'),
+  downloadFile,
+  renderPdf,
+};
