@@ -1,0 +1,2 @@
+export { ActionSheet, type SheetAction } from './ActionSheet';
+export { OverflowMenu } from './OverflowMenu';

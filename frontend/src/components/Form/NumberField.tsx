@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { formatDecimalInput, parseDecimal, useFormat } from '../../locales';
+import { Input } from '../Input';
+import { Field } from './Field';
+import type { FieldProps } from './fieldProps';
+
+interface NumberFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldProps<Values, Output> {
+  unit?: string;
+  placeholder?: string;
+  /** With `money`, the user types euros and the form holds integer cents. */
+  kind?: 'decimal' | 'integer' | 'money';
+}
+
+function parseCents(text: string): number | null {
+  const euros = parseDecimal(text);
+  if (euros === null) return null;
+  // A third decimal is most likely a thousands separator; rounding would store a wrong amount.
+  return /[.,]\d{3}/.test(text) ? Number.NaN : Math.round(euros * 100);
+}
+
+/** The form value is a number, null when the field is blank, or NaN when it is not a number. */
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  kind = 'decimal',
+  unit = kind === 'money' ? '€' : undefined,
+  placeholder,
+  isDisabled = false,
+  ...layoutProps
+}: NumberFieldProps<Values, Output>): ReactElement {
+  const { language } = useFormat();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [typedText, setTypedText] = useState('');
+  const isMoney = kind === 'money';
+  const parseText = isMoney ? parseCents : parseDecimal;
+  const formValue = typeof value === 'number' ? Number(value) : null;
+  const displayedValue =
+    isMoney && formValue !== null ? formValue / 100 : formValue;
+
+  // Typed text such as "1," is kept for as long as it still means the form value.
+  const text = Object.is(parseText(typedText), formValue)
+    ? typedText
+    : formatDecimalInput(displayedValue, language);
+
+  return (
+    <Field {...layoutProps} error={fieldState.error?.message}>
+      <Input
+        ref={ref}
+        accessibilityLabel={layoutProps.label}
+        inputMode={kind === 'integer' ? 'numeric' : 'decimal'}
+        unit={unit}
+        placeholder={placeholder}
+        value={text}
+        onChangeText={(nextText) => {
+          setTypedText(nextText);
+          onChange(parseText(nextText));
+        }}
+        onBlur={onBlur}
+        editable={!isDisabled}
+        isInvalid={fieldState.invalid}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,11 @@
+export { ChipField } from './ChipField';
+export { DateField } from './DateField';
+export { EmailField } from './EmailField';
+export { Field } from './Field';
+export { FieldError } from './FieldError';
+export { NumberField } from './NumberField';
+export { PasswordField } from './PasswordField';
+export { SelectField } from './SelectField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';
+export { useZodForm } from './useZodForm';

@@ -1,0 +1,1 @@
+export { MapButton } from './MapButton';

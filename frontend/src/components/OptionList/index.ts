@@ -1,0 +1,2 @@
+export { OptionList, type Option } from './OptionList';
+export { toggleValue } from './toggleValue';

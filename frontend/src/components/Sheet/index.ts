@@ -1,0 +1,3 @@
+export { Sheet } from './Sheet';
+export { IsInsideSheetContext } from './SheetContext';
+export { SheetHeader } from './SheetHeader';

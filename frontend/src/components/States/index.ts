@@ -1,0 +1,4 @@
+export { DeniedState } from './DeniedState';
+export { EmptyState } from './EmptyState';
+export { ErrorState } from './ErrorState';
+export { LoadingState } from './LoadingState';
