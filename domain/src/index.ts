@@ -1,3 +1,4 @@
+export * from './attributes';
 export * from './changes';
 export * from './documents';
 export * from './errors';
