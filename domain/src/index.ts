@@ -1,4 +1,5 @@
 export * from './attributes';
+export * from './cartography';
 export * from './changes';
 export * from './documents';
 export * from './errors';

@@ -9,6 +9,7 @@ export type * from './imagePicker';
 export type * from './keepAwake';
 export type * from './location';
 export type * from './printer';
+export type * from './mapView';
 export type * from './secureStorage';
 export type * from './services';
 export type * from './sqlite';

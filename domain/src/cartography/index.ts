@@ -1,0 +1,4 @@
+export * from './camera';
+export * from './mercator';
+export * from './projection';
+export * from './scale-bar';
