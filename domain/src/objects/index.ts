@@ -2,3 +2,4 @@ export * from './active-area';
 export * from './containment';
 export * from './name-keys';
 export * from './object-types';
+export * from './stand-overlap';
