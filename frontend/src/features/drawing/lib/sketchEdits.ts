@@ -159,9 +159,12 @@ export function startPath(sketch: Sketch, role: 'hole' | 'part'): Sketch {
 export function finishPath(sketch: Sketch): Sketch {
   const path = getActivePath(sketch);
   if (sketch.activePathIndex === null || !path) return sketch;
-  return hasMinimumVertices(sketch, path.vertices.length)
-    ? { ...sketch, activePathIndex: null }
-    : removePath(sketch, sketch.activePathIndex);
+  if (hasMinimumVertices(sketch, path.vertices.length)) {
+    return { ...sketch, activePathIndex: null };
+  }
+  return canRemovePath(sketch, sketch.activePathIndex)
+    ? removePath(sketch, sketch.activePathIndex)
+    : sketch;
 }
 
 /** Makes new vertices extend the end of the last line. */
