@@ -1,6 +1,6 @@
+import type { Language } from '@standbook/domain';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
-import type { Language } from './languages';
 
 const NO_BREAK_SPACE = '\u00a0';
 const MINUS_SIGN = '\u2212';

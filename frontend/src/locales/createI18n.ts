@@ -1,7 +1,7 @@
+import type { Language } from '@standbook/domain';
 import { createInstance, type i18n } from 'i18next';
 import { de } from './de';
 import { en } from './en';
-import type { Language } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,4 +1,4 @@
-import type { Language } from './languages';
+import type { Language } from '@standbook/domain';
 
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 

@@ -1,11 +1,8 @@
 export { createFormatter, type Formatter } from './createFormatter';
 export { createI18n } from './createI18n';
 export { formatDecimalInput, parseDecimal } from './decimalInput';
-export {
-  LANGUAGES,
-  resolveLanguage,
-  type Language,
-  type LanguagePreference,
-} from './languages';
+export { resolveLanguage, type LanguagePreference } from './languages';
+export { isErrorCode, translateError } from './translateError';
+export { useErrorMessage } from './useErrorMessage';
 export { translateIssue } from './translateIssue';
 export { useFormat } from './useFormat';

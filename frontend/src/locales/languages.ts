@@ -1,5 +1,5 @@
-export const LANGUAGES = ['en', 'de'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { LANGUAGES, type Language } from '@standbook/domain';
+
 export type LanguagePreference = 'system' | Language;
 
 export function findLanguage(languageTag: string): Language | undefined {

@@ -1,11 +1,11 @@
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import type { core } from 'zod';
 import type { Formatter } from './createFormatter';
 
 type Issue = core.$ZodRawIssue;
 type LimitIssue = Extract<Issue, { code: 'too_small' | 'too_big' }>;
 
-function getLimitKey(issue: LimitIssue) {
+function getLimitKey(issue: LimitIssue): ParseKeys<'validation'> {
   const isMinimum = issue.code === 'too_small';
   if (issue.origin === 'string') return isMinimum ? 'minLength' : 'maxLength';
   if (issue.origin === 'array') return isMinimum ? 'minItems' : 'maxItems';
@@ -38,5 +38,7 @@ export function translateIssue(
     return t('email');
   if (issue.code === 'invalid_format' && issue.format === 'url')
     return t('url');
+  if (issue.code === 'not_multiple_of')
+    return t('step', { step: format.number(issue.divisor) });
   return t('invalid');
 }

@@ -1,4 +1,8 @@
-export const objectColors = {
+import type { ObjectType } from '@standbook/domain';
+
+export type ObjectColors = Record<ObjectType, string>;
+
+export const objectColors: ObjectColors = {
   stand: '#3f9b5b',
   subArea: '#a3c644',
   otherArea: '#8d8577',
@@ -12,9 +16,6 @@ export const objectColors = {
   marker: '#c2358a',
   forestTrack: '#6b4f2a',
 };
-
-type ObjectType = keyof typeof objectColors;
-export type ObjectColors = Record<ObjectType, string>;
 
 /** Pictogram colours on a tinted tile, adjusted to keep a contrast of 3:1. */
 export const lightObjectIconColors: ObjectColors = {

@@ -1,7 +1,11 @@
+import { TERMS } from '@standbook/domain';
 import { common } from './common';
+import { errors } from './errors';
 import { validation } from './validation';
 
 export const de = {
   common,
+  errors,
+  terms: TERMS.de,
   validation,
 };

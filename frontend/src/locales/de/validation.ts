@@ -6,6 +6,7 @@ export const validation = {
   url: 'Geben Sie eine Webadresse ein, die mit https:// beginnt.',
   number: 'Geben Sie eine Zahl ein.',
   integer: 'Geben Sie eine ganze Zahl ein.',
+  step: 'Verwenden Sie Schritte von {{step}}.',
   minLength: 'Verwenden Sie mindestens {{limit}} Zeichen.',
   maxLength: 'Verwenden Sie höchstens {{limit}} Zeichen.',
   minItems: 'Wählen Sie mindestens {{limit}} aus.',

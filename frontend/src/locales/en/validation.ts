@@ -6,6 +6,7 @@ export const validation = {
   url: 'Enter a web address that starts with https://.',
   number: 'Enter a number.',
   integer: 'Enter a whole number.',
+  step: 'Use steps of {{step}}.',
   minLength: 'Use at least {{limit}} characters.',
   maxLength: 'Use at most {{limit}} characters.',
   minItems: 'Choose at least {{limit}}.',

@@ -1,0 +1,38 @@
+import type { ErrorCode } from '@standbook/domain';
+
+export const errors = {
+  VALIDATION_FAILED: 'Eine der Eingaben ist ungültig. Bitte prüfen Sie sie.',
+  UNAUTHENTICATED: 'Ihre Sitzung ist beendet. Bitte melden Sie sich neu an.',
+  INVALID_CREDENTIALS: 'E-Mail-Adresse oder Passwort stimmen nicht.',
+  PERMISSION_DENIED: 'Ihre Rolle darf das nicht',
+  NOT_A_MEMBER: 'Sie sind kein Mitglied dieses Unternehmens mehr.',
+  NOT_FOUND: 'Das gibt es nicht mehr.',
+  EMAIL_ALREADY_REGISTERED:
+    'Für diese Adresse gibt es schon ein Konto. Melden Sie sich an.',
+  EPOCH_MISMATCH:
+    'Der Server wurde wiederhergestellt. Ihre Änderungen werden erneut gesendet.',
+  BASE_REVISION_REJECTED:
+    'Das baut auf einer früheren Änderung auf, die nicht angenommen wurde.',
+  PAYLOAD_TOO_LARGE: 'Das ist zu groß zum Speichern.',
+  RATE_LIMITED: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
+  INTERNAL_ERROR: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
+  NOT_IMPLEMENTED: 'Dieser Server bietet diese Funktion nicht an.',
+  SERVICE_UNAVAILABLE:
+    'Der Server ist nicht verfügbar. Bitte versuchen Sie es gleich noch einmal.',
+
+  DOCUMENT_TYPE_CHANGED: 'Der Typ lässt sich nach dem Speichern nicht ändern.',
+  REFERENCE_NOT_FOUND: 'Das verweist auf etwas, das es nicht mehr gibt.',
+  REGION_REMOVED: 'Das Revier wurde entfernt.',
+  REGION_NOT_EMPTY: 'Nur ein leeres Revier kann entfernt werden.',
+  OPERATION_NOT_EMPTY: 'Nur ein Betrieb ohne Reviere kann entfernt werden.',
+  LAST_REGION: 'Ein Unternehmen braucht mindestens ein Revier.',
+  LAST_ADMINISTRATOR: 'Ein Unternehmen braucht mindestens einen Administrator.',
+  ROLE_IN_USE: 'Ein Mitglied hat diese Rolle noch.',
+
+  GEOMETRY_KIND_MISMATCH: 'Dieser Objekttyp braucht eine andere Form.',
+  GEOMETRY_TOO_FEW_VERTICES:
+    'Eine Fläche braucht mindestens 3 Punkte, eine Linie 2.',
+  GEOMETRY_TOO_MANY_VERTICES: 'Der Umriss hat mehr als 50.000 Punkte.',
+  GEOMETRY_SELF_INTERSECTS: 'Der Umriss kreuzt sich selbst',
+  GEOMETRY_INVALID_RING: 'Der Umriss umschließt keine Fläche.',
+} satisfies Record<ErrorCode, string>;

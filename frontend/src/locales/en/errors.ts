@@ -1,0 +1,36 @@
+import type { ErrorCode } from '@standbook/domain';
+
+/** Placeholders are filled from the error's `details`. */
+export const errors = {
+  VALIDATION_FAILED: 'One of the entries is not valid. Please check them.',
+  UNAUTHENTICATED: 'Your session has ended. Please sign in again.',
+  INVALID_CREDENTIALS: 'The e-mail address or password is not right.',
+  PERMISSION_DENIED: 'Your role cannot do this',
+  NOT_A_MEMBER: 'You are no longer a member of this company.',
+  NOT_FOUND: 'This no longer exists.',
+  EMAIL_ALREADY_REGISTERED:
+    'This address already has an account. Sign in instead.',
+  EPOCH_MISMATCH: 'The server was restored. Your changes will be sent again.',
+  BASE_REVISION_REJECTED:
+    'This builds on an earlier change that was not accepted.',
+  PAYLOAD_TOO_LARGE: 'This is too large to save.',
+  RATE_LIMITED: 'Too many attempts. Please wait a few minutes.',
+  INTERNAL_ERROR: 'Something went wrong. Please try again.',
+  NOT_IMPLEMENTED: 'This server does not offer this feature.',
+  SERVICE_UNAVAILABLE: 'The server is unavailable. Please try again shortly.',
+
+  DOCUMENT_TYPE_CHANGED: 'The type cannot be changed after saving.',
+  REFERENCE_NOT_FOUND: 'This refers to something that no longer exists.',
+  REGION_REMOVED: 'The region has been removed.',
+  REGION_NOT_EMPTY: 'Only an empty region can be removed.',
+  OPERATION_NOT_EMPTY: 'Only an operation without regions can be removed.',
+  LAST_REGION: 'A company needs at least one region.',
+  LAST_ADMINISTRATOR: 'A company needs at least one administrator.',
+  ROLE_IN_USE: 'A member still has this role.',
+
+  GEOMETRY_KIND_MISMATCH: 'This type of object needs a different shape.',
+  GEOMETRY_TOO_FEW_VERTICES: 'An area needs at least 3 points, a line 2.',
+  GEOMETRY_TOO_MANY_VERTICES: 'The outline has more than 50,000 points.',
+  GEOMETRY_SELF_INTERSECTS: 'Outline crosses itself',
+  GEOMETRY_INVALID_RING: 'The outline does not enclose an area.',
+} satisfies Record<ErrorCode, string>;
