@@ -1,0 +1,3 @@
+export { ObjectRow } from './ObjectRow';
+export { ObjectTile } from './ObjectTile';
+export { useObjectText } from './useObjectText';

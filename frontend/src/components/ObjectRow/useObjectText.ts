@@ -1,0 +1,21 @@
+import type { GeoObject } from '@standbook/domain';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../locales';
+import { describeObject, formatKeyFigure } from './objectText';
+
+interface ObjectText {
+  describe: (object: GeoObject) => string;
+  getKeyFigure: (object: GeoObject) => string | undefined;
+}
+
+export function useObjectText(): ObjectText {
+  const { t } = useTranslation('objects');
+  const format = useFormat();
+
+  return {
+    describe: (object) =>
+      describeObject(object, { t, format, currentYear: dayjs().year() }),
+    getKeyFigure: (object) => formatKeyFigure(object, format),
+  };
+}

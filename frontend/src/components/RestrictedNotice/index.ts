@@ -1,0 +1,1 @@
+export { RestrictedNotice } from './RestrictedNotice';
