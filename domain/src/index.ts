@@ -8,4 +8,5 @@ export * from './labels';
 export * from './limits';
 export * from './objects';
 export * from './permissions';
+export * from './protocol';
 export * from './vocabulary';

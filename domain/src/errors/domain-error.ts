@@ -1,4 +1,4 @@
-import type { ZodError } from 'zod';
+import type { z, ZodError, ZodType } from 'zod';
 import { ERROR_CATALOG, type ErrorCode } from './error-catalog';
 
 export type ErrorDetails = Record<string, string | number>;
@@ -34,4 +34,16 @@ export function createValidationError({ issues }: ZodError): DomainError {
     path: issues[0]?.path.join('.') ?? '',
     reason: issues[0]?.message ?? '',
   });
+}
+
+/** Returns `input` as parsed by `schema`. Throws `VALIDATION_FAILED`. */
+export function parseInput<Schema extends ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw createValidationError(result.error);
+  }
+  return result.data;
 }

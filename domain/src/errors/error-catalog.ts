@@ -27,6 +27,11 @@ export const ERROR_CATALOG = {
   LAST_ADMINISTRATOR: [409, 'The company must keep one administrator.'],
   ROLE_IN_USE: [409, 'The role is assigned to a member.'],
 
+  MEDIA_CHECKSUM_MISMATCH: [422, 'sha256 differs from the hash of the file.'],
+  MEDIA_TYPE_UNSUPPORTED: [415, 'The file is not a JPEG, PNG or PDF.'],
+  MEDIA_ID_CONFLICT: [409, 'id already names a different file.'],
+  TOKEN_INVALID: [410, 'The token is unknown, expired or already used.'],
+
   GEOMETRY_KIND_MISMATCH: [422, 'The object type forbids this geometry kind.'],
   GEOMETRY_TOO_FEW_VERTICES: [422, 'The geometry has too few vertices.'],
   GEOMETRY_TOO_MANY_VERTICES: [422, 'The geometry exceeds the vertex limit.'],

@@ -29,6 +29,14 @@ export const errors = {
   LAST_ADMINISTRATOR: 'Ein Unternehmen braucht mindestens einen Administrator.',
   ROLE_IN_USE: 'Ein Mitglied hat diese Rolle noch.',
 
+  MEDIA_CHECKSUM_MISMATCH:
+    'Die Datei wurde beim Übertragen beschädigt. Bitte fügen Sie sie erneut hinzu.',
+  MEDIA_TYPE_UNSUPPORTED:
+    'Nur JPEG-, PNG- und PDF-Dateien können angehängt werden.',
+  MEDIA_ID_CONFLICT:
+    'Diese Datei konnte nicht gespeichert werden. Bitte fügen Sie sie erneut hinzu.',
+  TOKEN_INVALID:
+    'Dieser Code oder Link ist abgelaufen oder wurde bereits verwendet.',
   GEOMETRY_KIND_MISMATCH: 'Dieser Objekttyp braucht eine andere Form.',
   GEOMETRY_TOO_FEW_VERTICES:
     'Eine Fläche braucht mindestens 3 Punkte, eine Linie 2.',

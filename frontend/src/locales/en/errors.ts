@@ -28,6 +28,11 @@ export const errors = {
   LAST_ADMINISTRATOR: 'A company needs at least one administrator.',
   ROLE_IN_USE: 'A member still has this role.',
 
+  MEDIA_CHECKSUM_MISMATCH:
+    'The file was damaged on its way. Please add it again.',
+  MEDIA_TYPE_UNSUPPORTED: 'Only JPEG, PNG and PDF files can be attached.',
+  MEDIA_ID_CONFLICT: 'This file could not be stored. Please add it again.',
+  TOKEN_INVALID: 'This code or link has expired or was already used.',
   GEOMETRY_KIND_MISMATCH: 'This type of object needs a different shape.',
   GEOMETRY_TOO_FEW_VERTICES: 'An area needs at least 3 points, a line 2.',
   GEOMETRY_TOO_MANY_VERTICES: 'The outline has more than 50,000 points.',
