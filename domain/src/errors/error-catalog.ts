@@ -14,6 +14,8 @@ export const ERROR_CATALOG = {
   INTERNAL_ERROR: [500, 'An unexpected error occurred.'],
   NOT_IMPLEMENTED: [501, 'This server does not implement the route.'],
   SERVICE_UNAVAILABLE: [503, 'The server is temporarily unavailable.'],
+  STORAGE_FULL: [507, 'The device has no free storage.'],
+  REGION_HAS_UNSENT_CHANGES: [409, 'The region has queued changes.'],
 
   DOCUMENT_TYPE_CHANGED: [
     422,

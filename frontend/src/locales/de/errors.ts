@@ -17,6 +17,10 @@ export const errors = {
   RATE_LIMITED: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
   INTERNAL_ERROR: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
   NOT_IMPLEMENTED: 'Dieser Server bietet diese Funktion nicht an.',
+  STORAGE_FULL:
+    'Der Gerätespeicher ist voll. Geben Sie Speicher frei und versuchen Sie es erneut.',
+  REGION_HAS_UNSENT_CHANGES:
+    'Dieses Revier hat noch nicht synchronisierte Änderungen. Synchronisieren Sie zuerst.',
   SERVICE_UNAVAILABLE:
     'Der Server ist nicht verfügbar. Bitte versuchen Sie es gleich noch einmal.',
 

@@ -17,6 +17,9 @@ export const errors = {
   RATE_LIMITED: 'Too many attempts. Please wait a few minutes.',
   INTERNAL_ERROR: 'Something went wrong. Please try again.',
   NOT_IMPLEMENTED: 'This server does not offer this feature.',
+  STORAGE_FULL: 'This device is full. Free up some space and try again.',
+  REGION_HAS_UNSENT_CHANGES:
+    'This region has changes that are not synced yet. Sync first.',
   SERVICE_UNAVAILABLE: 'The server is unavailable. Please try again shortly.',
 
   DOCUMENT_TYPE_CHANGED: 'The type cannot be changed after saving.',

@@ -1,0 +1,117 @@
+import type { SqliteConnection } from '../platform/sqlite';
+
+// `body` is the last column, so that reading the others skips its overflow pages.
+// Each index on `documents` slows the first sync of a region.
+const INITIAL_SCHEMA = `
+  CREATE TABLE documents (
+    id TEXT PRIMARY KEY NOT NULL,
+    entity TEXT NOT NULL,
+    company_id TEXT NOT NULL,
+    region_id TEXT,
+    owner_id TEXT,
+    rev TEXT NOT NULL,
+    created_by TEXT,
+    updated_at TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    archived INTEGER NOT NULL,
+    active_forest INTEGER NOT NULL,
+    object_type TEXT,
+    sort_key TEXT,
+    search_key TEXT,
+    area_m2 INTEGER,
+    area_hundredths INTEGER,
+    min_longitude REAL,
+    min_latitude REAL,
+    max_longitude REAL,
+    max_latitude REAL,
+    grid_cell INTEGER,
+    generation INTEGER NOT NULL,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key);
+  CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
+  CREATE INDEX documents_by_owner ON documents (owner_id) WHERE owner_id IS NOT NULL;
+
+  CREATE TABLE server_versions (
+    id TEXT PRIMARY KEY NOT NULL,
+    scope_id TEXT NOT NULL,
+    generation INTEGER NOT NULL,
+    body TEXT
+  );
+
+  CREATE TABLE change_sets (
+    position INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    company_id TEXT NOT NULL,
+    status TEXT NOT NULL,
+    edited_at TEXT NOT NULL,
+    applied_at INTEGER,
+    document_count INTEGER NOT NULL,
+    byte_count INTEGER NOT NULL,
+    error TEXT
+  );
+  CREATE INDEX change_sets_by_status ON change_sets (status);
+
+  CREATE TABLE revisions (
+    position INTEGER PRIMARY KEY AUTOINCREMENT,
+    change_set_id TEXT NOT NULL REFERENCES change_sets (id) ON DELETE CASCADE,
+    document_id TEXT NOT NULL,
+    scope_id TEXT NOT NULL,
+    base_rev TEXT,
+    is_queued INTEGER NOT NULL,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX revisions_by_change_set ON revisions (change_set_id);
+  CREATE INDEX revisions_by_queued_document ON revisions (is_queued, document_id);
+
+  CREATE TABLE companies (
+    id TEXT PRIMARY KEY NOT NULL,
+    is_member INTEGER NOT NULL,
+    epoch TEXT
+  );
+
+  CREATE TABLE scopes (
+    id TEXT PRIMARY KEY NOT NULL,
+    company_id TEXT NOT NULL,
+    cursor TEXT,
+    generation INTEGER NOT NULL,
+    is_resetting INTEGER NOT NULL,
+    is_downloaded INTEGER NOT NULL,
+    received_count INTEGER NOT NULL
+  );
+
+  CREATE TABLE attachments (
+    id TEXT PRIMARY KEY NOT NULL,
+    company_id TEXT NOT NULL,
+    document_id TEXT,
+    change_set_id TEXT,
+    status TEXT NOT NULL,
+    is_required_for_push INTEGER NOT NULL,
+    file_name TEXT NOT NULL,
+    mime_type TEXT NOT NULL,
+    sha256 TEXT NOT NULL,
+    byte_count INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL,
+    error TEXT
+  );
+  CREATE INDEX attachments_by_status ON attachments (status);
+
+  CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+`;
+
+/** Append only: `PRAGMA user_version` holds the number of applied entries. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+export async function applyMigrations(
+  connection: SqliteConnection,
+): Promise<void> {
+  const rows = await connection.executeStatement('PRAGMA user_version', []);
+  const appliedCount = Number(rows[0]?.[0]);
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index >= appliedCount) {
+      await connection.executeScript(
+        `BEGIN; ${migration} PRAGMA user_version = ${index + 1}; COMMIT;`,
+      );
+    }
+  }
+}

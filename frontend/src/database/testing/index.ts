@@ -1,0 +1,2 @@
+export * from './sqlJsDriver';
+export * from './testDatabase';

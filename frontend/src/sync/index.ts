@@ -1,0 +1,3 @@
+export * from './documentEdit';
+export * from './syncStatus';
+export * from './types';
