@@ -3,6 +3,8 @@ export type ImageSource = 'camera' | 'library';
 /** A JPEG in a temporary location. Read it with `files.readExternalBytes`. */
 export interface PickedImage {
   uri: string;
+  /** A second JPEG whose longer edge is at most 400 pixels. */
+  thumbnailUri: string;
   width: number;
   height: number;
 }

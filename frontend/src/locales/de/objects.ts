@@ -23,7 +23,6 @@ export const objects = {
     perimeter: 'Umfang',
     length: 'Länge',
     age: 'Alter',
-    stock: 'Vfm/ha',
     latitude: 'Breitengrad',
     longitude: 'Längengrad',
   },

@@ -23,7 +23,6 @@ export const objects = {
     perimeter: 'Perimeter',
     length: 'Length',
     age: 'Age',
-    stock: 'Stock m³/ha',
     latitude: 'Latitude',
     longitude: 'Longitude',
   },

@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
-  type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -15,17 +14,23 @@ import type {
 } from '../imagePicker';
 
 const MAX_EDGE_PIXELS = 2048;
+const THUMBNAIL_EDGE_PIXELS = 400;
 const JPEG_QUALITY = 0.8;
 const MAX_SELECTION_COUNT = 10;
 
+type ImageFile = Omit<PickedImage, 'thumbnailUri'>;
+
 /** Re-encodes small images too, which converts HEIC and drops EXIF data. */
-async function downscaleImage(asset: ImagePickerAsset): Promise<PickedImage> {
+async function downscaleImage(
+  asset: ImageFile,
+  maxEdgePixels: number,
+): Promise<ImageFile> {
   const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAX_EDGE_PIXELS) {
+  if (Math.max(asset.width, asset.height) > maxEdgePixels) {
     context.resize(
       asset.width >= asset.height
-        ? { width: MAX_EDGE_PIXELS }
-        : { height: MAX_EDGE_PIXELS },
+        ? { width: maxEdgePixels }
+        : { height: maxEdgePixels },
     );
   }
   const image = await context.renderAsync();
@@ -57,7 +62,9 @@ async function pickImages(source: ImageSource): Promise<ImagePickResult> {
   // One at a time, because a decoded photo takes tens of megabytes.
   const images: PickedImage[] = [];
   for (const asset of result.assets) {
-    images.push(await downscaleImage(asset));
+    const image = await downscaleImage(asset, MAX_EDGE_PIXELS);
+    const thumbnail = await downscaleImage(image, THUMBNAIL_EDGE_PIXELS);
+    images.push({ ...image, thumbnailUri: thumbnail.uri });
   }
   return { status: 'picked', images };
 }
