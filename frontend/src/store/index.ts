@@ -1,0 +1,14 @@
+export * from './createAppStore';
+export * from './documentApi';
+export * from './drawingSlice';
+export * from './hooks';
+export * from './localApi';
+export * from './preferencesSlice';
+export type { RootState } from './rootReducer';
+export * from './sessionSlice';
+export * from './syncSlice';
+export * from './useCommit';
+export * from './usePermissions';
+export * from './useWorkspace';
+export * from './workspaceSlice';
+export * from './workspaceThunks';

@@ -1,0 +1,53 @@
+import {
+  combineSlices,
+  createAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import { drawingSlice } from './drawingSlice';
+import { localApi } from './localApi';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionEnded, sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+import { workspaceSlice } from './workspaceSlice';
+
+const reduceSlices = combineSlices(
+  drawingSlice,
+  localApi,
+  preferencesSlice,
+  sessionSlice,
+  syncSlice,
+  workspaceSlice,
+);
+
+export type RootState = ReturnType<typeof reduceSlices>;
+export type SliceName = keyof RootState;
+
+export const slicesRestored = createAction<Partial<Record<SliceName, unknown>>>(
+  'store/slicesRestored',
+);
+
+/** Fields that were added after the state was saved keep their initial values. */
+function mergeSavedSlices(
+  state: RootState,
+  savedSlices: Partial<Record<SliceName, unknown>>,
+): RootState {
+  const entries = Object.entries(state).map(([name, slice]) => {
+    const savedSlice = savedSlices[name as SliceName];
+    return [name, savedSlice ? { ...slice, ...savedSlice } : slice];
+  });
+  return Object.fromEntries(entries) as RootState;
+}
+
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (sessionEnded.match(action)) {
+    return reduceSlices({ preferences: state?.preferences }, action);
+  }
+  const nextState = reduceSlices(state, action);
+  return slicesRestored.match(action)
+    ? mergeSavedSlices(nextState, action.payload)
+    : nextState;
+}

@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { INITIAL_SYNC_STATUS, type SyncStatus } from '../sync';
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: INITIAL_SYNC_STATUS,
+  reducers: {
+    syncStatusChanged: (_state, { payload }: PayloadAction<SyncStatus>) =>
+      payload,
+  },
+  selectors: { selectSyncStatus: (state) => state },
+});
+
+export const { syncStatusChanged } = syncSlice.actions;
+export const { selectSyncStatus } = syncSlice.selectors;
