@@ -4,5 +4,6 @@ export * from './check-change-set';
 export * from './company-setup';
 export * from './document-reader';
 export * from './memory-reader';
+export * from './plan';
 export * from './prepare-changes';
 export * from './write-permission';

@@ -15,6 +15,15 @@ export const PULL_HEADERS = {
   sequence: 'Sync-Sequence',
 } as const;
 
+/** The response headers that a browser on another origin has to be able to read. */
+export const EXPOSED_HEADERS = [
+  SERVER_TIME_HEADER,
+  ...Object.values(PULL_HEADERS),
+];
+
+/** Below the idle timeout of common proxies and mobile networks. */
+export const LONG_POLL_TIMEOUT_MS = 25_000;
+
 export const pullQuerySchema = z
   .object({
     regionId: idSchema.optional(),
@@ -78,4 +87,11 @@ export function createPushResult(
     status: 'rejected',
     error: { status: error.status, ...createErrorBody(error).error },
   };
+}
+
+export function isSamePosition(
+  first: SyncPosition,
+  second: SyncPosition,
+): boolean {
+  return first.sequence === second.sequence && first.epoch === second.epoch;
 }

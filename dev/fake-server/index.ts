@@ -1,0 +1,2 @@
+export { startFakeServer, type FakeServer } from './fake-server';
+export type { Faults } from './faults';
