@@ -1,4 +1,7 @@
-import type { LocationPermission } from '@standbook/frontend/src/platform';
+import type {
+  LocationPermission,
+  MapViewComponent,
+} from '@standbook/frontend/src/platform';
 
 import type { DeviceHost } from './deviceHost';
 import {
@@ -23,6 +26,7 @@ import {
 } from './fakePhotoLibrary';
 import { createFakePrinter, type FakePrinter } from './fakePrinter';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
+import { createFakeMap, type FakeMap } from './map/createFakeMap';
 
 /** The stand-ins that the preview and Jest share, with their controls. */
 export interface FakeDevices {
@@ -33,6 +37,8 @@ export interface FakeDevices {
   imagePicker: FakeImagePicker;
   keepAwake: FakeKeepAwake;
   location: FakeLocation;
+  map: FakeMap;
+  MapView: MapViewComponent;
   photoLibrary: FakePhotoLibrary;
   printer: FakePrinter;
   shareSheet: FakeShareSheet;
@@ -42,14 +48,18 @@ export function createFakeDevices(
   host: DeviceHost,
   locationPermission?: LocationPermission,
 ): FakeDevices {
+  const connectivity = createFakeConnectivity();
+  const map = createFakeMap(connectivity);
   return {
-    connectivity: createFakeConnectivity(),
+    connectivity,
     crashReporter: createFakeCrashReporter(),
     documentPicker: createFakeDocumentPicker(host.chooseDocument),
     haptics: createFakeHaptics(),
     imagePicker: createFakeImagePicker(host.chooseImages),
     keepAwake: createFakeKeepAwake(),
     location: createFakeLocation(locationPermission),
+    map,
+    MapView: map.MapView,
     photoLibrary: createFakePhotoLibrary(host.downloadFile),
     printer: createFakePrinter(host.renderPdf),
     shareSheet: createFakeShareSheet(host.downloadFile),

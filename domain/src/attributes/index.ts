@@ -1,4 +1,3 @@
 export * from './attribute-definition';
 export * from './attribute-values';
-export * from './object-fields';
 export * from './stand-figures';

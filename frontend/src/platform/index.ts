@@ -17,3 +17,4 @@ export type * from './viewCapture';
 export type * from './webView';
 export { ServicesContext, useServices } from './ServicesContext';
 export { toSafeFileName } from './toSafeFileName';
+export { CLUSTER_STEPS } from './clusterSteps';

@@ -9,11 +9,11 @@ import type {
 } from '@standbook/domain';
 import type { ComponentType, Ref } from 'react';
 
+import type { CLUSTER_STEPS } from './clusterSteps';
+
 export type BaseMap = 'road' | 'satellite' | 'plain';
 
-/** The member counts that have a cluster icon; from 10 up they read "10+". */
-export type ClusterStep =
-  2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 20 | 50 | 100 | 500 | 1000;
+export type ClusterStep = (typeof CLUSTER_STEPS)[number];
 
 /** A bundled PNG, anchored at its centre. */
 export type MapIconName =
@@ -122,6 +122,4 @@ export interface MapViewProps extends MapScene {
   onBaseMapLoad?: () => void;
 }
 
-export interface MapService {
-  MapView: ComponentType<MapViewProps>;
-}
+export type MapViewComponent = ComponentType<MapViewProps>;

@@ -8,6 +8,7 @@ import type { Haptics } from './haptics';
 import type { ImagePicker } from './imagePicker';
 import type { KeepAwake } from './keepAwake';
 import type { LocationService } from './location';
+import type { MapViewComponent } from './mapView';
 import type { Printer } from './printer';
 import type { SecureStorage } from './secureStorage';
 import type { SqliteDriver } from './sqlite';
@@ -27,6 +28,7 @@ export interface Services {
   imagePicker: ImagePicker;
   keepAwake: KeepAwake;
   location: LocationService;
+  MapView: MapViewComponent;
   photoLibrary: PhotoLibrary;
   printer: Printer;
   secureStorage: SecureStorage;

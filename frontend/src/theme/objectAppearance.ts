@@ -63,6 +63,10 @@ const KIND_ICONS = {
   wildlifeCamera: 'mci:camera-outline',
   trap: 'mci:fence',
   rescuePoint: 'mci:hospital',
+  hazard: 'mci:alert-outline',
+  logPile: 'mci:circle-multiple-outline',
+  barrier: 'mci:boom-gate-outline',
+  waterSource: 'mci:water',
 } as const;
 
 type ObjectIcon =

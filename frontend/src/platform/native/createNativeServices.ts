@@ -11,6 +11,7 @@ import { createNativeHaptics } from './nativeHaptics';
 import { nativeImagePicker } from './nativeImagePicker';
 import { createNativeKeepAwake } from './nativeKeepAwake';
 import { nativeLocation } from './nativeLocation';
+import { NativeMapView } from './NativeMapView';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
 import { nativePrinter } from './nativePrinter';
 import { nativeSecureStorage } from './nativeSecureStorage';
@@ -43,6 +44,7 @@ export function createNativeServices(): Services {
     imagePicker: nativeImagePicker,
     keepAwake: createNativeKeepAwake(crashReporter),
     location: nativeLocation,
+    MapView: NativeMapView,
     photoLibrary: nativePhotoLibrary,
     printer: nativePrinter,
     secureStorage: nativeSecureStorage,
