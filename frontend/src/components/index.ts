@@ -34,5 +34,8 @@ export * from './Text';
 export * from './Toast';
 export * from './Touchable';
 export { useAndroidBack } from './hooks/useAndroidBack';
+export { useAuthorName } from './hooks/useAuthorName';
+export { useObjectActions } from './hooks/useObjectActions';
+export { usePermissionGuard } from './hooks/usePermissionGuard';
 export { useUnsavedChangesGuard } from './hooks/useUnsavedChangesGuard';
 export type { Tone } from './tones';

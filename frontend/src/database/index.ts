@@ -1,6 +1,7 @@
 export * from './documentQueries';
 export * from './documentWrites';
 export * from './localDatabase';
+export * from './objectDigestQueries';
 export * from './restrictionQueries';
 export * from './schema';
 export * from './settings';

@@ -4,6 +4,7 @@ export * from './drawingSlice';
 export * from './hooks';
 export * from './localApi';
 export * from './preferencesSlice';
+export * from './restrictionApi';
 export type { RootState } from './rootReducer';
 export * from './sessionSlice';
 export * from './syncSlice';

@@ -20,7 +20,8 @@ function flattenFields({ attrs = {}, ...fields }: Fields): Fields {
   return { ...fields, ...Object.fromEntries(attributeEntries) };
 }
 
-function listChangedFields(before: Fields, after: Fields): string[] {
+/** Returns paths such as `name` and `attrs.notes`. */
+export function listChangedFields(before: Fields, after: Fields): string[] {
   const beforeFields = flattenFields(before);
   const afterFields = flattenFields(after);
   return Object.keys({ ...beforeFields, ...afterFields }).filter(
