@@ -14,6 +14,7 @@ module.exports = {
   projects: [
     '<rootDir>/domain',
     createNodeProject('frontend', ['frontend']),
+    createNodeProject('dev', ['dev']),
     createNodeProject('native-config', ['tests/native-config']),
     createPhoneProject('ios', PHONE_TEST_DIRECTORIES),
     createPhoneProject('android', PHONE_TEST_DIRECTORIES),

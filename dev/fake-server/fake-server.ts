@@ -10,7 +10,7 @@ import cors from 'cors';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import onHeaders from 'on-headers';
 import type { ControllableServer } from '../network/controllable-server';
-import { startHttpServer } from '../network/http-server';
+import { LOOPBACK_HOST, startHttpServer } from '../network/http-server';
 import { createAuthRouter } from './auth-router';
 import { createFaultInjector, type FaultInjector } from './faults';
 import { createMediaRouter } from './media-router';
@@ -58,11 +58,14 @@ function createApp(
 }
 
 /** Starts an empty in-memory server in this process. Port 0 selects a free port. */
-export async function startFakeServer({ port = 0 } = {}): Promise<FakeServer> {
+export async function startFakeServer({
+  port = 0,
+  host = LOOPBACK_HOST,
+} = {}): Promise<FakeServer> {
   const database = new MemoryDatabase();
   const faultInjector = createFaultInjector();
   return {
-    ...(await startHttpServer(createApp(database, faultInjector), port)),
+    ...(await startHttpServer(createApp(database, faultInjector), port, host)),
     setFaults: faultInjector.setFaults,
     addMember: (member) => database.addMember(member),
     updateLicence: (companyId, fields) =>

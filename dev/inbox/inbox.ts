@@ -13,8 +13,7 @@ interface MessageFilter {
 }
 
 export interface Inbox {
-  smtpHost: string;
-  smtpPort: number;
+  smtpUrl: string;
   pageUrl: string;
   findMessages(filter: MessageFilter): InboxMessage[];
   /** Resolves with the newest match, which may have arrived before the call. */
@@ -57,8 +56,7 @@ export async function startInbox({
   }
 
   return {
-    smtpHost: LOOPBACK_HOST,
-    smtpPort: (smtpServer.server.address() as AddressInfo).port,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${(smtpServer.server.address() as AddressInfo).port}`,
     pageUrl: pageServer.url,
     findMessages,
     waitForMessage,

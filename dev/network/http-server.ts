@@ -9,12 +9,13 @@ export interface RunningHttpServer {
   close(): Promise<void>;
 }
 
-/** Serves `listener` on the loopback interface. Port 0 selects a free port. */
+/** Serves `listener` on `host`. Port 0 selects a free port. */
 export async function startHttpServer(
   listener: RequestListener,
   port = 0,
+  host = LOOPBACK_HOST,
 ): Promise<RunningHttpServer> {
-  const server = createServer(listener).listen(port, LOOPBACK_HOST);
+  const server = createServer(listener).listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

@@ -31,7 +31,7 @@ const transformIgnorePatterns = [
 
 function createBabelTransform(platform) {
   return {
-    '\\.[jt]sx?$': [
+    '\\.(mjs|[jt]sx?)$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],

@@ -1,0 +1,16 @@
+import type { Demo } from '../demo';
+
+export async function seedCompanyDetails({ company }: Demo): Promise<void> {
+  const documents = await company.pullDocuments('company');
+  await company.push(
+    documents.map((document) => ({
+      ...document,
+      address: 'Am Forsthaus 3\n97999 Eichgrund',
+      paymentTerms:
+        'Payable within 21 days of the invoice date, without deduction.',
+      vatRatePercent: 19,
+      conditions:
+        'Timber remains the seller’s property until paid in full. Machines stay on the marked skid trails.',
+    })),
+  );
+}

@@ -1,0 +1,60 @@
+import { registerCompany } from '../company/company-client';
+import type { ControllableServer } from '../network/controllable-server';
+import { seedBoundaryStones } from './content/boundary-stones';
+import { seedCalamities } from './content/calamities';
+import { seedCompanyDetails } from './content/company-details';
+import { seedForestTracks } from './content/forest-tracks';
+import { seedHabitatTrees } from './content/habitat-trees';
+import { seedHuntingFacilities } from './content/hunting-facilities';
+import { seedLicence } from './content/licence';
+import { seedMarkers } from './content/markers';
+import { seedOtherAreas } from './content/other-areas';
+import { seedStands } from './content/stands';
+import { seedSubAreas } from './content/sub-areas';
+import { seedValuableTimber } from './content/valuable-timber';
+import type { Demo } from './demo';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './demo-logins';
+
+/** In order: a step may refer to what earlier steps added. */
+const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
+  seedCompanyDetails,
+  seedStands,
+  seedLicence,
+  seedOtherAreas,
+  seedSubAreas,
+  seedForestTracks,
+  seedCalamities,
+  seedHabitatTrees,
+  seedValuableTimber,
+  seedBoundaryStones,
+  seedHuntingFacilities,
+  seedMarkers,
+];
+
+/** Creates the demo company on `server`. Its logins must not exist yet. */
+export async function seedDemo(server: ControllableServer): Promise<Demo> {
+  const company = await registerCompany(server, {
+    ...DEMO_LOGINS.administrator,
+    password: DEMO_PASSWORD,
+    companyName: 'Eichgrund Forestry',
+    operationName: 'Upland estate',
+    regionName: 'North range',
+  });
+  const demo: Demo = {
+    company,
+    secondRegion: await company.addRegion('Valley wood'),
+    accounts: {
+      administrator: company.administrator,
+      forester: await company.addMember('forester', DEMO_LOGINS.forester),
+      fieldWorker: await company.addMember(
+        'fieldWorker',
+        DEMO_LOGINS.fieldWorker,
+      ),
+      contractor: await company.addMember('contractor', DEMO_LOGINS.contractor),
+    },
+  };
+  for (const seedContent of SEED_STEPS) {
+    await seedContent(demo);
+  }
+  return demo;
+}
