@@ -40,56 +40,83 @@ export interface Sketch {
   gapEnds: Position[];
 }
 
-export interface DrawingDraft {
+/** What a drawing is for. There is at most one draft per target. */
+export interface DrawingTarget {
+  regionId: string;
   /** `null` while measuring. */
   objectType: ObjectType | null;
   /** Set while editing the geometry of a saved object. */
   objectId: string | null;
+}
+
+export interface DrawingDraft extends DrawingTarget {
   /** `null` until the user replaces the suggested name. */
   name: string | null;
   sketch: Sketch;
 }
 
 interface DrawingState {
-  draftsByRegionId: Partial<Record<string, DrawingDraft>>;
+  /** The most recently changed draft comes first. */
+  drafts: DrawingDraft[];
   isSnappingEnabled: boolean;
 }
 
-const initialState: DrawingState = {
-  draftsByRegionId: {},
-  isSnappingEnabled: true,
-};
+const initialState: DrawingState = { drafts: [], isSnappingEnabled: true };
+
+function isSameTarget(first: DrawingTarget, second: DrawingTarget): boolean {
+  return (
+    first.regionId === second.regionId &&
+    first.objectType === second.objectType &&
+    first.objectId === second.objectId
+  );
+}
+
+/** Whether discarding `draft` would lose work. A measurement is never kept. */
+export function hasUnsavedDrawing(draft: DrawingDraft): boolean {
+  return draft.objectType !== null && draft.sketch.undoSteps.length > 0;
+}
 
 export const drawingSlice = createSlice({
   name: 'drawing',
   initialState,
   reducers: {
-    drawingDraftChanged(
-      state,
-      { payload }: PayloadAction<{ regionId: string; draft: DrawingDraft }>,
-    ) {
-      state.draftsByRegionId[payload.regionId] = payload.draft;
+    drawingDraftChanged(state, { payload }: PayloadAction<DrawingDraft>) {
+      const others = state.drafts.filter(
+        (draft) => !isSameTarget(draft, payload),
+      );
+      state.drafts = [payload, ...others];
     },
-    drawingDraftCleared(state, { payload: regionId }: PayloadAction<string>) {
-      delete state.draftsByRegionId[regionId];
+    drawingDraftCleared(state, { payload }: PayloadAction<DrawingTarget>) {
+      state.drafts = state.drafts.filter(
+        (draft) => !isSameTarget(draft, payload),
+      );
+    },
+    emptyDrawingDraftsCleared(state) {
+      state.drafts = state.drafts.filter(hasUnsavedDrawing);
     },
     snappingToggled(state) {
       state.isSnappingEnabled = !state.isSnappingEnabled;
     },
   },
   selectors: {
-    selectDrawingDraft: (state, regionId: string) =>
-      state.draftsByRegionId[regionId],
+    selectDrawingDraft: (state, target: DrawingTarget) =>
+      state.drafts.find((draft) => isSameTarget(draft, target)),
+    selectLatestUnsavedDrawing: (state, regionId: string | null) =>
+      state.drafts.find(
+        (draft) => draft.regionId === regionId && hasUnsavedDrawing(draft),
+      ),
     selectIsSnappingEnabled: (state) => state.isSnappingEnabled,
   },
 });
 
-export const { drawingDraftChanged, drawingDraftCleared, snappingToggled } =
-  drawingSlice.actions;
-export const { selectDrawingDraft, selectIsSnappingEnabled } =
-  drawingSlice.selectors;
-
-/** Whether discarding `draft` would lose work. */
-export function hasUnsavedDrawing(draft: DrawingDraft): boolean {
-  return draft.objectType !== null && draft.sketch.undoSteps.length > 0;
-}
+export const {
+  drawingDraftChanged,
+  drawingDraftCleared,
+  emptyDrawingDraftsCleared,
+  snappingToggled,
+} = drawingSlice.actions;
+export const {
+  selectDrawingDraft,
+  selectLatestUnsavedDrawing,
+  selectIsSnappingEnabled,
+} = drawingSlice.selectors;

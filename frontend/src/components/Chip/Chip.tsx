@@ -9,6 +9,8 @@ interface ChipProps {
   label: string;
   onPress: () => unknown;
   icon?: IconName;
+  /** Shows only the icon; `label` remains the accessible name. */
+  isLabelHidden?: boolean;
   isSelected?: boolean;
   /** Disables the chip and shows a lock. */
   isLocked?: boolean;
@@ -22,6 +24,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  isLabelHidden = false,
   isSelected = false,
   isLocked = false,
   isDisabled = false,
@@ -49,9 +52,11 @@ export function Chip({
       {leadingIcon && (
         <Icon name={leadingIcon} size={isLocked ? 14 : 18} color={color} />
       )}
-      <Text variant="bodyStrong" color={color} style={styles.label}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="bodyStrong" color={color} style={styles.label}>
+          {label}
+        </Text>
+      )}
       {hasMenu && <Icon name="chevron-down" size={14} color={color} />}
     </Touchable>
   );

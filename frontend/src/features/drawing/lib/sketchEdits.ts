@@ -17,6 +17,13 @@ export function getActivePath(sketch: Sketch): SketchPath | undefined {
     : sketch.paths[sketch.activePathIndex];
 }
 
+/** Whether the active path is a hole or a further part, which the user finishes explicitly. */
+export function getExtraPathRole(sketch: Sketch): 'hole' | 'part' | null {
+  const path = getActivePath(sketch);
+  if (!path || sketch.activePathIndex === 0) return null;
+  return path.isHole ? 'hole' : 'part';
+}
+
 export function hasMinimumVertices(sketch: Sketch, count: number): boolean {
   return (
     count >=
@@ -165,11 +172,6 @@ export function finishPath(sketch: Sketch): Sketch {
   return canRemovePath(sketch, sketch.activePathIndex)
     ? removePath(sketch, sketch.activePathIndex)
     : sketch;
-}
-
-/** Makes new vertices extend the end of the last line. */
-export function extendLine(sketch: Sketch): Sketch {
-  return { ...sketch, activePathIndex: sketch.paths.length - 1 };
 }
 
 export function clearSketch(sketch: Sketch): Sketch {

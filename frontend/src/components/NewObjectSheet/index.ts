@@ -1,0 +1,1 @@
+export { NewObjectSheet } from './NewObjectSheet';

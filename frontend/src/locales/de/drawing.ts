@@ -1,0 +1,111 @@
+export const drawing = {
+  picker: {
+    title: 'Zur Karte hinzufügen',
+    areas: 'Flächen und Wege',
+    points: 'Punkte',
+    measure: 'Messen, ohne zu speichern',
+  },
+  draft: {
+    unfinished: '{{name}} · nicht gespeichert',
+    continue: 'Weiterzeichnen',
+    leaveTitle: 'Diese Zeichnung ist nicht gespeichert',
+    keep: 'Für später behalten',
+    keepHint: 'Sie können sie jederzeit auf der Karte fortsetzen.',
+    discard: 'Zeichnung verwerfen',
+    objectMissingTitle: 'Dieses Objekt gibt es nicht mehr',
+  },
+  title: {
+    area: 'Neue Fläche',
+    line: 'Neuer Weg',
+    point: 'Neuer Punkt',
+    measure: 'Messen',
+    screen: 'Zeichnen',
+    hole: 'Neue Aussparung',
+    part: 'Neuer Teil',
+  },
+  hint: {
+    add: 'Tippen oder zielen und Punkt setzen',
+    place: 'Tippen oder zielen und speichern',
+    placeAgain: 'Tippen verschiebt den Punkt',
+    edit: 'Punkt antippen, um ihn zu ändern',
+    selected: 'Zielen, dann „Hierher“ tippen',
+    hole: 'Innerhalb der Fläche zeichnen',
+    walking: 'Aufzeichnung · Bildschirm bleibt an',
+    waitingForGps: 'Warten auf eine gute GPS-Position…',
+  },
+  kind: { label: 'Form', area: 'Fläche', line: 'Strecke', point: 'Punkt' },
+  figure: {
+    area: 'Fläche',
+    perimeter: 'Umfang',
+    length: 'Länge',
+    points: 'Punkte',
+    latitude: 'Breitengrad',
+    longitude: 'Längengrad',
+  },
+  action: {
+    redo: 'Wiederholen',
+    snap: 'Fangen',
+    walk: 'Gehen',
+    addPoint: 'Punkt setzen',
+    moveHere: 'Hierher',
+    deselect: 'Auswahl aufheben',
+    myPosition: 'Mein Standort',
+    locate: 'Meinen Standort zeigen',
+    addAtMyPosition: 'Punkt an meinem Standort setzen',
+    addHole: 'Aussparung zeichnen',
+    addPart: 'Getrennten Teil hinzufügen',
+    removeHole: 'Diese Aussparung entfernen',
+    removePart: 'Diesen Teil entfernen',
+    finishHole: 'Aussparung abschließen',
+    finishPart: 'Teil abschließen',
+    startOver: 'Neu beginnen',
+  },
+  problem: {
+    crossingHelp:
+      'Verschieben oder entfernen Sie einen Punkt neben der roten Markierung.',
+    invalidRingHelp:
+      'Aussparungen müssen in der Fläche liegen, Teile getrennt voneinander.',
+  },
+  gps: {
+    gap_one:
+      'Die Aufzeichnung wurde einmal unterbrochen. Prüfen Sie den roten Abschnitt.',
+    gap_other:
+      'Die Aufzeichnung wurde {{count}}-mal unterbrochen. Prüfen Sie die roten Abschnitte.',
+    notAllowed:
+      'Erlauben Sie Standbook den genauen Standort, um GPS zu nutzen.',
+    openSettings: 'Einstellungen',
+    unavailable:
+      'Keine GPS-Position. Prüfen Sie, ob die Ortung eingeschaltet ist.',
+  },
+  save: {
+    titleNew: 'In der Karte speichern',
+    titleEdit: 'Änderungen speichern',
+    type: 'Typ',
+    name: 'Name',
+    kind: 'Art',
+    activeForest: 'Aktive Waldfläche',
+    activeForestHint: 'Zählt zur Lizenz und erlaubt alle Arbeiten.',
+    saved: '{{name}} gespeichert',
+    addDetails: 'Details ergänzen',
+    more: 'und {{count}} weitere',
+    checkFailed: 'Die Nachbarobjekte konnten nicht geprüft werden.',
+  },
+  overlap: {
+    title_one: 'Überschneidet einen anderen Bestand um {{area}}',
+    title_other: 'Überschneidet {{count}} Bestände um {{area}}',
+    row: '{{name}}: {{area}}',
+    covered: '{{name}}: {{area}}, ganz verdeckt und daher nicht ausschneidbar',
+    consequence: 'Überschneidungen zählen in der aktiven Waldfläche doppelt.',
+    cutOut: 'Ausschneiden und speichern',
+    keep: 'Mit Überschneidung speichern',
+  },
+  restriction: {
+    none: 'Diese Fläche wird eingeschränkt',
+    title_one: 'Diese Fläche und 1 Objekt darauf werden eingeschränkt',
+    title_other:
+      'Diese Fläche und {{count}} Objekte darauf werden eingeschränkt',
+    consequence:
+      'Dort können nur Grenzkontrollen, Aufnahmen und die Pflege jagdlicher Einrichtungen geplant werden.',
+    road: 'Ein als Waldweg gezeichneter Weg schränkt nichts ein.',
+  },
+};
