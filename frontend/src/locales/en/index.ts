@@ -1,15 +1,21 @@
 import { TERMS } from '@standbook/domain';
+import { auth } from './auth';
 import { common } from './common';
 import { drawing } from './drawing';
 import { errors } from './errors';
+import { menu } from './menu';
 import { objects } from './objects';
+import { sync } from './sync';
 import { validation } from './validation';
 
 export const en = {
+  auth,
   common,
   drawing,
   errors,
   terms: TERMS.en,
+  menu,
   objects,
+  sync,
   validation,
 };

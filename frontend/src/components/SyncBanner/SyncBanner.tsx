@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStyles } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { createStyles } from './SyncBanner.styles';
+import { useSyncSummary } from './useSyncSummary';
+
+/** Extends the target over the title above the banner. */
+const HIT_SLOP = { top: 24, bottom: 8 };
+
+interface SyncBannerProps {
+  /** Precedes the status, for example the region's name. */
+  prefix?: string;
+}
+
+/** The second line of a top bar. It opens the sync screen. */
+export function SyncBanner({ prefix }: SyncBannerProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const styles = useStyles(createStyles);
+  const router = useRouter();
+  const { status, icon, color, text } = useSyncSummary();
+
+  return (
+    <Touchable
+      accessibilityHint={t('banner.hint')}
+      hitSlop={HIT_SLOP}
+      onPress={() => router.navigate('/sync')}
+      style={styles.banner}
+      testID="sync-banner"
+    >
+      {prefix ? (
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={styles.prefix}
+        >
+          {prefix} ·
+        </Text>
+      ) : (
+        <Icon name={icon} size={15} color={color} />
+      )}
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        style={styles.status}
+        testID={`sync-status-${status.kind}`}
+      >
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
