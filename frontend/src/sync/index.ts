@@ -1,3 +1,15 @@
+export * from './createSyncClient';
 export * from './documentEdit';
+export type { SyncClientOptions } from './syncContext';
+export {
+  exportUnsentWork,
+  listChangeSetDocuments,
+  listConflicts,
+  listPendingItems,
+  listRegionDownloads,
+  listRejectedItems,
+  type QueueItem,
+  type RegionDownload,
+} from './syncQueries';
 export * from './syncStatus';
 export * from './types';

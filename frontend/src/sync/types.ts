@@ -49,7 +49,7 @@ export interface SyncClient {
   /** Frees the region's storage. Throws `REGION_HAS_UNSENT_CHANGES`. */
   removeRegion(regionId: string): Promise<void>;
 
-  /** `id` names a rejected change set or file. */
+  /** `id` is that of an item from `listRejectedItems`. */
   retryRejected(id: string): Promise<void>;
   discardRejected(id: string): Promise<void>;
   restoreConflict(conflict: Conflict): Promise<void>;

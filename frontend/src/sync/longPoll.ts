@@ -1,0 +1,64 @@
+import type { SyncApi, SyncPosition } from '../api';
+import { getBackoffMs } from './backoff';
+
+export interface LongPoll {
+  /** Watches `companyId` from `position` on. Does nothing if it already does. */
+  watchCompany(companyId: string, position: SyncPosition): void;
+  stop(): void;
+}
+
+/**
+ * Calls `requestSync` when a watched company changes. A failed watch ends and
+ * requests a sync after a delay; that sync reports the failure or watches again.
+ */
+export function createLongPoll(
+  api: SyncApi,
+  requestSync: () => void,
+): LongPoll {
+  const controllersByCompanyId = new Map<string, AbortController>();
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function pollCompany(
+    companyId: string,
+    startPosition: SyncPosition,
+    signal: AbortSignal,
+  ): Promise<void> {
+    let position = startPosition;
+    while (!signal.aborted) {
+      const next = await api.waitForChange({ companyId, ...position }, signal);
+      failureCount = 0;
+      if (
+        next.sequence !== position.sequence ||
+        next.epoch !== position.epoch
+      ) {
+        requestSync();
+      }
+      position = next;
+    }
+  }
+
+  return {
+    watchCompany(companyId, position) {
+      if (controllersByCompanyId.has(companyId)) {
+        return;
+      }
+      const controller = new AbortController();
+      controllersByCompanyId.set(companyId, controller);
+      pollCompany(companyId, position, controller.signal).catch(() => {
+        if (controller.signal.aborted) {
+          return;
+        }
+        controllersByCompanyId.delete(companyId);
+        failureCount += 1;
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(requestSync, getBackoffMs(failureCount));
+      });
+    },
+    stop() {
+      clearTimeout(retryTimer);
+      controllersByCompanyId.forEach((controller) => controller.abort());
+      controllersByCompanyId.clear();
+    },
+  };
+}
