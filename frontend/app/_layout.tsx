@@ -1,1 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '../src/features/shell/screens/ErrorScreen';
 export { RootLayout as default } from '../src/features/shell/screens/RootLayout';

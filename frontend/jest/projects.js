@@ -2,6 +2,9 @@ const path = require('node:path');
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 
+// Keeps Node's fetch, which Expo would replace with a mocked native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 // These packages publish only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',

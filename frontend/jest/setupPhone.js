@@ -24,3 +24,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+// Jest has no `require.context`.
+jest.mock('../src/routeContext', () => ({
+  routeContext: require('expo-router/testing-library').getMockContext(
+    require('node:path').join(__dirname, '../app'),
+  ),
+}));

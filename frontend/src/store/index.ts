@@ -7,6 +7,7 @@ export * from './preferencesSlice';
 export * from './restrictionApi';
 export type { RootState } from './rootReducer';
 export * from './sessionSlice';
+export * from './sessionThunks';
 export * from './syncSlice';
 export * from './useCommit';
 export * from './usePermissions';

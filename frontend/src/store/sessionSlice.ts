@@ -5,8 +5,9 @@ export interface Session {
   userId: string;
   email: string;
   name: string;
-  companyIds: string[];
 }
+
+export type SessionEndReason = 'signedOut' | 'expired';
 
 interface SessionState {
   current: Session | null;
@@ -24,10 +25,7 @@ export const sessionSlice = createSlice({
       current: payload,
       isExpired: false,
     }),
-    sessionEnded: (
-      _state,
-      { payload }: PayloadAction<'signedOut' | 'expired'>,
-    ) => ({
+    sessionEnded: (_state, { payload }: PayloadAction<SessionEndReason>) => ({
       current: null,
       isExpired: payload === 'expired',
     }),

@@ -1,3 +1,4 @@
+import type { ApiClient } from '../api';
 import type { LocalDatabase } from '../database';
 import type { Services } from '../platform';
 import type { SyncClient } from '../sync';
@@ -6,7 +7,9 @@ import type { StateStorage } from './StateStorage';
 /** What is open while a user is signed in. */
 export interface UserResources {
   userId: string;
-  token: string;
+  /** `api` sends this token, which the server can replace during a session. */
+  credentials: { token: string };
+  api: ApiClient;
   database: LocalDatabase;
   syncClient: SyncClient;
   /** Detaches the store from `database` and `syncClient`. */

@@ -27,12 +27,11 @@ export function openWorkspace(ids?: Partial<WorkspaceIds>): AppThunk {
       operationId: region?.operationId ?? null,
       regionId: region?.id ?? null,
     };
-    if (shallowEqual(nextIds, currentIds)) {
-      return;
+    if (!shallowEqual(nextIds, currentIds)) {
+      dispatch(workspaceSelected(nextIds));
     }
     if (region) {
       await user.syncClient.downloadRegion(region.id);
     }
-    dispatch(workspaceSelected(nextIds));
   };
 }

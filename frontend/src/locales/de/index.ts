@@ -6,6 +6,7 @@ import { errors } from './errors';
 import { menu } from './menu';
 import { objects } from './objects';
 import { sync } from './sync';
+import { shell } from './shell';
 import { validation } from './validation';
 
 export const de = {
@@ -17,5 +18,6 @@ export const de = {
   menu,
   objects,
   sync,
+  shell,
   validation,
 };

@@ -6,6 +6,7 @@ import { errors } from './errors';
 import { menu } from './menu';
 import { objects } from './objects';
 import { sync } from './sync';
+import { shell } from './shell';
 import { validation } from './validation';
 
 export const en = {
@@ -17,5 +18,6 @@ export const en = {
   menu,
   objects,
   sync,
+  shell,
   validation,
 };

@@ -1,30 +1,24 @@
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, useEffect } from 'react';
+import { Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { OverlayProvider } from '../../../components';
+import { useNavigationTheme } from '../hooks/useNavigationTheme';
+import { useStartup } from '../hooks/useStartup';
 
 export function RootLayout(): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts({
-    Manrope_500Medium,
-    Manrope_700Bold,
-  });
-  const isReady = areFontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) {
-      hideSplashScreen();
-    }
-  }, [isReady]);
+  const isReady = useStartup();
+  const navigationTheme = useNavigationTheme();
 
   if (!isReady) {
     return null;
   }
   return (
-    <BottomSheetModalProvider>
-      <Stack screenOptions={{ headerShown: false }} />
-    </BottomSheetModalProvider>
+    <NavigationThemeProvider value={navigationTheme}>
+      <StatusBar style={navigationTheme.dark ? 'light' : 'dark'} />
+      <OverlayProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </OverlayProvider>
+    </NavigationThemeProvider>
   );
 }

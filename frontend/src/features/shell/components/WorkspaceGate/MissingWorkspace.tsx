@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  type IconName,
+  LoadingState,
+} from '../../../../components';
+import { useServices } from '../../../../platform';
+import {
+  selectSyncStatus,
+  signOut,
+  useAppDispatch,
+  useAppSelector,
+  useSyncClient,
+} from '../../../../store';
+import type { SyncStatus } from '../../../../sync';
+import { MessagePage } from '../MessagePage/MessagePage';
+
+type Cause = 'loading' | 'offline' | 'error' | 'noCompany';
+
+const ICONS = {
+  offline: 'cloud-offline-outline',
+  error: 'alert-circle-outline',
+  noCompany: 'business-outline',
+} satisfies Record<string, IconName>;
+
+function getCause(status: SyncStatus): Cause {
+  switch (status.kind) {
+    case 'syncing':
+      return 'loading';
+    case 'offline':
+      return 'offline';
+    case 'error':
+      return status.reason === 'rejected' ? 'noCompany' : 'error';
+    case 'synced':
+      return 'noCompany';
+  }
+}
+
+export function MissingWorkspace(): ReactElement {
+  const { t } = useTranslation(['shell', 'common']);
+  const dispatch = useAppDispatch();
+  const syncClient = useSyncClient();
+  const { reportError } = useServices().crashReporter;
+  const status = useAppSelector(selectSyncStatus);
+  const cause = getCause(status);
+  const hasUnsentWork = status.pendingCount + status.rejectedCount > 0;
+
+  const actions = (
+    <>
+      {cause !== 'loading' && (
+        <Button
+          label={t('common:retry')}
+          icon="refresh"
+          onPress={() => syncClient.syncNow()}
+        />
+      )}
+      {hasUnsentWork && (
+        <Button
+          label={t('workspace.showUnsentWork')}
+          variant="outline"
+          onPress={() => router.push('/sync')}
+        />
+      )}
+      <Button
+        label={t('workspace.signOut')}
+        variant="text"
+        onPress={() => dispatch(signOut()).catch(reportError)}
+      />
+    </>
+  );
+
+  return (
+    <MessagePage actions={actions}>
+      {cause === 'loading' ? (
+        <LoadingState message={t('workspace.loading')} />
+      ) : (
+        <EmptyState
+          icon={ICONS[cause]}
+          title={t(`workspace.${cause}.title`)}
+          message={t(`workspace.${cause}.message`)}
+        />
+      )}
+    </MessagePage>
+  );
+}

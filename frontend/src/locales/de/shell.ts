@@ -1,0 +1,33 @@
+export const shell = {
+  openMap: 'Zur Karte',
+  review: 'Ansehen',
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message:
+      'Alles Gespeicherte ist weiterhin auf diesem Gerät. Bitte versuchen Sie es erneut.',
+  },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Der Link ist möglicherweise unvollständig oder veraltet.',
+  },
+  workspace: {
+    loading: 'Ihr Unternehmen wird geladen…',
+    showUnsentWork: 'Nicht gesendete Änderungen',
+    signOut: 'Abmelden',
+    offline: {
+      title: 'Verbindung erforderlich',
+      message:
+        'Ihr Unternehmen ist noch nicht auf diesem Gerät. Es wird geladen, sobald Sie online sind. Danach geht es auch ohne Empfang.',
+    },
+    error: {
+      title: 'Ihr Unternehmen konnte nicht geladen werden',
+      message:
+        'Prüfen Sie den freien Speicher dieses Geräts oder versuchen Sie es in einigen Minuten erneut.',
+    },
+    noCompany: {
+      title: 'Sie gehören zu keinem Unternehmen',
+      message:
+        'Bitten Sie einen Administrator Ihres Unternehmens um eine Einladung.',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export * from './actions';
+export * from './setUpApp';
+export type { TestDevice } from './TestDevice';
