@@ -2,7 +2,7 @@ export { createFormatter, type Formatter } from './createFormatter';
 export { createI18n } from './createI18n';
 export { formatDecimalInput, parseDecimal } from './decimalInput';
 export { resolveLanguage, type LanguagePreference } from './languages';
-export { isErrorCode, translateError } from './translateError';
+export { isErrorCode, isExpectedError, translateError } from './translateError';
 export { useErrorMessage } from './useErrorMessage';
 export { translateIssue } from './translateIssue';
 export { useFormat } from './useFormat';

@@ -1,4 +1,5 @@
 import { DomainError } from '@standbook/domain';
+import { NetworkError } from '../api';
 import { createFormatter } from './createFormatter';
 import { createI18n } from './createI18n';
 import { translateError } from './translateError';
@@ -17,6 +18,12 @@ describe('translateError', () => {
     const error = { code: 'GEOMETRY_SELF_INTERSECTS' };
 
     expect(translateError(error, t, format)).toBe('Outline crosses itself');
+  });
+
+  it('asks for a connection after a network error', () => {
+    const error = new NetworkError('The request timed out.');
+
+    expect(translateError(error, t, format)).toBe('Needs a connection');
   });
 
   it('hides the technical message of an unknown error', () => {

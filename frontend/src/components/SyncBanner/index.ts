@@ -1,1 +1,2 @@
 export { SyncBanner } from './SyncBanner';
+export { useSyncSummary } from './useSyncSummary';

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { isErrorCode, useErrorMessage } from '../../locales';
+import { isExpectedError, useErrorMessage } from '../../locales';
 import { useServices } from '../../platform';
 import { showToast } from '../Toast';
 
@@ -8,10 +8,6 @@ type RunAction = (
   action: () => Promise<unknown>,
   successMessage?: string,
 ) => Promise<boolean>;
-
-function isCodedError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && isErrorCode(error.code);
-}
 
 /** Returns a function that runs a user's action, shows its outcome and reports unexpected errors. */
 export function useRunAction(): RunAction {
@@ -23,7 +19,7 @@ export function useRunAction(): RunAction {
       try {
         await action();
       } catch (error) {
-        if (!isCodedError(error)) crashReporter.reportError(error);
+        if (!isExpectedError(error)) crashReporter.reportError(error);
         showToast({ message: getErrorMessage(error), tone: 'danger' });
         return false;
       }

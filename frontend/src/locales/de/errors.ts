@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@standbook/domain';
 
 export const errors = {
+  NETWORK_ERROR: 'Benötigt eine Verbindung',
   VALIDATION_FAILED: 'Eine der Eingaben ist ungültig. Bitte prüfen Sie sie.',
   UNAUTHENTICATED: 'Ihre Sitzung ist beendet. Bitte melden Sie sich neu an.',
   INVALID_CREDENTIALS: 'E-Mail-Adresse oder Passwort stimmen nicht.',
@@ -47,4 +48,4 @@ export const errors = {
   GEOMETRY_TOO_MANY_VERTICES: 'Der Umriss hat mehr als 50.000 Punkte.',
   GEOMETRY_SELF_INTERSECTS: 'Der Umriss kreuzt sich selbst',
   GEOMETRY_INVALID_RING: 'Der Umriss umschließt keine Fläche.',
-} satisfies Record<ErrorCode, string>;
+} satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;

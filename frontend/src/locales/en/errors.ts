@@ -2,6 +2,7 @@ import type { ErrorCode } from '@standbook/domain';
 
 /** Placeholders are filled from the error's `details`. */
 export const errors = {
+  NETWORK_ERROR: 'Needs a connection',
   VALIDATION_FAILED: 'One of the entries is not valid. Please check them.',
   UNAUTHENTICATED: 'Your session has ended. Please sign in again.',
   INVALID_CREDENTIALS: 'The e-mail address or password is not right.',
@@ -41,4 +42,4 @@ export const errors = {
   GEOMETRY_TOO_MANY_VERTICES: 'The outline has more than 50,000 points.',
   GEOMETRY_SELF_INTERSECTS: 'Outline crosses itself',
   GEOMETRY_INVALID_RING: 'The outline does not enclose an area.',
-} satisfies Record<ErrorCode, string>;
+} satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
