@@ -1,0 +1,97 @@
+import { MIN_PASSWORD_LENGTH } from '@standbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import {
+  Button,
+  Divider,
+  EmailField,
+  Notice,
+  PasswordField,
+  Text,
+  TextField,
+} from '../../../components';
+import { AuthLayout } from '../components/AuthLayout/AuthLayout';
+import { StepHeader } from '../components/StepHeader/StepHeader';
+import { useSetupForm, type SetupValues } from '../hooks/useSetupForm';
+
+export function SetupScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const { form, submit } = useSetupForm();
+  const { control, formState } = form;
+  const submitError = formState.errors.root?.message;
+
+  function getNextFieldProps(nextField: keyof SetupValues): TextInputProps {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextField),
+    };
+  }
+
+  return (
+    <AuthLayout
+      header={
+        <StepHeader title={t('setup.title')} subtitle={t('setup.subtitle')} />
+      }
+    >
+      <Text variant="label" role="heading">
+        {t('setup.accountSection')}
+      </Text>
+      <TextField
+        control={control}
+        name="name"
+        label={t('setup.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        {...getNextFieldProps('email')}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        label={t('email')}
+        placeholder={t('emailPlaceholder')}
+        {...getNextFieldProps('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('password')}
+        hint={t('setup.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        {...getNextFieldProps('companyName')}
+      />
+      <Divider />
+      <Text variant="label" role="heading">
+        {t('setup.forestSection')}
+      </Text>
+      <TextField
+        control={control}
+        name="companyName"
+        label={t('setup.companyName')}
+        {...getNextFieldProps('operationName')}
+      />
+      <TextField
+        control={control}
+        name="operationName"
+        label={t('setup.operationName')}
+        hint={t('setup.operationHint')}
+        {...getNextFieldProps('regionName')}
+      />
+      <TextField
+        control={control}
+        name="regionName"
+        label={t('setup.regionName')}
+        hint={t('setup.regionHint')}
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      {submitError ? <Notice tone="danger" message={submitError} /> : null}
+      <Button
+        label={t('setup.submit')}
+        isLoading={formState.isSubmitting}
+        onPress={submit}
+      />
+    </AuthLayout>
+  );
+}
