@@ -1,0 +1,17 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+import type { IconName } from '../../../components';
+
+interface MenuLink {
+  /** The file name in app/(app)/(menu). */
+  routeName: string;
+  icon: IconName;
+  labelKey: ParseKeys<'menu'>;
+  /** Shown at the end of the row, for example a count. */
+  Accessory?: ComponentType;
+}
+
+export const MENU_LINKS: MenuLink[] = [
+  { routeName: 'index', icon: 'map-outline', labelKey: 'links.map' },
+  { routeName: 'table', icon: 'list-outline', labelKey: 'links.table' },
+];
