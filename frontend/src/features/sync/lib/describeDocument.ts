@@ -1,0 +1,34 @@
+import type { DocumentContent } from '@standbook/domain';
+import type { TFunction } from 'i18next';
+
+export type SyncTranslator = TFunction<['sync', 'terms', 'common']>;
+
+export function getKindLabel(
+  content: DocumentContent,
+  t: SyncTranslator,
+): string {
+  return content.entity === 'geoObject'
+    ? t(`terms:objectType.${content.type}`)
+    : t(`entity.${content.entity}`);
+}
+
+/** Returns the name under which the user knows `content`. */
+export function getDocumentTitle(
+  content: DocumentContent,
+  t: SyncTranslator,
+): string {
+  switch (content.entity) {
+    case 'workflow':
+      return t(`terms:workflowType.${content.type}`);
+    case 'landUse':
+      return t(`terms:landUseType.${content.useType}`);
+    case 'plantingPlan':
+      return t(`terms:species.${content.species}`);
+    case 'priceListItem':
+      return content.assortment;
+    case 'wmsLayer':
+      return content.layerName;
+    default:
+      return ('name' in content && content.name) || getKindLabel(content, t);
+  }
+}
