@@ -77,6 +77,9 @@ export type Entity = DocumentContent['entity'];
 export type GeoObject = GeoObjectContent &
   DerivedObjectFields &
   DocumentMetadata;
+type WithoutGeometry<T> = T extends unknown ? Omit<T, 'geometry'> : never;
+/** An object in a long list, where outlines would take most of the memory. */
+export type ListedObject = WithoutGeometry<GeoObject>;
 export type AnyDocument =
   GeoObject | (Exclude<DocumentContent, GeoObjectContent> & DocumentMetadata);
 

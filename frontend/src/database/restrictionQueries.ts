@@ -1,4 +1,10 @@
-import { findRestrictingArea, type GeoObject } from '@standbook/domain';
+import {
+  containsGeometry,
+  findRestrictingArea,
+  getBounds,
+  isAreaGeometry,
+  type GeoObject,
+} from '@standbook/domain';
 import { and, eq, or } from 'drizzle-orm';
 
 import { IS_NOT_DELETED, selectDocuments } from './documentQueries';
@@ -50,19 +56,20 @@ export async function findRestrictions(
   return restrictions;
 }
 
-/** Lists the other objects that the other area `area` restricts while it is not active forest. */
+/** An other area, which need not be saved yet. */
+export type PlannedArea = Pick<GeoObject, 'id' | 'regionId' | 'geometry'>;
+
+/** Lists the other objects that `area` restricts while it is not active forest. */
 export async function listRestrictedObjects(
   reader: DatabaseReader,
-  area: GeoObject,
+  { id, regionId, geometry }: PlannedArea,
 ): Promise<GeoObject[]> {
-  const inactiveArea = { ...area, activeForest: false };
+  if (!isAreaGeometry(geometry)) return [];
   const candidates = await selectDocuments<GeoObject>(
     reader,
-    matchObjectsInBounds(area.regionId, area.bounds, { filter: IS_ACTIVE }),
+    matchObjectsInBounds(regionId, getBounds(geometry), { filter: IS_ACTIVE }),
   );
   return candidates.filter(
-    (object) =>
-      object.id !== area.id &&
-      findRestrictingArea(object, [inactiveArea]) === inactiveArea,
+    (object) => object.id !== id && containsGeometry(geometry, object.geometry),
   );
 }

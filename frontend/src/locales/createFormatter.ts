@@ -24,6 +24,8 @@ export interface Formatter {
   area: (areaHa: number, areaM2: number) => string;
   signedHectares: (differenceHa: number) => string;
   metres: (lengthM: number) => string;
+  /** A latitude or longitude, to about one metre. */
+  degrees: (value: number) => string;
   percent: (percentage: number) => string;
   money: (cents: number) => string;
   date: (value: DateInput) => string;
@@ -101,6 +103,7 @@ export function createFormatter(language: Language): Formatter {
       (roundToHundredths(differenceHa) > 0 ? '+' : '') +
       formatHectares(differenceHa),
     metres: (lengthM) => formatQuantity(lengthM, 'm', 0),
+    degrees: (value) => `${formatNumber(value, 5)}°`,
     percent: (percentage) => formatQuantity(percentage, '%'),
     money: formatMoney,
     date: (value) => formatDate(value, conventions.date),

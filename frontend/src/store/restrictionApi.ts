@@ -1,10 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { isEntity } from '@standbook/domain';
 
-import { findRestrictions, getDocuments, type Restrictions } from '../database';
+import {
+  findRestrictions,
+  getDocuments,
+  listRestrictedObjects,
+  type PlannedArea,
+  type Restrictions,
+} from '../database';
 import { localApi } from './localApi';
 
-const { useGetRestrictionsQuery } = localApi.injectEndpoints({
+const restrictionApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     getRestrictions: build.query<Restrictions, readonly string[]>({
       query: (ids) => async (reader) => {
@@ -16,12 +22,20 @@ const { useGetRestrictionsQuery } = localApi.injectEndpoints({
       },
       providesTags: ['geoObject'],
     }),
+    listRestrictedNames: build.query<string[], PlannedArea>({
+      query: (area) => async (reader) =>
+        (await listRestrictedObjects(reader, area)).map(({ name }) => name),
+      providesTags: ['geoObject'],
+    }),
   }),
 });
+
+export const { useListRestrictedNamesQuery } = restrictionApi;
 
 /** Follows edits of the objects and of the areas around them. Undefined while loading. */
 export function useRestrictions(
   objectIds: readonly string[] | null,
 ): Restrictions | undefined {
-  return useGetRestrictionsQuery(objectIds ?? skipToken).currentData;
+  return restrictionApi.useGetRestrictionsQuery(objectIds ?? skipToken)
+    .currentData;
 }

@@ -1,4 +1,4 @@
-import type { GeoObject } from '@standbook/domain';
+import type { ListedObject } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -11,7 +11,7 @@ import { ObjectTile } from './ObjectTile';
 import { useObjectText } from './useObjectText';
 
 interface ObjectRowProps {
-  object: GeoObject;
+  object: ListedObject;
   onPress: () => void;
   onLongPress?: () => void;
   isRestricted?: boolean;

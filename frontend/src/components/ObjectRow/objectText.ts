@@ -1,9 +1,8 @@
 import {
-  getGeometryKind,
   getMainSpecies,
   getStandAge,
   TERMS,
-  type GeoObject,
+  type ListedObject,
   type ObjectAttributes,
 } from '@standbook/domain';
 import type { TFunction } from 'i18next';
@@ -31,7 +30,7 @@ function listStandParts(
 
 /** The first part says what the object is; the type's label stands in when it is undefined. */
 function listSummaryParts(
-  { type, attrs }: GeoObject,
+  { type, attrs }: ListedObject,
   context: ObjectTextContext,
 ): SummaryPart[] {
   const { t, format } = context;
@@ -85,7 +84,7 @@ function listSummaryParts(
 
 /** Returns a line such as `European beech · 96 years`. */
 export function describeObject(
-  object: GeoObject,
+  object: ListedObject,
   context: ObjectTextContext,
 ): string {
   const [
@@ -97,12 +96,11 @@ export function describeObject(
 
 /** Returns the figure that lists show beside the name, such as `12.46 ha`. */
 export function formatKeyFigure(
-  object: GeoObject,
+  object: ListedObject,
   format: Formatter,
 ): string | undefined {
-  const geometryKind = getGeometryKind(object.geometry);
-  if (geometryKind === 'area') return format.area(object.areaHa, object.areaM2);
-  if (geometryKind === 'line') return format.metres(object.perimeterM);
+  if (object.type === 'forestTrack') return format.metres(object.perimeterM);
+  if (object.perimeterM > 0) return format.area(object.areaHa, object.areaM2);
 
   const formatOptional = (
     value: number | undefined,

@@ -1,12 +1,12 @@
-import type { GeoObject } from '@standbook/domain';
+import type { ListedObject } from '@standbook/domain';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales';
 import { describeObject, formatKeyFigure } from './objectText';
 
 interface ObjectText {
-  describe: (object: GeoObject) => string;
-  getKeyFigure: (object: GeoObject) => string | undefined;
+  describe: (object: ListedObject) => string;
+  getKeyFigure: (object: ListedObject) => string | undefined;
 }
 
 export function useObjectText(): ObjectText {

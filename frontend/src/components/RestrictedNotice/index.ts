@@ -1,1 +1,2 @@
 export { RestrictedNotice } from './RestrictedNotice';
+export { RestrictionPreview } from './RestrictionPreview';

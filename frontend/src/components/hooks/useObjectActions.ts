@@ -1,11 +1,12 @@
 import { GEOMETRY_KINDS_BY_TYPE, type AnyDocument } from '@standbook/domain';
 import { useTranslation } from 'react-i18next';
 import { getObjectDigest, type ObjectDigest } from '../../database';
-import { useErrorMessage, useFormat } from '../../locales';
+import { useFormat } from '../../locales';
 import { useCommit, useDatabase } from '../../store';
 import { useConfirm } from '../ConfirmDialog';
-import { showToast } from '../Toast';
+import { useNameList } from './useNameList';
 import { usePermissionGuard } from './usePermissionGuard';
+import { useRunAction } from './useRunAction';
 
 type StatusFields = { deleted: boolean } | { archived: boolean };
 
@@ -47,7 +48,8 @@ const RESTORATION: StatusChange = {
 export function useObjectActions(): ObjectActions {
   const { t } = useTranslation(['objects', 'common']);
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const listNames = useNameList();
+  const runAction = useRunAction();
   const database = useDatabase();
   const commit = useCommit();
   const confirm = useConfirm();
@@ -59,19 +61,11 @@ export function useObjectActions(): ObjectActions {
   > & {
     count: number;
   } {
-    const names = sampleNames.join(', ');
-    const otherCount = count - sampleNames.length;
     return {
       count,
       formattedCount: format.number(count),
-      name: names,
-      names:
-        otherCount > 0
-          ? t('action.nameList', {
-              names,
-              formattedCount: format.number(otherCount),
-            })
-          : names,
+      name: sampleNames[0] ?? '',
+      names: listNames(sampleNames, count),
     };
   }
 
@@ -120,11 +114,13 @@ export function useObjectActions(): ObjectActions {
   }
 
   function createAction(change: StatusChange): ObjectAction {
-    return (ids) =>
-      changeStatus(ids, change).catch((error: unknown) => {
-        showToast({ message: getErrorMessage(error), tone: 'danger' });
-        return false;
+    return async (ids) => {
+      let isSaved = false;
+      await runAction(async () => {
+        isSaved = await changeStatus(ids, change);
       });
+      return isSaved;
+    };
   }
 
   return {

@@ -14,8 +14,6 @@ export const objects = {
     geometry: 'Umriss',
     position: 'Position',
     parentId: 'Liegt in',
-    archived: 'Archiviert',
-    deleted: 'Gelöscht',
     extraDetails: 'Zusätzliche Angaben',
   },
   figure: {
@@ -33,6 +31,14 @@ export const objects = {
     itself:
       'Das ist keine aktive Waldfläche. Hier sind nur Grenzkontrollen, Aufnahmen und die Pflege jagdlicher Einrichtungen erlaubt.',
     openArea: '{{areaName}} öffnen',
+    previewTitle_zero: 'Diese Fläche wird eingeschränkt',
+    previewTitle_one: 'Diese Fläche und {{count}} Objekt werden eingeschränkt',
+    previewTitle_other:
+      'Diese Fläche und {{count}} Objekte werden eingeschränkt',
+    previewMessage:
+      'Dort sind nur Grenzkontrollen, Aufnahmen und die Pflege jagdlicher Einrichtungen erlaubt.',
+    roadHint:
+      'Für einen Weg passt oft ein Waldweg als Linie besser: Er schränkt nichts ein.',
   },
   action: {
     deleteTitle_one: '{{name}} löschen?',
@@ -60,7 +66,6 @@ export const objects = {
     editLine: 'Verlauf bearbeiten',
     move: 'Verschieben',
     history: 'Historie',
-    showOnMap: 'Auf der Karte zeigen',
   },
   detail: {
     title: 'Objekt',
@@ -78,16 +83,16 @@ export const objects = {
       'Noch nichts erfasst. Tippen Sie auf Bearbeiten, um Angaben zu ergänzen.',
     shareUnspecified: 'Ohne Angabe',
     children: 'Enthält',
-    showAllChildren: 'Alle {{formattedCount}} anzeigen',
-    record: 'Datensatz',
-    created: 'Angelegt',
-    changed: 'Zuletzt geändert',
+    showMore: 'Mehr anzeigen',
+    createdBy: 'Angelegt von {{author}}',
+    lastChange: 'Zuletzt geändert am {{time}} von {{author}}',
     formerMember: 'Ehemaliges Mitglied',
     server: 'Standbook',
   },
   form: {
-    title: 'Bearbeiten',
+    title: '{{name}} bearbeiten',
     moreDetails: 'Weitere Angaben',
+    invalid: 'Noch nicht gespeichert. Prüfen Sie die markierten Felder.',
     addSpecies: 'Baumart hinzufügen',
     removeSpecies: '{{species}} entfernen',
     shareOf: 'Anteil {{species}}',
@@ -96,15 +101,6 @@ export const objects = {
     ageHint_one: '{{count}} Jahr alt',
     ageHint_other: '{{count}} Jahre alt',
     activeForestHint: 'Zählt zur Lizenz und erlaubt alle Maßnahmen.',
-    restrictsTitle_zero: 'Diese Fläche wird eingeschränkt',
-    restrictsTitle_one:
-      'Diese Fläche und {{count}} Objekt werden eingeschränkt',
-    restrictsTitle_other:
-      'Diese Fläche und {{count}} Objekte werden eingeschränkt',
-    restrictsMessage:
-      'Dort sind nur Grenzkontrollen, Aufnahmen und die Pflege jagdlicher Einrichtungen erlaubt.',
-    roadHint:
-      'Für einen Weg passt oft ein Waldweg als Linie besser: Er schränkt nichts ein.',
     conflictTitle: 'Inzwischen geändert',
     conflictMessage:
       '{{author}} hat inzwischen geändert:\n{{fields}}\nDiese Fassung bleibt in der Historie.',

@@ -7,6 +7,9 @@ import { menu } from './menu';
 import { objects } from './objects';
 import { sync } from './sync';
 import { shell } from './shell';
+import { history } from './history';
+import { photos } from './photos';
+import { table } from './table';
 import { validation } from './validation';
 
 export const en = {
@@ -19,5 +22,8 @@ export const en = {
   objects,
   sync,
   shell,
+  history,
+  photos,
+  table,
   validation,
 };

@@ -14,8 +14,6 @@ export const objects = {
     geometry: 'Outline',
     position: 'Position',
     parentId: 'Lies in',
-    archived: 'Archived',
-    deleted: 'Deleted',
     extraDetails: 'Extra details',
   },
   figure: {
@@ -33,6 +31,13 @@ export const objects = {
     itself:
       'It is not active forest area. Only boundary checks, surveys and hunting maintenance are allowed here.',
     openArea: 'Open {{areaName}}',
+    previewTitle_zero: 'This area will be restricted',
+    previewTitle_one: 'This area and {{count}} object will be restricted',
+    previewTitle_other: 'This area and {{count}} objects will be restricted',
+    previewMessage:
+      'Only boundary checks, surveys and hunting maintenance are allowed there.',
+    roadHint:
+      'For a road, a forest track is often the better choice: it restricts nothing.',
   },
   action: {
     deleteTitle_one: 'Delete {{name}}?',
@@ -58,7 +63,6 @@ export const objects = {
     editLine: 'Edit course',
     move: 'Move',
     history: 'History',
-    showOnMap: 'Show on the map',
   },
   detail: {
     title: 'Object',
@@ -75,16 +79,16 @@ export const objects = {
     noDetails: 'Nothing recorded yet. Tap Edit to add details.',
     shareUnspecified: 'Not specified',
     children: 'Contains',
-    showAllChildren: 'Show all {{formattedCount}}',
-    record: 'Record',
-    created: 'Created',
-    changed: 'Last changed',
+    showMore: 'Show more',
+    createdBy: 'Created by {{author}}',
+    lastChange: 'Last changed {{time}} by {{author}}',
     formerMember: 'Former member',
     server: 'Standbook',
   },
   form: {
-    title: 'Edit',
+    title: 'Edit {{name}}',
     moreDetails: 'More details',
+    invalid: 'Not saved yet. Check the marked fields.',
     addSpecies: 'Add species',
     removeSpecies: 'Remove {{species}}',
     shareOf: 'Share of {{species}}',
@@ -94,13 +98,6 @@ export const objects = {
     ageHint_other: '{{count}} years old',
     activeForestHint:
       'Counts towards your licence, and allows all kinds of work.',
-    restrictsTitle_zero: 'This area will be restricted',
-    restrictsTitle_one: 'This area and {{count}} object will be restricted',
-    restrictsTitle_other: 'This area and {{count}} objects will be restricted',
-    restrictsMessage:
-      'Only boundary checks, surveys and hunting maintenance are allowed there.',
-    roadHint:
-      'For a road, a forest track is often the better choice: it restricts nothing.',
     conflictTitle: 'Changed while you were editing',
     conflictMessage:
       '{{author}} has changed this meanwhile:\n{{fields}}\nThat version stays in the history.',

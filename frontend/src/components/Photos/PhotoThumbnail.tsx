@@ -1,0 +1,69 @@
+import type { Photo } from '@standbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image } from 'react-native';
+import { useStyles, useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { createStyles } from './Photos.styles';
+import { useAttachment } from './useAttachment';
+
+interface PhotoThumbnailProps {
+  photo: Photo;
+  label: string;
+  onPress: () => void;
+}
+
+export function PhotoThumbnail({
+  photo,
+  label,
+  onPress,
+}: PhotoThumbnailProps): ReactElement {
+  const { t } = useTranslation('photos');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const thumbnail = useAttachment(photo.companyId, photo.thumbnailAttachmentId);
+
+  if (thumbnail.status === 'missing') {
+    return (
+      <Touchable
+        aria-label={t('retryLabel', { label })}
+        onPress={thumbnail.retry}
+        style={[styles.tile, styles.padded]}
+      >
+        <Icon name="cloud-offline-outline" size={20} color="textMuted" />
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={1.1}
+        >
+          {t('missing')}
+        </Text>
+        <Text
+          variant="badge"
+          color="primary"
+          align="center"
+          maxFontSizeMultiplier={1.1}
+        >
+          {t('retry')}
+        </Text>
+      </Touchable>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={thumbnail.status === 'loading'}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      {thumbnail.status === 'ready' ? (
+        <Image source={{ uri: thumbnail.uri }} style={styles.image} />
+      ) : (
+        <ActivityIndicator color={colors.primary} />
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+export { PhotosCard } from './PhotosCard';
+export { useAttachment } from './useAttachment';
+export { useObjectPhotos } from './useObjectPhotos';

@@ -1,0 +1,23 @@
+export const photos = {
+  title: 'Fotos',
+  add: 'Foto hinzufügen',
+  camera: 'Foto aufnehmen',
+  library: 'Aus der Galerie wählen',
+  offlineHint: 'Fotos gehen auch ohne Empfang und werden später hochgeladen.',
+  added_one: 'Foto hinzugefügt',
+  added_other: '{{count}} Fotos hinzugefügt',
+  cameraDenied: 'Standbook darf die Kamera nicht verwenden.',
+  openSettings: 'Einstellungen',
+  position: 'Foto {{number}} von {{total}}',
+  missing: 'Nicht auf dem Gerät',
+  missingMessage:
+    'Das Foto wird geladen, sobald es hochgeladen ist und Sie eine Verbindung haben.',
+  retry: 'Neu laden',
+  retryLabel: '{{label}} ist nicht auf dem Gerät. Erneut versuchen',
+  noneLeft: 'Keine Fotos',
+  previous: 'Vorheriges',
+  next: 'Nächstes',
+  share: 'Teilen',
+  deleteTitle: 'Dieses Foto löschen?',
+  deleted: 'Foto gelöscht',
+};

@@ -1,0 +1,23 @@
+export const photos = {
+  title: 'Photos',
+  add: 'Add photo',
+  camera: 'Take a photo',
+  library: 'Choose from library',
+  offlineHint: 'Photos work without a signal and upload later.',
+  added_one: 'Photo added',
+  added_other: '{{count}} photos added',
+  cameraDenied: 'Standbook may not use the camera.',
+  openSettings: 'Settings',
+  position: 'Photo {{number}} of {{total}}',
+  missing: 'Not on this device',
+  missingMessage:
+    'The photo loads once it has been uploaded and you have a connection.',
+  retry: 'Try again',
+  retryLabel: '{{label}} is not on this device. Try again',
+  noneLeft: 'No photos',
+  previous: 'Previous',
+  next: 'Next',
+  share: 'Share',
+  deleteTitle: 'Delete this photo?',
+  deleted: 'Photo deleted',
+};
