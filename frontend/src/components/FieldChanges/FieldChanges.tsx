@@ -2,11 +2,10 @@ import type { GeoObject } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listChangedFields } from '../../sync';
 import { useStyles } from '../../theme';
 import { Text } from '../Text';
 import { createStyles } from './FieldChanges.styles';
-import { useFieldText } from './useFieldText';
+import { useFieldChanges } from './useFieldChanges';
 
 interface FieldChangesProps {
   before: GeoObject;
@@ -20,18 +19,11 @@ export function FieldChanges({
 }: FieldChangesProps): ReactElement {
   const { t } = useTranslation('history');
   const styles = useStyles(createStyles);
-  const describeField = useFieldText();
-  const changes = listChangedFields(before, after).flatMap((path) => {
-    const oldField = describeField(before, path);
-    const newField = describeField(after, path);
-    return oldField && newField
-      ? { label: newField.label, before: oldField.text, after: newField.text }
-      : [];
-  });
+  const listChanges = useFieldChanges();
 
   return (
     <>
-      {changes.map((change) => (
+      {listChanges(before, after).map((change) => (
         <View
           key={change.label}
           accessible

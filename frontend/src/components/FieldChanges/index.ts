@@ -1,1 +1,2 @@
 export { FieldChanges } from './FieldChanges';
+export { useFieldChanges } from './useFieldChanges';
