@@ -1,7 +1,12 @@
 import type { SliceName } from './rootReducer';
 
 /** Saved for each user, and erased with that user's local data. */
-export const USER_SLICES: SliceName[] = ['drawing', 'workspace'];
+export const USER_SLICES: SliceName[] = [
+  'drawing',
+  'filters',
+  'map',
+  'workspace',
+];
 
 /** Saved for the device, whoever is signed in. */
 export const DEVICE_SLICES: SliceName[] = ['preferences'];

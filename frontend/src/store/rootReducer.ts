@@ -5,16 +5,22 @@ import {
 } from '@reduxjs/toolkit';
 
 import { drawingSlice } from './drawingSlice';
+import { filtersSlice } from './filtersSlice';
 import { localApi } from './localApi';
+import { mapSlice } from './mapSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { selectionSlice } from './selectionSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
 import { workspaceSlice } from './workspaceSlice';
 
 const reduceSlices = combineSlices(
   drawingSlice,
+  filtersSlice,
   localApi,
+  mapSlice,
   preferencesSlice,
+  selectionSlice,
   sessionSlice,
   syncSlice,
   workspaceSlice,

@@ -2,6 +2,28 @@ export const lightMapColors = {
   background: '#efece1',
   /** Stand fills from the youngest to the oldest age class. */
   standFills: ['#a3d18a', '#78bb78', '#55a567', '#3f8f57', '#33744d'],
+  /** Age classes I to VII; the last includes all older stands. */
+  ageClassFills: [
+    '#f6e27a',
+    '#b9d867',
+    '#62b97c',
+    '#2f9e9a',
+    '#3777b5',
+    '#5d4fa8',
+    '#7b2f6b',
+  ],
+  speciesFills: {
+    spruce: '#6f8fae',
+    fir: '#2f6f7a',
+    pine: '#c98a4b',
+    larch: '#d9604c',
+    douglasFir: '#9566b8',
+    beech: '#5fb05a',
+    oak: '#b5a23a',
+    otherConifer: '#4d5a86',
+    otherBroadleaf: '#b9d867',
+  },
+  unknownFill: '#a8a89e',
   standOutline: '#1f6b3c',
   satelliteOutline: '#f4f8e8',
   selection: '#ffd84a',

@@ -4,6 +4,7 @@ import { common } from './common';
 import { drawing } from './drawing';
 import { errors } from './errors';
 import { menu } from './menu';
+import { map } from './map';
 import { objects } from './objects';
 import { sync } from './sync';
 import { shell } from './shell';
@@ -19,6 +20,7 @@ export const en = {
   errors,
   terms: TERMS.en,
   menu,
+  map,
   objects,
   sync,
   shell,

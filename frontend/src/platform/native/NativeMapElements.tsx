@@ -33,11 +33,12 @@ function countRingVertices(ring: Position[]): number {
 }
 
 const NativePolygon = memo(function NativePolygon({
-  polygon,
-}: {
-  polygon: MapPolygon;
-}): ReactElement {
-  const { rings, fillColor, strokeColor, strokeWidth, zIndex } = polygon;
+  rings,
+  fillColor,
+  strokeColor,
+  strokeWidth,
+  zIndex,
+}: MapPolygon): ReactElement {
   const [shell = [], ...holes] = rings;
   const sharedProps = { strokeColor, strokeWidth, zIndex, tappable: false };
 
@@ -58,12 +59,9 @@ const NativePolygon = memo(function NativePolygon({
 });
 
 const NativePolyline = memo(function NativePolyline({
-  polyline,
   dashScale,
-}: {
-  polyline: MapPolyline;
-  dashScale: number | null;
-}): ReactElement {
+  ...polyline
+}: MapPolyline & { dashScale: number | null }): ReactElement {
   return (
     <Polyline
       coordinates={polyline.path.map(toLatLng)}
@@ -83,11 +81,9 @@ const NativePolyline = memo(function NativePolyline({
   );
 });
 
-const NativeMarker = memo(function NativeMarker({
-  marker,
-}: {
-  marker: MapMarker;
-}): ReactElement {
+const NativeMarker = memo(function NativeMarker(
+  marker: MapMarker,
+): ReactElement {
   const { source } = MAP_ICONS[marker.icon];
   // Android's marker has no `icon` prop, and on iOS `image` creates a view.
   const imageProps =
@@ -108,11 +104,7 @@ const NativeMarker = memo(function NativeMarker({
   );
 });
 
-const NativeLabel = memo(function NativeLabel({
-  label,
-}: {
-  label: MapLabel;
-}): ReactElement {
+const NativeLabel = memo(function NativeLabel(label: MapLabel): ReactElement {
   const markerRef = useRef<MarkerInstance>(null);
   return (
     <Marker
@@ -175,13 +167,13 @@ export function NativeMapElements({
         // iOS compares holes by their count only.
         <NativePolygon
           key={`${getElementKey(polygon)}:${polygon.revision ?? ''}`}
-          polygon={polygon}
+          {...polygon}
         />
       ))}
       {sortElements(polylines).map((polyline) => (
         <NativePolyline
           key={getElementKey(polyline)}
-          polyline={polyline}
+          {...polyline}
           dashScale={polyline.isDashed ? dashScale : null}
         />
       ))}
@@ -201,11 +193,11 @@ export function NativeMapElements({
           // A marker that tracks no view changes keeps its first rendering.
           <NativeLabel
             key={`${label.id}:${label.text}:${label.color}`}
-            label={label}
+            {...label}
           />
         ))}
       {sortElements(markers).map((marker) => (
-        <NativeMarker key={getElementKey(marker)} marker={marker} />
+        <NativeMarker key={getElementKey(marker)} {...marker} />
       ))}
     </>
   );

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { selectObjectFilters, useAppSelector } from '../../store';
+import { useStyles } from '../../theme';
+import { Chip } from '../Chip';
+import { createStyles } from './Filters.styles';
+import { FilterSheet } from './FilterSheet';
+import { useAuthorOptions } from './useAuthorOptions';
+
+/** One chip for each filter, showing its value. Each opens the filter sheet. */
+export function FilterChips(): ReactElement {
+  const { t } = useTranslation(['map', 'terms']);
+  const styles = useStyles(createStyles);
+  const [isOpen, setIsOpen] = useState(false);
+  const { types, createdBy, status } = useAppSelector(selectObjectFilters);
+  const authorOptions = useAuthorOptions();
+  const valuesByFilter = {
+    type: types.map((type) => t(`terms:objectType.${type}`)),
+    createdBy: authorOptions
+      .filter(({ value }) => createdBy.includes(value))
+      .map(({ label }) => label),
+    status: status === 'active' ? [] : [t(`filters.statuses.${status}`)],
+  };
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipBar}
+        contentContainerStyle={styles.chips}
+      >
+        {(['type', 'createdBy', 'status'] as const).map((filter) => {
+          const values = valuesByFilter[filter];
+          const label = t(`filters.${filter}`);
+          return (
+            <Chip
+              key={filter}
+              label={
+                values.length > 1
+                  ? t('filters.chosenCount', { label, total: values.length })
+                  : (values[0] ?? label)
+              }
+              isSelected={values.length > 0}
+              hasMenu
+              onPress={() => setIsOpen(true)}
+            />
+          );
+        })}
+      </ScrollView>
+      <FilterSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        canShowDeleted
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { FilterChips } from './FilterChips';
+export { FilterSheet } from './FilterSheet';

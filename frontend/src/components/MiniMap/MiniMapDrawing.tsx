@@ -1,0 +1,160 @@
+import {
+  isAreaGeometry,
+  toSvgPath,
+  type Geometry,
+  type GeoObject,
+  type MapSize,
+  type Projection,
+} from '@standbook/domain';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { MAP_ICONS } from '../../platform/mapIcons.generated';
+import { useStyles, useTheme } from '../../theme';
+import {
+  getObjectPointIcon,
+  getShapeStyle,
+  type MapStyleContext,
+} from '../mapStyle';
+import { createStyles } from './MiniMap.styles';
+
+const DASH_PATTERN = [6, 4];
+
+interface MiniMapDrawingProps {
+  object: GeoObject;
+  previousGeometry?: Geometry;
+  neighbors: GeoObject[];
+  projection: Projection;
+  size: MapSize;
+}
+
+interface OutlineProps {
+  geometry: Geometry;
+  projection: Projection;
+  color: string;
+  fill?: string;
+  isDashed?: boolean;
+}
+
+function CasedOutline({
+  geometry,
+  projection,
+  color,
+  fill,
+  isDashed,
+}: OutlineProps): ReactElement {
+  const { casing } = useTheme().map;
+  if (geometry.type === 'Point') {
+    const [x, y] = projection.project(geometry.coordinates);
+    return (
+      <Circle
+        cx={x}
+        cy={y}
+        r={9}
+        fill={casing}
+        stroke={color}
+        strokeWidth={2.5}
+        strokeDasharray={[4, 3]}
+      />
+    );
+  }
+  const path = toSvgPath(geometry, projection);
+  return (
+    <G fill="none" strokeLinejoin="round">
+      <Path
+        d={path}
+        fill={fill && isAreaGeometry(geometry) ? fill : 'none'}
+        fillOpacity={0.75}
+        fillRule="evenodd"
+        stroke={casing}
+        strokeWidth={5}
+      />
+      <Path
+        d={path}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+      />
+    </G>
+  );
+}
+
+export function MiniMapDrawing({
+  object,
+  previousGeometry,
+  neighbors,
+  projection,
+  size,
+}: MiniMapDrawingProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  const { geometry } = object;
+  const context: MapStyleContext = {
+    theme,
+    isSatellite: false,
+    fillOpacity: 0.55,
+    standColoring: 'type',
+    currentYear: dayjs().year(),
+  };
+  const shapes = neighbors
+    .filter((neighbor) => neighbor.geometry.type !== 'Point')
+    .map((neighbor) => ({ neighbor, ...getShapeStyle(neighbor, context) }))
+    .sort((first, second) => first.zIndex - second.zIndex);
+  const icon = MAP_ICONS[getObjectPointIcon(object)];
+  const point =
+    geometry.type === 'Point' ? projection.project(geometry.coordinates) : null;
+
+  return (
+    <>
+      <Svg width={size.width} height={size.height}>
+        {shapes.map(
+          ({ neighbor, fillColor, strokeColor, strokeWidth, isDashed }) => (
+            <Path
+              key={neighbor.id}
+              d={toSvgPath(neighbor.geometry, projection)}
+              fill={isAreaGeometry(neighbor.geometry) ? fillColor : 'none'}
+              fillRule="evenodd"
+              stroke={strokeColor}
+              strokeOpacity={0.7}
+              strokeWidth={strokeWidth * 0.8}
+              strokeLinejoin="round"
+              strokeDasharray={isDashed ? DASH_PATTERN : undefined}
+            />
+          ),
+        )}
+        {!point && (
+          <CasedOutline
+            geometry={geometry}
+            projection={projection}
+            color={theme.map.selectionOutline}
+            fill={theme.map.selection}
+          />
+        )}
+        {previousGeometry && (
+          <CasedOutline
+            geometry={previousGeometry}
+            projection={projection}
+            color={theme.map.invalid}
+            isDashed
+          />
+        )}
+      </Svg>
+      {point && (
+        <Image
+          source={icon.source}
+          style={[
+            styles.icon,
+            {
+              left: point[0] - icon.size / 2,
+              top: point[1] - icon.size / 2,
+              width: icon.size,
+              height: icon.size,
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

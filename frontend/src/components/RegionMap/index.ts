@@ -1,0 +1,2 @@
+export { MapChip } from './MapChip';
+export { RegionMap } from './RegionMap';

@@ -1,0 +1,1 @@
+export { ScaleBar } from './ScaleBar';

@@ -1,0 +1,4 @@
+export * from './legend';
+export * from './mapScene';
+export * from './objectStyle';
+export * from './standClasses';

@@ -1,0 +1,3 @@
+export * from './createMapContentLoader';
+export * from './fitShapes';
+export * from './types';

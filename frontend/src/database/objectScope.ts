@@ -1,0 +1,42 @@
+import type { ObjectType } from '@standbook/domain';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+
+import { IS_NOT_DELETED } from './documentQueries';
+import { documents } from './schema';
+
+export type ObjectStatus = 'active' | 'archived' | 'deleted';
+
+/** The objects that a user sees after filters and read permissions. */
+export interface ObjectScope {
+  regionId: string;
+  /** An empty list matches nothing. */
+  types: ObjectType[];
+  /** User ids. An empty list matches every author. */
+  createdBy: string[];
+  status: ObjectStatus;
+}
+
+function matchStatus(status: ObjectStatus): SQL | undefined {
+  return status === 'deleted'
+    ? eq(documents.deleted, true)
+    : and(IS_NOT_DELETED, eq(documents.archived, status === 'archived'));
+}
+
+/** Omits the region, as the `filter` of `matchObjectsInBounds` must. */
+export function matchObjectFilters(scope: ObjectScope): SQL | undefined {
+  return and(
+    inArray(documents.objectType, scope.types),
+    scope.createdBy.length > 0
+      ? inArray(documents.createdBy, scope.createdBy)
+      : undefined,
+    matchStatus(scope.status),
+  );
+}
+
+export function matchObjectScope(scope: ObjectScope): SQL | undefined {
+  return and(
+    eq(documents.regionId, scope.regionId),
+    eq(documents.entity, 'geoObject'),
+    matchObjectFilters(scope),
+  );
+}

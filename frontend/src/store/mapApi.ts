@@ -1,0 +1,34 @@
+import type { Bounds, GeoObject } from '@standbook/domain';
+
+import {
+  createMapContentLoader,
+  listObjectsInBounds,
+  type MapContent,
+  type MapContentRequest,
+  type ObjectScope,
+} from '../database';
+import { localApi } from './localApi';
+
+const loadMapContent = createMapContentLoader();
+
+export const { useGetMapContentQuery, useListObjectsInBoundsQuery } =
+  localApi.injectEndpoints({
+    endpoints: (build) => ({
+      getMapContent: build.query<MapContent, MapContentRequest>({
+        query: (request) => (reader) => loadMapContent(reader, request),
+        providesTags: ['geoObject'],
+        // The loader already reuses unchanged objects, without comparing vertices.
+        structuralSharing: false,
+      }),
+      listObjectsInBounds: build.query<
+        GeoObject[],
+        { scope: ObjectScope; bounds: Bounds; limit: number }
+      >({
+        query:
+          ({ scope, bounds, limit }) =>
+          (reader) =>
+            listObjectsInBounds(reader, scope, bounds, limit),
+        providesTags: ['geoObject'],
+      }),
+    }),
+  });
