@@ -36,6 +36,11 @@ export function toDomainError(status: number, error: unknown): DomainError {
   );
 }
 
+/** True for the errors that a request is expected to fail with. */
+export function isApiError(error: unknown): boolean {
+  return error instanceof NetworkError || error instanceof DomainError;
+}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof DomainError && codes.includes(error.code);
 }

@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@standbook/domain';
 import axios, {
   isAxiosError,
   type AxiosInstance,
@@ -18,7 +19,7 @@ export interface HttpClientOptions {
   adapter?: CreateAxiosDefaults['adapter'];
 }
 
-const DEFAULT_TIMEOUT_MS = 30_000;
+export const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** A weak mobile signal. */
 const SLOWEST_BYTES_PER_MS = 15;
@@ -29,7 +30,7 @@ export function getTransferTimeoutMs(byteCount: number): number {
 }
 
 export function getHeader(response: AxiosResponse, name: string): string {
-  const value: unknown = response.headers[name];
+  const value: unknown = response.headers[name.toLowerCase()];
   if (typeof value !== 'string') {
     throw new NetworkError(`The response lacks the header ${name}.`);
   }
@@ -92,7 +93,7 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   http.interceptors.response.use(
     (response) => {
       // A captive portal answers 200 too, but without this header.
-      getHeader(response, 'server-time');
+      getHeader(response, SERVER_TIME_HEADER);
       return response;
     },
     (error: unknown) => {

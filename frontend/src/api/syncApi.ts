@@ -1,7 +1,17 @@
-import { LIMITS } from '@standbook/domain';
+import {
+  LIMITS,
+  LONG_POLL_TIMEOUT_MS,
+  PULL_HEADERS,
+  SERVER_TIME_HEADER,
+} from '@standbook/domain';
 import type { AxiosInstance } from 'axios';
 
-import { getHeader, getTransferTimeoutMs, type ApiSchemas } from './httpClient';
+import {
+  DEFAULT_TIMEOUT_MS,
+  getHeader,
+  getTransferTimeoutMs,
+  type ApiSchemas,
+} from './httpClient';
 import type { operations } from './schema.generated';
 
 export type PullQuery = NonNullable<operations['pull']['parameters']['query']>;
@@ -28,7 +38,6 @@ export interface SyncApi {
   ): Promise<SyncPosition>;
 }
 
-const LONG_POLL_TIMEOUT_MS = 70_000;
 const PULL_COMPRESSION_RATIO = 3;
 
 export function createSyncApi(http: AxiosInstance): SyncApi {
@@ -44,12 +53,12 @@ export function createSyncApi(http: AxiosInstance): SyncApi {
       });
       return {
         documentsJson: response.data,
-        cursor: getHeader(response, 'sync-cursor'),
-        hasMore: getHeader(response, 'sync-has-more') === 'true',
-        isReset: getHeader(response, 'sync-reset') === 'true',
-        epoch: getHeader(response, 'sync-epoch'),
-        sequence: Number(getHeader(response, 'sync-sequence')),
-        serverTime: Number(getHeader(response, 'server-time')),
+        cursor: getHeader(response, PULL_HEADERS.cursor),
+        hasMore: getHeader(response, PULL_HEADERS.hasMore) === 'true',
+        isReset: getHeader(response, PULL_HEADERS.isReset) === 'true',
+        epoch: getHeader(response, PULL_HEADERS.epoch),
+        sequence: Number(getHeader(response, PULL_HEADERS.sequence)),
+        serverTime: Number(getHeader(response, SERVER_TIME_HEADER)),
       };
     },
     async push(request, signal) {
@@ -70,7 +79,7 @@ export function createSyncApi(http: AxiosInstance): SyncApi {
     async waitForChange(query, signal) {
       const response = await http.get<SyncPosition>('/sync/wait', {
         params: query,
-        timeout: LONG_POLL_TIMEOUT_MS,
+        timeout: LONG_POLL_TIMEOUT_MS + DEFAULT_TIMEOUT_MS,
         signal,
       });
       return response.data;

@@ -11,7 +11,6 @@ const EXTENSION_BY_MIME_TYPE: Partial<Record<string, string>> = {
   'application/pdf': '.pdf',
   'image/jpeg': '.jpg',
   'image/png': '.png',
-  'image/webp': '.webp',
 };
 
 /** The row follows the file, so a row never names a partly written file. */

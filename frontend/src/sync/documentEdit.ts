@@ -3,7 +3,7 @@ import type { AnyDocument, DocumentDraft } from '@standbook/domain';
 /** Computes a draft from the current document, inside the commit's transaction. */
 export interface DocumentUpdate {
   id: string;
-  update(current: AnyDocument): DocumentDraft;
+  update: (current: AnyDocument) => DocumentDraft;
 }
 
 export type DocumentEdit = DocumentDraft | DocumentUpdate;

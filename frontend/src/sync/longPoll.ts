@@ -1,5 +1,8 @@
-import type { SyncApi, SyncPosition } from '../api';
+import { isSamePosition } from '@standbook/domain';
+
+import { isApiError, type SyncPosition } from '../api';
 import { getBackoffMs } from './backoff';
+import type { SyncContext } from './syncContext';
 
 export interface LongPoll {
   /** Watches `companyId` from `position` on. Does nothing if it already does. */
@@ -12,7 +15,7 @@ export interface LongPoll {
  * requests a sync after a delay; that sync reports the failure or watches again.
  */
 export function createLongPoll(
-  api: SyncApi,
+  { api, reportError }: SyncContext,
   requestSync: () => void,
 ): LongPoll {
   const controllersByCompanyId = new Map<string, AbortController>();
@@ -26,12 +29,12 @@ export function createLongPoll(
   ): Promise<void> {
     let position = startPosition;
     while (!signal.aborted) {
-      const next = await api.waitForChange({ companyId, ...position }, signal);
+      const next = await api.sync.waitForChange(
+        { companyId, ...position },
+        signal,
+      );
       failureCount = 0;
-      if (
-        next.sequence !== position.sequence ||
-        next.epoch !== position.epoch
-      ) {
+      if (!isSamePosition(next, position)) {
         requestSync();
       }
       position = next;
@@ -45,15 +48,20 @@ export function createLongPoll(
       }
       const controller = new AbortController();
       controllersByCompanyId.set(companyId, controller);
-      pollCompany(companyId, position, controller.signal).catch(() => {
-        if (controller.signal.aborted) {
-          return;
-        }
-        controllersByCompanyId.delete(companyId);
-        failureCount += 1;
-        clearTimeout(retryTimer);
-        retryTimer = setTimeout(requestSync, getBackoffMs(failureCount));
-      });
+      pollCompany(companyId, position, controller.signal).catch(
+        (error: unknown) => {
+          if (!isApiError(error)) {
+            reportError(error);
+          }
+          if (controller.signal.aborted) {
+            return;
+          }
+          controllersByCompanyId.delete(companyId);
+          failureCount += 1;
+          clearTimeout(retryTimer);
+          retryTimer = setTimeout(requestSync, getBackoffMs(failureCount));
+        },
+      );
     },
     stop() {
       clearTimeout(retryTimer);

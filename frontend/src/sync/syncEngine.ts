@@ -41,6 +41,7 @@ async function pruneAcknowledgedWork(context: SyncContext): Promise<void> {
 /** Decides when to sync. Files have their own worker, so they never delay edits. */
 export function createSyncEngine(context: SyncContext): SyncEngine {
   let isStarted = false;
+  let stopCount = 0;
   let hasSynced = false;
   let isCompanyListStale = true;
 
@@ -61,7 +62,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     ...workerOptions,
     task: ({ signal }) => uploadReadyAttachments(context, signal),
   });
-  const longPoll = createLongPoll(context.api.sync, requestSync);
+  const longPoll = createLongPoll(context, requestSync);
 
   function requestSync(): void {
     if (isStarted) {
@@ -107,8 +108,6 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       void publisher.refresh();
     }
   });
-
-  let stopCount = 0;
 
   return {
     getStatus: publisher.getStatus,

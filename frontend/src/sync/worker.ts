@@ -1,6 +1,6 @@
 import { DomainError } from '@standbook/domain';
 
-import { NetworkError } from '../api';
+import { isApiError, NetworkError } from '../api';
 import { getBackoffMs } from './backoff';
 import type { SyncFacts } from './syncStatus';
 
@@ -50,9 +50,7 @@ export function createWorker(options: WorkerOptions): Worker {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function recordFailure(error: unknown): void {
-    const isExpected =
-      error instanceof NetworkError || error instanceof DomainError;
-    if (!isExpected && failureCount === 0) {
+    if (!isApiError(error) && failureCount === 0) {
       options.reportError(error);
     }
     failure = classifyFailure(error);
