@@ -1,3 +1,4 @@
+export * from './childObjectQueries';
 export * from './documentQueries';
 export * from './documentWrites';
 export * from './localDatabase';
@@ -10,3 +11,4 @@ export * from './schema';
 export * from './settings';
 export * from './spatialGrid';
 export * from './storageError';
+export * from './tableQueries';

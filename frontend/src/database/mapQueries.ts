@@ -21,6 +21,7 @@ import type { DatabaseReader } from './localDatabase';
 import {
   matchObjectFilters,
   matchObjectScope,
+  matchSearchText,
   type ObjectScope,
 } from './objectScope';
 import { documents } from './schema';
@@ -92,12 +93,7 @@ export async function searchObjects(
   const rows = await reader
     .select({ body: documents.body })
     .from(documents)
-    .where(
-      and(
-        matchObjectScope(scope),
-        sql`instr(${documents.searchKey}, ${searchKey}) > 0`,
-      ),
-    )
+    .where(and(matchObjectScope(scope), matchSearchText(text)))
     .orderBy(
       desc(sql`${documents.searchKey} = ${searchKey}`),
       documents.sortKey,

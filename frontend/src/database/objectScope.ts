@@ -1,5 +1,5 @@
-import type { ObjectType } from '@standbook/domain';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { createSearchKey, type ObjectType } from '@standbook/domain';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { IS_NOT_DELETED } from './documentQueries';
 import { documents } from './schema';
@@ -39,4 +39,9 @@ export function matchObjectScope(scope: ObjectScope): SQL | undefined {
     eq(documents.entity, 'geoObject'),
     matchObjectFilters(scope),
   );
+}
+
+/** Matches names that contain `text`, whatever their case and accents. */
+export function matchSearchText(text: string): SQL {
+  return sql`instr(${documents.searchKey}, ${createSearchKey(text)}) > 0`;
 }
