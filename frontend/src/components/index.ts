@@ -22,6 +22,7 @@ export * from './NewObjectSheet';
 export * from './MapLegend';
 export * from './MiniMap';
 export * from './Notice';
+export * from './ObjectPage';
 export * from './ObjectRow';
 export * from './OptionList';
 export * from './OverlayProvider';

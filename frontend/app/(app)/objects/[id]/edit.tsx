@@ -1,0 +1,1 @@
+export { ObjectEditScreen as default } from '../../../../src/features/objects/screens/ObjectEditScreen';

@@ -1,0 +1,1 @@
+export { ObjectHistoryScreen as default } from '../../../../src/features/objects/screens/ObjectHistoryScreen';

@@ -1,0 +1,1 @@
+export { ObjectDetailScreen as default } from '../../../../src/features/objects/screens/ObjectDetailScreen';

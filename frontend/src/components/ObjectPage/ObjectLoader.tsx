@@ -1,0 +1,41 @@
+import type { GeoObject } from '@standbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDocument, usePermissions } from '../../store';
+import { Screen } from '../Screen';
+import { DeniedState, EmptyState, ErrorState, LoadingState } from '../States';
+
+interface ObjectLoaderProps {
+  objectId: string;
+  /** The permission on the object's type that the screen needs. */
+  action?: 'r' | 'u';
+  /** Returns a whole screen. It is called again whenever the object changes. */
+  children: (object: GeoObject) => ReactElement;
+}
+
+/** Shows the loading, error, missing and denied screens of any route about one object. */
+export function ObjectLoader({
+  objectId,
+  action = 'r',
+  children,
+}: ObjectLoaderProps): ReactElement {
+  const { t } = useTranslation('objects');
+  const { can } = usePermissions();
+  const { data: object, isError, refetch } = useDocument('geoObject', objectId);
+  if (object && can(object.type, action)) return children(object);
+
+  function renderState(): ReactElement {
+    if (object) return <DeniedState />;
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (object === undefined) return <LoadingState />;
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('detail.missingTitle')}
+        message={t('detail.missingMessage')}
+      />
+    );
+  }
+
+  return <Screen title={t('detail.title')}>{renderState()}</Screen>;
+}

@@ -1,0 +1,88 @@
+import {
+  getGeometryKind,
+  isActiveObject,
+  type GeoObject,
+} from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverflowMenu, type SheetAction } from '../ActionSheet';
+import { useObjectActions } from '../hooks/useObjectActions';
+import { usePermissionGuard } from '../hooks/usePermissionGuard';
+import { RenameSheet } from './RenameSheet';
+
+const GEOMETRY_ACTIONS = {
+  area: { labelKey: 'action.editOutline', icon: 'mci:vector-polyline-edit' },
+  line: { labelKey: 'action.editLine', icon: 'mci:vector-polyline-edit' },
+  point: { labelKey: 'action.move', icon: 'move-outline' },
+} as const;
+
+export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
+  const { t } = useTranslation(['objects', 'common']);
+  const router = useRouter();
+  const checkPermission = usePermissionGuard();
+  const { archiveObjects, deleteObjects } = useObjectActions();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { labelKey, icon } = GEOMETRY_ACTIONS[getGeometryKind(object.geometry)];
+
+  async function deleteAndLeave(): Promise<void> {
+    if ((await deleteObjects([object.id])) && router.canGoBack()) router.back();
+  }
+
+  const editActions: SheetAction[] = [
+    {
+      label: t('common:rename'),
+      icon: 'text-outline',
+      onPress: () => {
+        setIsRenaming(checkPermission([object.type], 'u'));
+      },
+    },
+    {
+      label: t(labelKey),
+      icon,
+      onPress: () => {
+        if (checkPermission([object.type], 'u'))
+          router.push(`/draw?objectId=${object.id}`);
+      },
+    },
+    {
+      label: t('action.archive'),
+      icon: 'archive-outline',
+      onPress: () => archiveObjects([object.id]),
+    },
+  ];
+  const historyAction: SheetAction = {
+    label: t('action.history'),
+    icon: 'time-outline',
+    onPress: () => {
+      router.push(`/objects/${object.id}/history`);
+    },
+  };
+  const deleteAction: SheetAction = {
+    label: t('common:delete'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: deleteAndLeave,
+  };
+
+  return (
+    <>
+      <OverflowMenu
+        title={object.name}
+        actions={[
+          ...(isActiveObject(object) ? editActions : []),
+          historyAction,
+          ...(object.deleted ? [] : [deleteAction]),
+        ]}
+      />
+      {isRenaming && (
+        <RenameSheet
+          object={object}
+          onClose={() => {
+            setIsRenaming(false);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { isActiveObject, TERMS, type GeoObject } from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../locales';
+import { useDocument } from '../../store';
+import { Button } from '../Button';
+import { useObjectActions } from '../hooks/useObjectActions';
+import { usePermissionGuard } from '../hooks/usePermissionGuard';
+import { useShowOnMap } from '../hooks/useShowOnMap';
+import { MiniMap } from '../MiniMap';
+import { PhotosCard } from '../Photos';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { ExtraDetailsCard } from './ExtraDetailsCard';
+import { ObjectFigures } from './ObjectFigures';
+import { ObjectMenu } from './ObjectMenu';
+import { ObjectNotices } from './ObjectNotices';
+import { RecordCard } from './RecordCard';
+import { ChildrenCard, ParentCard } from './RelationCards';
+
+interface ObjectPageProps {
+  object: GeoObject;
+  /** The cards between the figures and the photos, usually `AttributeCards` first. */
+  children: ReactNode;
+  /** A filled button beside Edit, shown while the object is active. */
+  mainAction?: ReactNode;
+}
+
+/** The frame of every object's detail page. */
+export function ObjectPage({
+  object,
+  children,
+  mainAction,
+}: ObjectPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const router = useRouter();
+  const showOnMap = useShowOnMap();
+  const checkPermission = usePermissionGuard();
+  const { restoreObjects } = useObjectActions();
+  const { data: region } = useDocument('region', object.regionId);
+  const subtitle = [TERMS[language].objectType[object.type], region?.name]
+    .filter(Boolean)
+    .join(' · ');
+
+  function openForm(): void {
+    if (checkPermission([object.type], 'u'))
+      router.push(`/objects/${object.id}/edit`);
+  }
+
+  const footer = isActiveObject(object) ? (
+    <Row>
+      <Button
+        variant={mainAction ? 'outline' : 'filled'}
+        icon="create-outline"
+        label={t('edit')}
+        onPress={openForm}
+      />
+      {mainAction}
+    </Row>
+  ) : (
+    <Button
+      icon="arrow-undo-outline"
+      label={t('restore')}
+      onPress={() => restoreObjects([object.id])}
+    />
+  );
+
+  return (
+    <Screen
+      title={object.name}
+      subtitle={subtitle}
+      actions={<ObjectMenu object={object} />}
+      footer={footer}
+    >
+      <ObjectNotices object={object} />
+      <MiniMap
+        object={object}
+        onPress={
+          object.deleted
+            ? undefined
+            : () => showOnMap([object.id], object.regionId)
+        }
+      />
+      <ObjectFigures object={object} />
+      {children}
+      <PhotosCard object={object} />
+      <ParentCard object={object} />
+      <ChildrenCard object={object} />
+      <ExtraDetailsCard object={object} />
+      <RecordCard object={object} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { GeoObject } from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  showToast,
+  useObjectEdit,
+  useUnsavedChangesGuard,
+  useZodForm,
+} from '../../../components';
+import {
+  applyFormValues,
+  createFormSchema,
+  getFormValues,
+} from '../lib/objectForm';
+
+interface ObjectFormState {
+  control: Control;
+  isSaving: boolean;
+  submit: () => Promise<void>;
+  areSecondaryFieldsShown: boolean;
+  showSecondaryFields: () => void;
+}
+
+export function useObjectForm(object: GeoObject): ObjectFormState {
+  const { t } = useTranslation('objects');
+  const router = useRouter();
+  const { original, saveObject } = useObjectEdit(object);
+  const schema = useMemo(
+    () => createFormSchema(original.type),
+    [original.type],
+  );
+  const { control, handleSubmit, formState } = useZodForm(
+    schema,
+    getFormValues(original),
+  );
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const [areSecondaryFieldsShown, setAreSecondaryFieldsShown] = useState(false);
+
+  const submit = handleSubmit(
+    async (values) => {
+      if (!(await saveObject(applyFormValues(original, values)))) return;
+      allowLeaving();
+      if (router.canGoBack()) router.back();
+      else router.replace(`/objects/${object.id}`);
+    },
+    // The invalid field may be scrolled out of view.
+    () => {
+      showToast({ message: t('form.invalid'), tone: 'danger' });
+    },
+  );
+
+  return {
+    control,
+    isSaving: formState.isSubmitting,
+    submit,
+    areSecondaryFieldsShown,
+    showSecondaryFields: () => {
+      setAreSecondaryFieldsShown(true);
+    },
+  };
+}

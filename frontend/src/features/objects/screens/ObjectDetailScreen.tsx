@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AttributeCards, ObjectLoader, ObjectPage } from '../../../components';
+
+export function ObjectDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return (
+    <ObjectLoader objectId={id}>
+      {(object) => (
+        <ObjectPage object={object}>
+          <AttributeCards object={object} />
+        </ObjectPage>
+      )}
+    </ObjectLoader>
+  );
+}
