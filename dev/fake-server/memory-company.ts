@@ -1,5 +1,6 @@
 import {
   canReadDocument,
+  createChangeSet,
   createMemoryReader,
   createPushResult,
   DomainError,
@@ -52,21 +53,19 @@ export class MemoryCompany {
   }
 
   /** Writes `drafts` as the server itself, on top of the current revisions. */
-  writeDocuments(
+  async writeDocuments(
     drafts: DocumentDraft[],
     userId: string | null = null,
   ): Promise<void> {
-    return this.applyChangeSet(
-      { kind: 'system', userId },
+    const changeSet = await createChangeSet(
+      createMemoryReader(this.listDocuments()),
+      drafts,
       {
         id: randomUUID(),
         editedAt: new Date().toISOString(),
-        changes: drafts.map((document) => ({
-          baseRev: this.findDocument(document.id)?.rev ?? null,
-          document,
-        })),
       },
     );
+    await this.applyChangeSet({ kind: 'system', userId }, changeSet);
   }
 
   async pushChangeSet(

@@ -3,6 +3,7 @@ export * from './cartography';
 export * from './changes';
 export * from './documents';
 export * from './errors';
+export * from './escape-html';
 export * from './geometry';
 export * from './labels';
 export * from './limits';

@@ -2,6 +2,7 @@ export * from './build-document';
 export * from './change-set';
 export * from './check-change-set';
 export * from './company-setup';
+export * from './create-change-set';
 export * from './document-reader';
 export * from './memory-reader';
 export * from './plan';

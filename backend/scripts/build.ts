@@ -1,0 +1,16 @@
+import { buildSync } from 'esbuild';
+import { dependencies } from '../package.json';
+import { PACKAGE_DIRECTORY } from '../src/paths';
+
+// The bundle holds src/ and domain/. Dependencies load from node_modules.
+buildSync({
+  absWorkingDir: PACKAGE_DIRECTORY,
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  sourcemap: true,
+  logLevel: 'info',
+});

@@ -1,0 +1,70 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { PACKAGE_DIRECTORY } from '../paths';
+
+function integerSchema(
+  min: number,
+  max: number,
+  defaultValue: number,
+): z.ZodType<number> {
+  return z.coerce.number().int().min(min).max(max).default(defaultValue);
+}
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_POOL_SIZE: integerSchema(2, 1000, 20),
+  JWT_SECRET: z.string().min(32),
+  BCRYPT_COST: integerSchema(4, 16, 12),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: integerSchema(0, 65_535, 3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  CORS_ORIGINS: z.string().default(''),
+  TRUSTED_PROXY_COUNT: integerSchema(0, 10, 0),
+  AUTH_RATE_LIMIT: integerSchema(1, 1_000_000, 30),
+  MEDIA_DIRECTORY: z.string().default('storage/media'),
+  JOB_POLL_INTERVAL_MS: integerSchema(10, 60_000, 1000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
+
+const configSchema = environmentSchema.transform((values) => ({
+  databaseUrl: values.DATABASE_URL,
+  databasePoolSize: values.DATABASE_POOL_SIZE,
+  jwtSecret: values.JWT_SECRET,
+  bcryptCost: values.BCRYPT_COST,
+  smtpUrl: values.SMTP_URL,
+  mailFrom: values.MAIL_FROM,
+  host: values.HOST,
+  port: values.PORT,
+  publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
+  corsOrigins: values.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
+  trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+  authRateLimit: values.AUTH_RATE_LIMIT,
+  mediaDirectory: path.resolve(PACKAGE_DIRECTORY, values.MEDIA_DIRECTORY),
+  jobPollIntervalMs: values.JOB_POLL_INTERVAL_MS,
+  logLevel: values.LOG_LEVEL,
+}));
+
+/** `.env.example` describes each setting. */
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Throws one error that lists every problem. An empty variable counts as unset. */
+export function loadConfig(environment: Environment): Config {
+  const result = configSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value),
+    ),
+    { error: ({ input }) => (input === undefined ? 'Required' : undefined) },
+  );
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      (issue) => `  ${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new Error(['Invalid configuration:', ...problems].join('\n'));
+  }
+  return result.data;
+}

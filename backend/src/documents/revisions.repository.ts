@@ -1,0 +1,63 @@
+import type {
+  AnyDocument,
+  DocumentChange,
+  RevisionEntry,
+} from '@standbook/domain';
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import { splitIntoBatches } from '../database/bulk-insert';
+import type { Executor, Transaction } from '../database/database';
+import { revisions } from '../database/schema';
+import { parseBody, serialiseBody } from './documents.repository';
+
+export async function insertRevisions(
+  transaction: Transaction,
+  changes: DocumentChange[],
+  sequence: number,
+): Promise<void> {
+  const rows = changes.map(({ baseRev, next }) => ({
+    companyId: next.companyId,
+    documentId: next.id,
+    sequence,
+    rev: next.rev,
+    baseRev,
+    ...serialiseBody(next),
+  }));
+  for (const batch of splitIntoBatches(rows)) {
+    await transaction.insert(revisions).values(batch);
+  }
+}
+
+/** Lists the latest arrival first. */
+export function listRevisionEntries(
+  executor: Executor,
+  companyId: string,
+  documentIds: string[],
+): Promise<RevisionEntry[]> {
+  const { documentId, rev, baseRev, sequence, sizeBytes } = revisions;
+  return executor
+    .select({ documentId, rev, baseRev, sequence, sizeBytes })
+    .from(revisions)
+    .where(
+      and(eq(revisions.companyId, companyId), inArray(documentId, documentIds)),
+    )
+    .orderBy(desc(sequence));
+}
+
+export async function listRevisionDocuments(
+  executor: Executor,
+  companyId: string,
+  documentId: string,
+  revs: string[],
+): Promise<AnyDocument[]> {
+  const rows = await executor
+    .select({ body: revisions.body })
+    .from(revisions)
+    .where(
+      and(
+        eq(revisions.companyId, companyId),
+        eq(revisions.documentId, documentId),
+        inArray(revisions.rev, revs),
+      ),
+    );
+  return rows.map((row) => parseBody(row));
+}

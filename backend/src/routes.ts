@@ -1,0 +1,15 @@
+import { AUTH_ROUTES } from './auth/auth.routes';
+import { DOCUMENT_ROUTES } from './documents/documents.routes';
+import { HEALTH_ROUTES } from './health/health.routes';
+import type { Route } from './http/route';
+import { MEDIA_ROUTES } from './media/media.routes';
+import { SYNC_ROUTES } from './sync/sync.routes';
+
+/** Every route of the API. Both Express and the OpenAPI file are built from it. */
+export const ROUTES: Route[] = [
+  ...AUTH_ROUTES,
+  ...DOCUMENT_ROUTES,
+  ...HEALTH_ROUTES,
+  ...MEDIA_ROUTES,
+  ...SYNC_ROUTES,
+];

@@ -1,0 +1,62 @@
+// The child process of dev/backend-process: the real server, plus the operations
+// that have no route. The first message from the parent holds the settings.
+import { once } from 'node:events';
+import {
+  updateLicence,
+  type LicenceFields,
+} from '../src/companies/companies.service';
+import type { Environment } from '../src/config/config';
+import type { AppContext } from '../src/context';
+import { addMember, type NewMember } from '../src/members/members.service';
+import { rotateEpoch } from '../src/sync/sync.repository';
+import { startTestServer, type TestServer } from './test-server';
+
+type Command =
+  | { name: 'start'; environment: Environment }
+  | { name: 'addMember'; member: NewMember }
+  | { name: 'updateLicence'; companyId: string; fields: LicenceFields }
+  | { name: 'rotateEpoch' };
+
+let server: TestServer | undefined;
+
+function getContext(): AppContext {
+  if (!server) {
+    throw new Error('The command "start" must come first');
+  }
+  return server.context;
+}
+
+async function runCommand(command: Command): Promise<unknown> {
+  switch (command.name) {
+    case 'start':
+      server = await startTestServer(command.environment);
+      return server.url;
+    case 'addMember':
+      return addMember(getContext(), command.member);
+    case 'updateLicence':
+      return updateLicence(getContext(), command.companyId, command.fields);
+    case 'rotateEpoch':
+      return rotateEpoch(getContext().database);
+  }
+}
+
+async function closeOnDisconnect(): Promise<void> {
+  await once(process, 'disconnect');
+  await server?.close();
+  process.exit();
+}
+
+process.on('message', ({ id, command }: { id: number; command: Command }) => {
+  runCommand(command).then(
+    (result) => process.send?.({ id, result }),
+    (error: Error & { code?: string }) =>
+      process.send?.({
+        id,
+        error: { message: error.message, code: error.code },
+      }),
+  );
+});
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.on(signal, () => process.connected && process.disconnect());
+}
+void closeOnDisconnect();

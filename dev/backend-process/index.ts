@@ -1,0 +1,1 @@
+export { startBackendProcess, type BackendProcess } from './backend-process';
