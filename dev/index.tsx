@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { App } from '@standbook/frontend/src/App';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
@@ -11,6 +12,8 @@ import { createPreviewServices } from './preview/createPreviewServices';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });
+
+window.openPath = (path) => router.navigate(path);
 
 const services = createPreviewServices(window.previewConfig ?? {});
 

@@ -13,6 +13,8 @@ declare global {
     previewConfig?: PreviewConfig;
     /** Drives the stand-ins from a test or the browser console. */
     fakeDevices: FakeDevices;
+    /** Navigates like a deep link, without reloading the page. */
+    openPath: (path: string) => void;
     /** Provided by a test through Playwright's `exposeFunction`. */
     renderPdfAsBase64?: (html: string) => Promise<string>;
   }
