@@ -10,9 +10,9 @@ import { View } from 'react-native';
 import { usePermissions } from '../../store';
 import { useStyles } from '../../theme';
 import { Button } from '../Button';
+import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { showToast } from '../Toast';
 import { createStyles } from './NewObjectSheet.styles';
 import { ObjectTypeTile } from './ObjectTypeTile';
 
@@ -35,16 +35,14 @@ export function NewObjectSheet({
   isOpen,
   onClose,
 }: NewObjectSheetProps): ReactElement {
-  const { t } = useTranslation(['drawing', 'errors']);
+  const { t } = useTranslation('drawing');
   const styles = useStyles(createStyles);
   const router = useRouter();
   const { can } = usePermissions();
+  const checkPermission = usePermissionGuard();
 
   function openDrawing(type?: ObjectType): void {
-    if (type && !can(type, 'c')) {
-      showToast({ message: t('errors:PERMISSION_DENIED'), tone: 'danger' });
-      return;
-    }
+    if (type && !checkPermission([type], 'c')) return;
     onClose();
     router.push({ pathname: '/draw', params: type ? { type } : {} });
   }

@@ -99,13 +99,4 @@ export const drawing = {
     cutOut: 'Ausschneiden und speichern',
     keep: 'Mit Überschneidung speichern',
   },
-  restriction: {
-    none: 'Diese Fläche wird eingeschränkt',
-    title_one: 'Diese Fläche und 1 Objekt darauf werden eingeschränkt',
-    title_other:
-      'Diese Fläche und {{count}} Objekte darauf werden eingeschränkt',
-    consequence:
-      'Dort können nur Grenzkontrollen, Aufnahmen und die Pflege jagdlicher Einrichtungen geplant werden.',
-    road: 'Ein als Waldweg gezeichneter Weg schränkt nichts ein.',
-  },
 };

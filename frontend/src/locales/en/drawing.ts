@@ -95,12 +95,4 @@ export const drawing = {
     cutOut: 'Cut out and save',
     keep: 'Save with overlap',
   },
-  restriction: {
-    none: 'This area will be restricted',
-    title_one: 'This area and 1 object in it will be restricted',
-    title_other: 'This area and {{count}} objects in it will be restricted',
-    consequence:
-      'Only boundary checks, surveys and hunting maintenance can be planned there.',
-    road: 'A road drawn as a forest track restricts nothing.',
-  },
 };

@@ -1,20 +1,15 @@
-import type { GeoObject, ObjectType } from '@standbook/domain';
+import type { ObjectType } from '@standbook/domain';
 
 import { localApi } from '../../../store';
 import {
   checkPlacement,
   countObjectsByType,
-  listNeighbours,
-  type NeighbourQuery,
   type PlacedObject,
   type Placement,
 } from './placement';
 
 export const drawingApi = localApi.injectEndpoints({
   endpoints: (build) => ({
-    listNeighbours: build.query<GeoObject[], NeighbourQuery>({
-      query: (query) => (reader) => listNeighbours(reader, query),
-    }),
     countObjectsByType: build.query<
       Partial<Record<ObjectType, number>>,
       string

@@ -1,16 +1,13 @@
 import {
-  containsGeometry,
   findDefaultParent,
   findStandOverlaps,
   getBounds,
   isAreaGeometry,
-  type Bounds,
   type GeoObject,
-  type Geometry,
   type ObjectType,
   type StandOverlap,
 } from '@standbook/domain';
-import { and, count, eq, ne } from 'drizzle-orm';
+import { and, count, eq, inArray, ne } from 'drizzle-orm';
 
 import {
   documents,
@@ -31,28 +28,24 @@ export interface Placement {
   parentId: string | null;
   /** A stand that the object is cut out of no longer contains it. */
   parentIdAfterCutOut: string | null;
-  /** The objects that it would restrict; `null` unless it is an inactive other area. */
-  restrictedNames: string[] | null;
 }
 
-export interface NeighbourQuery {
-  regionId: string;
-  bounds: Bounds;
-  excludedId: string | null;
-}
-
-export function listNeighbours(
+/** The active stands and sub-areas around `object`, whatever the map's filters. */
+function listNearbyAreas(
   reader: DatabaseReader,
-  { regionId, bounds, excludedId }: NeighbourQuery,
+  object: PlacedObject,
 ): Promise<GeoObject[]> {
+  const filter = and(
+    inArray(documents.objectType, ['stand', 'subArea']),
+    IS_NOT_DELETED,
+    eq(documents.archived, false),
+    ne(documents.id, object.id),
+  );
   return selectDocuments<GeoObject>(
     reader,
-    and(
-      matchObjectsInBounds(regionId, bounds),
-      IS_NOT_DELETED,
-      eq(documents.archived, false),
-      excludedId ? ne(documents.id, excludedId) : undefined,
-    ),
+    matchObjectsInBounds(object.regionId, getBounds(object.geometry), {
+      filter,
+    }),
   );
 }
 
@@ -78,11 +71,7 @@ export async function checkPlacement(
   object: PlacedObject,
 ): Promise<Placement> {
   const { geometry } = object;
-  const neighbours = await listNeighbours(reader, {
-    regionId: object.regionId,
-    bounds: getBounds(geometry),
-    excludedId: object.id,
-  });
+  const neighbours = await listNearbyAreas(reader, object);
   const overlaps =
     object.type === 'stand' && isAreaGeometry(geometry)
       ? findStandOverlaps(geometry, neighbours)
@@ -91,15 +80,11 @@ export async function checkPlacement(
   const uncutNeighbours = neighbours.filter((neighbour) =>
     overlaps.every(({ stand }) => stand !== neighbour),
   );
-  const isRestricting = object.type === 'otherArea' && !object.activeForest;
   return {
     overlaps,
     parentId,
     parentIdAfterCutOut:
       overlaps.length > 0 ? findParentId(object, uncutNeighbours) : parentId,
-    restrictedNames: isRestricting
-      ? listContainedNames(geometry, neighbours)
-      : null,
   };
 }
 
@@ -113,11 +98,4 @@ function findParentId(
     findDefaultParent(object, currentParents) ??
     findDefaultParent(object, candidates);
   return parent?.id ?? null;
-}
-
-function listContainedNames(area: Geometry, candidates: GeoObject[]): string[] {
-  if (!isAreaGeometry(area)) return [];
-  return candidates
-    .filter(({ geometry }) => containsGeometry(area, geometry))
-    .map(({ name }) => name);
 }

@@ -1,0 +1,1 @@
+export { DrawScreen as default } from '../../src/features/drawing/screens/DrawScreen';
