@@ -7,6 +7,7 @@ export * from './localApi';
 export * from './mapApi';
 export * from './mapSlice';
 export * from './preferencesSlice';
+export * from './regionDownloadApi';
 export * from './restrictionApi';
 export type { RootState } from './rootReducer';
 export * from './selectionSlice';

@@ -4,33 +4,46 @@ import { workspaceSelected } from './workspaceSlice';
 
 interface SelectionState {
   ids: string[];
+  /** True when a tap adds or removes an object instead of replacing the selection. */
+  isMultiple: boolean;
   /** True until the map has moved its camera to the selection. */
   isFocusPending: boolean;
 }
 
-const initialState: SelectionState = { ids: [], isFocusPending: false };
+const initialState: SelectionState = {
+  ids: [],
+  isMultiple: false,
+  isFocusPending: false,
+};
 
 export const selectionSlice = createSlice({
   name: 'selection',
   initialState,
   reducers: {
-    objectsSelected: (_state, { payload }: PayloadAction<string[]>) => ({
-      ids: payload,
+    objectsSelected: (_state, { payload: ids }: PayloadAction<string[]>) => ({
+      ids,
+      isMultiple: ids.length > 1,
       isFocusPending: false,
     }),
-    objectsFocused: (_state, { payload }: PayloadAction<string[]>) => ({
-      ids: payload,
+    objectsFocused: (_state, { payload: ids }: PayloadAction<string[]>) => ({
+      ids,
+      isMultiple: ids.length > 1,
       isFocusPending: true,
     }),
     focusApplied(state) {
       state.isFocusPending = false;
     },
-    selectionToggled: ({ ids }, { payload: id }: PayloadAction<string>) => ({
-      ids: ids.includes(id)
+    selectionExtended(state, { payload: ids }: PayloadAction<string[]>) {
+      state.ids = [...new Set([...state.ids, ...ids])];
+      state.isMultiple = true;
+    },
+    selectionToggled(state, { payload: id }: PayloadAction<string>) {
+      const { ids } = state;
+      state.ids = ids.includes(id)
         ? ids.filter((other) => other !== id)
-        : [...ids, id],
-      isFocusPending: false,
-    }),
+        : [...ids, id];
+      state.isMultiple = true;
+    },
     selectionCleared: () => initialState,
   },
   extraReducers: (builder) => {
@@ -38,6 +51,7 @@ export const selectionSlice = createSlice({
   },
   selectors: {
     selectSelectedIds: (state) => state.ids,
+    selectIsMultipleSelection: (state) => state.isMultiple,
     selectIsFocusPending: (state) => state.isFocusPending,
   },
 });
@@ -47,7 +61,11 @@ export const {
   objectsFocused,
   objectsSelected,
   selectionCleared,
+  selectionExtended,
   selectionToggled,
 } = selectionSlice.actions;
-export const { selectIsFocusPending, selectSelectedIds } =
-  selectionSlice.selectors;
+export const {
+  selectIsFocusPending,
+  selectIsMultipleSelection,
+  selectSelectedIds,
+} = selectionSlice.selectors;

@@ -182,6 +182,9 @@ function LoadedRegionMap({
             onPress={content.refetch}
           />
         )}
+        {content.isFilteredOut && (
+          <MapChip icon="funnel-outline" label={t('notice.filteredOut')} />
+        )}
         {content.isDetailHidden && (
           <MapChip
             icon="mci:magnify-plus-outline"

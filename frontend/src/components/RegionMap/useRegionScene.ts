@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import type { MapContent } from '../../database';
 import type { BaseMap, MapScene } from '../../platform';
 import {
+  countActiveFilters,
   NO_FILTERS,
   selectLayerSettings,
   selectMapFilters,
@@ -45,6 +46,8 @@ interface RegionScene {
   scene: MapScene;
   legend: LegendEntry[];
   isDetailHidden: boolean;
+  /** True when the filters leave nothing to show in the loaded area. */
+  isFilteredOut: boolean;
   isError: boolean;
   refetch: () => unknown;
 }
@@ -112,6 +115,11 @@ export function useRegionScene(
     scene,
     legend,
     isDetailHidden: content.isDetailHidden,
+    isFilteredOut:
+      !isDimmed &&
+      countActiveFilters(filters) > 0 &&
+      query.data !== undefined &&
+      legend.length === 0,
     isError: query.isError,
     refetch: query.refetch,
   };

@@ -1,5 +1,4 @@
 export const map = {
-  title: 'Karte',
   mapLabel: 'Karte von {{region}}',
   miniMapLabel: '{{name}} auf der Karte',
   add: 'Objekt hinzufügen',
@@ -21,7 +20,7 @@ export const map = {
     detailHidden: 'Hineinzoomen, um alles zu sehen',
     plainFallback: 'Offline: neutraler Hintergrund',
     loadFailed: 'Objekte nicht geladen. Erneut versuchen',
-    filteredOut: 'Filter blenden hier alles aus. Zurücksetzen',
+    filteredOut: 'Hier passt nichts zu den Filtern',
   },
   layers: {
     title: 'Ebenen',
@@ -108,7 +107,9 @@ export const map = {
     count_one: '{{formattedCount}} Objekt ausgewählt',
     count_other: '{{formattedCount}} Objekte ausgewählt',
     typeCount: '{{type}} × {{formattedCount}}',
-    totalArea: 'Gesamtfläche',
+    otherCount: '{{formattedCount}} weitere',
+    title: 'Auswahl',
+    restricted: 'Eingeschränkt',
     selectAll: 'Alle im Ausschnitt auswählen',
     nothingInView: 'In diesem Ausschnitt gibt es nichts auszuwählen.',
     openDetails: 'Details öffnen',
@@ -117,9 +118,7 @@ export const map = {
   screenshot: {
     title: 'Kartenbild',
     preview: 'Bild der Karte mit Maßstab und Legende',
-    preparing: 'Bild wird aufgenommen…',
-    failed: 'Das Bild konnte nicht aufgenommen werden',
-    save: 'In Fotos sichern',
+    save: 'Sichern',
     share: 'Teilen',
     saved: 'In Ihren Fotos gesichert',
     denied:

@@ -1,5 +1,4 @@
 export const map = {
-  title: 'Map',
   mapLabel: 'Map of {{region}}',
   miniMapLabel: '{{name}} on the map',
   add: 'Add an object',
@@ -21,7 +20,7 @@ export const map = {
     detailHidden: 'Zoom in to see everything',
     plainFallback: 'Offline: plain background',
     loadFailed: 'Objects could not be loaded. Try again',
-    filteredOut: 'Filters hide everything here. Clear them',
+    filteredOut: 'Nothing here matches the filters',
   },
   layers: {
     title: 'Layers',
@@ -106,7 +105,9 @@ export const map = {
     count_one: '{{formattedCount}} object selected',
     count_other: '{{formattedCount}} objects selected',
     typeCount: '{{type}} × {{formattedCount}}',
-    totalArea: 'Total area',
+    otherCount: '{{formattedCount}} more',
+    title: 'Selection',
+    restricted: 'Restricted',
     selectAll: 'Select all in view',
     nothingInView: 'There is nothing to select in this view.',
     openDetails: 'Open details',
@@ -115,9 +116,7 @@ export const map = {
   screenshot: {
     title: 'Map screenshot',
     preview: 'Picture of the map with its scale and legend',
-    preparing: 'Taking the picture…',
-    failed: 'The picture could not be taken',
-    save: 'Save to photos',
+    save: 'Save',
     share: 'Share',
     saved: 'Saved to your photos',
     denied:

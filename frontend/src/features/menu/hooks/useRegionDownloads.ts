@@ -3,23 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useRunAction } from '../../../components';
 import { useFormat } from '../../../locales';
 import {
-  localApi,
   selectSyncStatus,
   useAppSelector,
+  useListRegionDownloadsQuery,
   useSyncClient,
 } from '../../../store';
-import { listRegionDownloads, type RegionDownload } from '../../../sync';
+import type { RegionDownload } from '../../../sync';
 
 export type DownloadState = 'absent' | 'waiting' | 'running' | 'complete';
-
-const { useListRegionDownloadsQuery } = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    listRegionDownloads: build.query<RegionDownload[], void>({
-      query: () => (reader) => listRegionDownloads(reader),
-      providesTags: ['syncState', 'region'],
-    }),
-  }),
-});
 
 interface RegionDownloads {
   isLoading: boolean;

@@ -1,0 +1,36 @@
+import type { Region } from '@standbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile, Text } from '../../../components';
+import { getObjectIcon, useStyles, useTheme } from '../../../theme';
+import { useHasObjectsQuery } from '../hooks/mapScreenApi';
+import { useRegionDownload } from '../hooks/useRegionDownload';
+import { createStyles } from './EmptyRegionPrompt.styles';
+
+export function EmptyRegionPrompt({
+  region,
+}: {
+  region: Region;
+}): ReactElement | null {
+  const { t } = useTranslation('map');
+  const { objectIconColors } = useTheme();
+  const styles = useStyles(createStyles);
+  const download = useRegionDownload(region);
+  const { currentData: hasObjects } = useHasObjectsQuery(region.id);
+  if (hasObjects !== false || download?.isIncomplete !== false) return null;
+
+  return (
+    <View style={styles.prompt}>
+      <IconTile
+        icon={getObjectIcon('stand')}
+        tint={objectIconColors.stand}
+        size={56}
+      />
+      <Text variant="subheading" align="center">
+        {t('empty.prompt')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { defineStyles } from '../../../theme';
+
+export const TOP_BAR_HEIGHT = 60;
+
+export const createStyles = defineStyles((theme) => ({
+  bar: {
+    ...theme.floatingShadow,
+    minHeight: TOP_BAR_HEIGHT,
+    maxWidth: theme.sizes.maxContentWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: theme.spacing.xs,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.surface,
+  },
+  titles: { flex: 1, paddingLeft: theme.spacing.xs },
+}));

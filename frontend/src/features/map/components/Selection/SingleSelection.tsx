@@ -1,0 +1,137 @@
+import {
+  getGeometryKind,
+  type GeoObject,
+  type Position,
+} from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  FigureTile,
+  ObjectTile,
+  OverflowMenu,
+  Row,
+  SheetHeader,
+  useObjectText,
+  usePermissionGuard,
+  type SheetAction,
+} from '../../../../components';
+import { useFormat } from '../../../../locales';
+import { useRestrictions } from '../../../../store';
+import { useStyles } from '../../../../theme';
+import type { MapSelection } from '../../hooks/useMapSelection';
+import { CoveredObjects } from './CoveredObjects';
+import { GuidanceRow } from './GuidanceRow';
+import { createStyles } from './Selection.styles';
+import { StatusActions } from './StatusActions';
+
+const EDIT_LABEL_KEYS = {
+  area: 'objects:action.editOutline',
+  line: 'objects:action.editLine',
+  point: 'objects:action.move',
+} as const;
+
+interface SingleSelectionProps {
+  object: GeoObject;
+  selection: MapSelection;
+  gpsPosition?: Position;
+}
+
+export function SingleSelection({
+  object,
+  selection,
+  gpsPosition,
+}: SingleSelectionProps): ReactElement {
+  const { t } = useTranslation(['map', 'objects']);
+  const format = useFormat();
+  const styles = useStyles(createStyles);
+  const router = useRouter();
+  const checkPermission = usePermissionGuard();
+  const { describe } = useObjectText();
+  const isRestricted = useRestrictions([object.id])?.[object.id] !== undefined;
+  const geometryKind = getGeometryKind(object.geometry);
+
+  const moreActions: SheetAction[] = [
+    {
+      label: t(EDIT_LABEL_KEYS[geometryKind]),
+      icon: 'mci:vector-polyline-edit',
+      onPress() {
+        if (!checkPermission([object.type], 'u')) return;
+        router.push({ pathname: '/draw', params: { objectId: object.id } });
+      },
+    },
+    {
+      label: t('selection.start'),
+      icon: 'mci:selection-drag',
+      onPress: selection.startMultiple,
+    },
+  ];
+
+  return (
+    <>
+      <SheetHeader
+        leading={<ObjectTile object={object} size={48} />}
+        title={object.name}
+        subtitle={describe(object)}
+        onClose={selection.clear}
+      />
+      {(isRestricted || object.archived) && (
+        <View style={styles.badges}>
+          {isRestricted && (
+            <Badge
+              tone="warning"
+              icon="lock-closed"
+              label={t('selection.restricted')}
+            />
+          )}
+          {object.archived && (
+            <Badge
+              icon="archive-outline"
+              label={t('filters.statuses.archived')}
+            />
+          )}
+        </View>
+      )}
+      {geometryKind !== 'point' && (
+        <Row minItemWidth={96}>
+          {geometryKind === 'area' && (
+            <FigureTile
+              label={t('objects:figure.area')}
+              value={format.area(object.areaHa, object.areaM2)}
+            />
+          )}
+          <FigureTile
+            label={t(
+              geometryKind === 'area'
+                ? 'objects:figure.perimeter'
+                : 'objects:figure.length',
+            )}
+            value={format.metres(object.perimeterM)}
+          />
+        </Row>
+      )}
+      {gpsPosition && (
+        <GuidanceRow position={gpsPosition} geometry={object.geometry} />
+      )}
+      <CoveredObjects
+        objects={selection.coveredObjects}
+        onSelect={selection.selectObject}
+      />
+      <View style={styles.actions}>
+        <View style={styles.mainActions}>
+          <Button
+            label={t('selection.openDetails')}
+            onPress={() => router.push(`/objects/${object.id}`)}
+            style={styles.mainAction}
+          />
+          <OverflowMenu title={object.name} actions={moreActions} />
+        </View>
+        <StatusActions selection={selection} />
+      </View>
+    </>
+  );
+}
