@@ -28,7 +28,9 @@ const INITIAL_SCHEMA = `
     generation INTEGER NOT NULL,
     body TEXT NOT NULL
   );
-  CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key);
+  CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key, search_key);
+  CREATE INDEX documents_by_size ON documents (region_id, entity, area_m2);
+  CREATE INDEX documents_by_edit_time ON documents (region_id, entity, updated_at);
   CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
   CREATE INDEX documents_by_area ON documents (area_m2) WHERE area_m2 > 0;
   CREATE INDEX documents_by_owner ON documents (owner_id) WHERE owner_id IS NOT NULL;

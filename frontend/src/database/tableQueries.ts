@@ -13,7 +13,7 @@ import { documents } from './schema';
 
 const TABLE_PAGE_SIZE = 50;
 
-/** Breaks ties. Every index ends with it, so it needs no sorting step. */
+/** Breaks ties. Every index contains it. */
 const ROW_ID = sql<number>`${documents}.rowid`;
 
 const ORDERINGS = {
