@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './setUpApp';
 export type { TestDevice } from './TestDevice';
+export * from './menuActions';

@@ -1,0 +1,133 @@
+import { requestApi } from '@standbook/dev/company/account';
+import { createSqlJsDriver } from '@standbook/frontend/src/database/testing';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  confirmSignOut,
+  pressButton,
+  renameRegion,
+  setUpApp,
+  submitSignIn,
+  type TestDevice,
+  waitForSyncStatus,
+} from './support';
+import { trackConnections } from './support/trackConnections';
+
+const app = setUpApp();
+
+async function readDeviceToken({ services }: TestDevice): Promise<string> {
+  const text = await services.secureStorage.getItem('standbook.session');
+  return (JSON.parse(text ?? '') as { token: string }).token;
+}
+
+async function expectRegionNameOnServer(name: string): Promise<void> {
+  await waitFor(async () =>
+    expect(await app.company.pullDocuments('region')).toMatchObject([{ name }]),
+  );
+}
+
+describe('signing out', () => {
+  it('erases the local database when everything has been sent', async () => {
+    const { administrator } = app.company;
+    const device = await app.openDevice(administrator);
+    const deleteDatabase = jest.spyOn(device.services.sqlite, 'deleteDatabase');
+
+    await pressButton('Open menu');
+    await confirmSignOut();
+
+    await waitFor(() =>
+      expect(deleteDatabase).toHaveBeenCalledWith(
+        `standbook-${administrator.userId}.db`,
+      ),
+    );
+  });
+
+  it('revokes the token', async () => {
+    const device = await app.openDevice(app.company.administrator);
+    const session = {
+      apiUrl: app.server.url,
+      token: await readDeviceToken(device),
+    };
+
+    await pressButton('Open menu');
+    await confirmSignOut();
+
+    await waitFor(() =>
+      expect(requestApi(session, '/auth/session')).rejects.toMatchObject({
+        code: 'UNAUTHENTICATED',
+      }),
+    );
+  });
+
+  it("keeps unsent work for that user's next sign-in", async () => {
+    await app.openDevice(app.company.administrator);
+    app.setOnline(false);
+    await renameRegion('East range');
+    await confirmSignOut();
+
+    app.setOnline(true);
+    await submitSignIn(app.company.administrator);
+
+    await expectRegionNameOnServer('East range');
+  });
+
+  it("hides one user's unsent work from the next user", async () => {
+    const forester = await app.company.addMember('forester');
+    await app.openDevice(app.company.administrator);
+    app.setOnline(false);
+    await renameRegion('East range');
+    await confirmSignOut();
+
+    app.setOnline(true);
+    await submitSignIn(forester);
+
+    await screen.findByLabelText('Map of North range');
+    await waitForSyncStatus('synced');
+    await expectRegionNameOnServer('North range');
+  });
+});
+
+describe('a revoked session', () => {
+  it('returns to sign-in and sends the unsent work afterwards', async () => {
+    const device = await app.openDevice(app.company.administrator);
+    const token = await readDeviceToken(device);
+    await requestApi({ apiUrl: app.server.url, token }, '/auth/logout', {});
+    app.setOnline(false);
+    await renameRegion('East range');
+
+    app.setOnline(true);
+    await screen.findByText(/Your session has ended/);
+    await submitSignIn(app.company.administrator);
+
+    await expectRegionNameOnServer('East range');
+  });
+});
+
+describe('starting the app', () => {
+  it('ignores a session that the keychain kept through a reinstall', async () => {
+    const device = app.createDevice();
+    await device.storeSession(app.company.administrator);
+    device.services.sqlite = trackConnections(createSqlJsDriver());
+
+    device.launch();
+
+    await screen.findByLabelText('Password');
+    expect(
+      await device.services.secureStorage.getItem('standbook.session'),
+    ).toBeNull();
+  });
+
+  it('waits for a connection when the company is not on the device yet', async () => {
+    const device = app.createDevice();
+    await device.storeSession(app.company.administrator);
+    app.setOnline(false);
+    device.launch();
+    await screen.findByText(/Your company is not on this device yet/);
+
+    app.setOnline(true);
+
+    expect(
+      await screen.findByLabelText('Map of North range'),
+    ).toBeOnTheScreen();
+  });
+});
