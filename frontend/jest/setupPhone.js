@@ -24,6 +24,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+// Jest has no app manifest from which to read the link scheme.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `standbook://${path}`,
+}));
 // Jest has no `require.context`.
 jest.mock('../src/routeContext', () => ({
   routeContext: require('expo-router/testing-library').getMockContext(
