@@ -14,6 +14,7 @@ export * from './selectionSlice';
 export * from './sessionSlice';
 export * from './sessionThunks';
 export * from './syncSlice';
+export * from './syncThunks';
 export * from './useCommit';
 export * from './useObjectScope';
 export * from './usePermissions';

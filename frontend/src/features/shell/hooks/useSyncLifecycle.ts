@@ -2,50 +2,43 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../../../platform';
-import { useSyncClient } from '../../../store';
+import {
+  requestSync,
+  startSync,
+  stopSync,
+  useAppDispatch,
+} from '../../../store';
+
+function isInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
 
 /** Syncs while the app is in the foreground, and at once after a network change. */
 export function useSyncLifecycle(): void {
-  const syncClient = useSyncClient();
-  const { connectivity, crashReporter } = useServices();
+  const dispatch = useAppDispatch();
+  const { connectivity } = useServices();
 
   useEffect(() => {
-    let isRunning = false;
-
-    function startSync(): void {
-      isRunning = true;
-      syncClient.start();
-    }
-
-    function stopSync(): void {
-      isRunning = false;
-      syncClient.stop().catch(crashReporter.reportError);
-    }
-
     const appStateSubscription = AppState.addEventListener(
       'change',
       (state) => {
-        if (state === 'active' && !isRunning) {
-          startSync();
-        } else if (state === 'background') {
-          stopSync();
-        }
+        dispatch(state === 'background' ? stopSync() : startSync());
       },
     );
     // After a disconnect, the failing request is what turns the status offline.
     const unsubscribeFromConnectivity = connectivity.subscribe(() => {
-      if (isRunning) {
-        void syncClient.syncNow();
+      if (isInForeground()) {
+        dispatch(requestSync());
       }
     });
-    if (AppState.currentState !== 'background') {
-      startSync();
+    if (isInForeground()) {
+      dispatch(startSync());
     }
 
     return () => {
       appStateSubscription.remove();
       unsubscribeFromConnectivity();
-      stopSync();
+      dispatch(stopSync());
     };
-  }, [connectivity, crashReporter, syncClient]);
+  }, [connectivity, dispatch]);
 }
