@@ -8,7 +8,10 @@ import type { Settings } from './settings';
 // Offline mode skips Expo's account and version requests. Local work needs neither.
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
 
-/** Expo gets the terminal, for its QR code and keyboard commands. */
+// Unless it is headless, Expo downloads React Native DevTools at each start.
+const HEADLESS_EXPO_ENV = { ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** With `isLan`, Expo offers its QR code, keyboard commands and debugger. */
 export function startPhoneServer({
   isLan,
   ports,
@@ -20,7 +23,10 @@ export function startPhoneServer({
     [EXPO_CLI_PATH, 'start', '--dev-client', hostFlag, `--port=${ports.expo}`],
     {
       cwd: getRepositoryPath('frontend'),
-      env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: publicApiUrl },
+      env: {
+        ...(isLan ? EXPO_ENV : HEADLESS_EXPO_ENV),
+        EXPO_PUBLIC_API_URL: publicApiUrl,
+      },
       stdio: 'inherit',
     },
   );
@@ -36,7 +42,7 @@ export function startPreviewServer(
     {
       cwd: getRepositoryPath('dev'),
       env: {
-        ...EXPO_ENV,
+        ...HEADLESS_EXPO_ENV,
         EXPO_PUBLIC_API_URL: apiUrl,
         EXPO_PUBLIC_PRINT_SERVER_URL: printServerUrl,
       },

@@ -17,12 +17,7 @@ export async function startRealBackend(
   await migrateAndSeed(env);
   const backend = startNodeProcess(
     'The backend',
-    [
-      require.resolve('tsx/cli'),
-      'watch',
-      '--clear-screen=false',
-      'src/main.ts',
-    ],
+    ['--watch', '--watch-preserve-output', '--import', 'tsx', 'src/main.ts'],
     {
       cwd: getRepositoryPath('backend'),
       env: {
