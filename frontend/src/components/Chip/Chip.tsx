@@ -36,7 +36,7 @@ export function Chip({
   const leadingIcon = isLocked ? 'lock-closed' : icon;
   const selectionState =
     role === 'button'
-      ? { 'aria-selected': isSelected }
+      ? { accessibilityState: { selected: isSelected } }
       : { 'aria-checked': isSelected };
 
   return (

@@ -33,7 +33,7 @@ export function MapButton({
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label} (${String(badgeCount)})` : label}
-      aria-selected={isActive}
+      accessibilityState={{ selected: isActive }}
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[

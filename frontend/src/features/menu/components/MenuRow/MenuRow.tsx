@@ -23,7 +23,7 @@ export function MenuRow({
 
   return (
     <Touchable
-      aria-selected={isActive}
+      accessibilityState={{ selected: isActive }}
       onPress={() => onPress()}
       style={[styles.row, isActive && styles.activeRow]}
     >
