@@ -148,6 +148,7 @@ export const sync = {
     spacing: 'Pflanzverband',
     style: 'Stil',
     opacity: 'Deckkraft',
+    archived: 'Archiviert',
     deleted: 'Gelöscht',
   },
 };

@@ -145,6 +145,7 @@ export const sync = {
     spacing: 'Spacing',
     style: 'Style',
     opacity: 'Opacity',
+    archived: 'Archived',
     deleted: 'Deleted',
   },
 };

@@ -1,3 +1,10 @@
+import {
+  buildDocument,
+  documentMetadataSchema,
+  isEntity,
+} from '@standbook/domain';
+import { useMemo } from 'react';
+import { useFieldChanges } from '../../../components';
 import { useFormat } from '../../../locales';
 import {
   listFieldDifferences,
@@ -13,8 +20,23 @@ export function useConflictDifferences({
 }: ConflictEntry): FieldDifference[] {
   const t = useSyncTranslator();
   const format = useFormat();
+  const listObjectChanges = useFieldChanges();
+  // The conflict stores content only, and an object's comparison needs its measured area.
+  const lost = useMemo(
+    () =>
+      current &&
+      buildDocument(
+        conflict.losingContent,
+        documentMetadataSchema.parse(current),
+        current,
+      ),
+    [conflict, current],
+  );
+  if (!lost || !current) return [];
 
-  return current
-    ? listFieldDifferences(conflict.losingContent, current, t, format)
-    : [];
+  const objectChanges =
+    isEntity(lost, 'geoObject') && isEntity(current, 'geoObject')
+      ? listObjectChanges(lost, current)
+      : [];
+  return [...objectChanges, ...listFieldDifferences(lost, current, t, format)];
 }

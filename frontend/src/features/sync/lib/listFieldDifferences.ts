@@ -78,6 +78,9 @@ function getFieldTexts(
         style: content.style,
         opacity: format.percent(content.opacity),
       };
+    case 'geoObject':
+      // The name, geometry and attributes are compared by useFieldChanges.
+      return { archived: t(content.archived ? 'common:yes' : 'common:no') };
     default:
       return 'name' in content ? { name: content.name } : {};
   }
