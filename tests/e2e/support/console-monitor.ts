@@ -11,6 +11,10 @@ const ALLOWED_MESSAGES: { pattern: RegExp; cause: string }[] = [
       /^Failed to load resource: the server responded with a status of 4/,
     cause: 'Chromium logs each refusal, such as that of a wrong password.',
   },
+  {
+    pattern: /^could not find scrollable ref!$/,
+    cause: 'The web build of bottom-sheet reads a cleared ref on unmount.',
+  },
 ];
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
