@@ -15,6 +15,7 @@ module.exports = {
     '<rootDir>/domain',
     createNodeProject('frontend', ['frontend']),
     createNodeProject('dev', ['dev']),
+    createNodeProject('contract', ['tests/contract']),
     createNodeProject('sync', ['tests/sync']),
     createNodeProject('native-config', ['tests/native-config']),
     createPhoneProject('ios', PHONE_TEST_DIRECTORIES),

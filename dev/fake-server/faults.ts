@@ -40,7 +40,7 @@ export function createFaultInjector(): FaultInjector {
   });
   router.use(async ({ socket }, response, next) => {
     if (faults.delayMs > 0) {
-      await delay(faults.delayMs);
+      await delay(faults.delayMs, undefined, { ref: false });
     }
     if (faults.isOffline) {
       socket.destroy();

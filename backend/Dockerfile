@@ -1,0 +1,22 @@
+# Build from the repository's root, because the bundle includes domain/:
+#   docker build -f backend/Dockerfile -t standbook-server .
+FROM node:24-slim AS build
+WORKDIR /repository/backend
+COPY backend/package.json backend/package-lock.json ./
+RUN npm ci
+COPY tsconfig.base.json ../
+COPY domain/src ../domain/src
+COPY backend ./
+RUN npm run build && npm prune --omit=dev
+
+FROM node:24-slim
+ENV NODE_ENV=production HOST=0.0.0.0 MEDIA_DIRECTORY=/data/media
+WORKDIR /app
+COPY --from=build /repository/backend/node_modules node_modules
+COPY --from=build /repository/backend/migrations migrations
+COPY --from=build /repository/backend/dist dist
+RUN mkdir -p /data/media && chown node /data/media
+USER node
+VOLUME /data/media
+EXPOSE 3000
+CMD ["node", "--enable-source-maps", "dist/main.js"]
