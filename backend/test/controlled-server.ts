@@ -9,15 +9,19 @@ import type { Environment } from '../src/config/config';
 import type { AppContext } from '../src/context';
 import { addMember, type NewMember } from '../src/members/members.service';
 import { rotateEpoch } from '../src/sync/sync.repository';
+import { backUpCompany } from './company-backup';
 import { startTestServer, type TestServer } from './test-server';
 
 type Command =
   | { name: 'start'; environment: Environment }
   | { name: 'addMember'; member: NewMember }
   | { name: 'updateLicence'; companyId: string; fields: LicenceFields }
-  | { name: 'rotateEpoch' };
+  | { name: 'rotateEpoch' }
+  | { name: 'backUpCompany'; companyId: string }
+  | { name: 'restoreBackup' };
 
 let server: TestServer | undefined;
+let restoreBackup: (() => Promise<void>) | undefined;
 
 function getContext(): AppContext {
   if (!server) {
@@ -37,6 +41,17 @@ async function runCommand(command: Command): Promise<unknown> {
       return updateLicence(getContext(), command.companyId, command.fields);
     case 'rotateEpoch':
       return rotateEpoch(getContext().database);
+    case 'backUpCompany':
+      restoreBackup = await backUpCompany(
+        getContext().database,
+        command.companyId,
+      );
+      return;
+    case 'restoreBackup':
+      if (!restoreBackup) {
+        throw new Error('The command "backUpCompany" must come first');
+      }
+      return restoreBackup();
   }
 }
 

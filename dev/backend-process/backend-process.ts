@@ -15,6 +15,10 @@ interface Reply {
 export interface BackendProcess extends ControllableServer {
   /** Ends the process as a crash would, without cleaning up. */
   kill(): Promise<void>;
+  /** Copies the company's rows, replacing the previous backup. */
+  backUpCompany(companyId: string): Promise<void>;
+  /** Returns that company to the backup, and sets a new epoch. */
+  restoreBackup(): Promise<void>;
 }
 
 function createCommandSender(
@@ -76,6 +80,9 @@ export async function startBackendProcess(
       updateLicence: (companyId, fields) =>
         sendCommand({ name: 'updateLicence', companyId, fields }),
       rotateEpoch: () => sendCommand({ name: 'rotateEpoch' }),
+      backUpCompany: (companyId) =>
+        sendCommand({ name: 'backUpCompany', companyId }),
+      restoreBackup: () => sendCommand({ name: 'restoreBackup' }),
       close,
       async kill() {
         child.kill('SIGKILL');

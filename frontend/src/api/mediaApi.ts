@@ -9,6 +9,11 @@ export type MediaUpload = Omit<ApiSchemas['MediaUpload'], 'file'> & {
   byteCount: number;
 };
 
+/** React Native's FormData takes a file reference where others take a Blob. */
+interface MultipartForm {
+  append(name: string, value: string | UploadPart): void;
+}
+
 export interface MediaApi {
   upload(upload: MediaUpload, signal?: AbortSignal): Promise<void>;
   download(id: string): Promise<{ bytes: Uint8Array; mimeType: string }>;
@@ -17,12 +22,11 @@ export interface MediaApi {
 export function createMediaApi(http: AxiosInstance): MediaApi {
   return {
     async upload({ file, byteCount, ...fields }, signal) {
-      const form = new FormData();
+      const form: MultipartForm = new FormData();
       for (const [name, value] of Object.entries(fields)) {
         form.append(name, value);
       }
-      // React Native's FormData takes a file reference where others take a Blob.
-      form.append('file', file as Blob);
+      form.append('file', file);
       await http.post('/media', form, {
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: getTransferTimeoutMs(byteCount),
