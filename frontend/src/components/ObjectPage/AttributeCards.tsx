@@ -5,13 +5,17 @@ import {
   type GeoObject,
   type SpeciesShare,
 } from '@standbook/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { KeyValueRow } from '../KeyValueRow';
 import { Text } from '../Text';
 import { SpeciesMixCard } from './SpeciesMixCard';
 import { useAttributeFormatter } from '../hooks/useAttributeFormatter';
+
+/** A longer card keeps its secondary attributes behind "More details". */
+const MAX_EXPANDED_ROW_COUNT = 6;
 
 export function AttributeCards({
   object,
@@ -20,6 +24,7 @@ export function AttributeCards({
 }): ReactElement {
   const { t } = useTranslation(['objects', 'common']);
   const formatter = useAttributeFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
   const attributes = listAttributeDefinitions(object.type).flatMap(
     (definition) => {
       const value = getAttributeValue(object, definition);
@@ -38,6 +43,10 @@ export function AttributeCards({
   const rows = attributes.filter(
     (attribute) => attribute !== speciesMix && attribute !== notes,
   );
+  const isCollapsed = !isExpanded && rows.length > MAX_EXPANDED_ROW_COUNT;
+  const shownRows = rows.filter(
+    ({ isSecondary }) => !(isCollapsed && isSecondary),
+  );
   const hasActiveSwitch = object.type === 'otherArea';
 
   return (
@@ -50,9 +59,19 @@ export function AttributeCards({
       )}
       {(rows.length > 0 || hasActiveSwitch) && (
         <Card label={t('detail.details')}>
-          {rows.map(({ key, label, text }) => (
+          {shownRows.map(({ key, label, text }) => (
             <KeyValueRow key={key} label={label} value={text} />
           ))}
+          {isCollapsed && (
+            <Button
+              variant="text"
+              icon="chevron-down"
+              label={t('form.moreDetails')}
+              onPress={() => {
+                setIsExpanded(true);
+              }}
+            />
+          )}
           {hasActiveSwitch && (
             <KeyValueRow
               label={t('field.activeForest')}

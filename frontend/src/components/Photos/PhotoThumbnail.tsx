@@ -62,7 +62,7 @@ export function PhotoThumbnail({
       {thumbnail.status === 'ready' ? (
         <Image source={{ uri: thumbnail.uri }} style={styles.image} />
       ) : (
-        <ActivityIndicator color={colors.primary} />
+        <ActivityIndicator aria-hidden color={colors.primary} />
       )}
     </Touchable>
   );

@@ -1,56 +1,52 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../platform';
-import { selectSyncStatus, useAppSelector, useSyncClient } from '../../store';
+import { useSyncClient } from '../../store';
+import { getBackoffMs } from '../../sync/backoff';
 
 type AttachmentState =
   | { status: 'loading' }
   | { status: 'missing' }
   | { status: 'ready'; uri: string; fileName: string };
 
-/**
- * Downloads the file unless it is on the device. A missing file is requested
- * again after each sync. Key the caller by `attachmentId`, so that its state resets.
- */
+/** Downloads the file unless it is on the device. Key the caller by `attachmentId`. */
 export function useAttachment(
   companyId: string,
   attachmentId: string,
 ): AttachmentState & { retry: () => void } {
   const { files } = useServices();
   const syncClient = useSyncClient();
-  const lastSyncedAt = useAppSelector(
-    (state) => selectSyncStatus(state).lastSyncedAt,
-  );
   const [state, setState] = useState<AttachmentState>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
-  const isReady = state.status === 'ready';
 
   useEffect(() => {
-    if (isReady) return;
     let isCurrent = true;
-    void syncClient
-      .loadAttachment(companyId, attachmentId)
-      .then(async (fileName): Promise<AttachmentState> => ({
-        status: 'ready',
-        fileName,
-        uri: await files.getUri(fileName),
-      }))
-      // Offline and not yet uploaded are both ordinary, and the placeholder shows them.
-      .catch((): AttachmentState => ({ status: 'missing' }))
-      .then((nextState) => {
-        if (isCurrent) setState(nextState);
-      });
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    async function loadFile(failureCount: number): Promise<void> {
+      try {
+        const fileName = await syncClient.loadAttachment(
+          companyId,
+          attachmentId,
+        );
+        const uri = await files.getUri(fileName);
+        if (isCurrent) setState({ status: 'ready', fileName, uri });
+      } catch {
+        if (!isCurrent) return;
+        setState({ status: 'missing' });
+        // A photo's document syncs before its file, and no notification follows the upload.
+        timer = setTimeout(
+          () => void loadFile(failureCount + 1),
+          getBackoffMs(failureCount + 1),
+        );
+      }
+    }
+
+    void loadFile(0);
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
-  }, [
-    attachmentId,
-    companyId,
-    files,
-    isReady,
-    lastSyncedAt,
-    retryCount,
-    syncClient,
-  ]);
+  }, [attachmentId, companyId, files, retryCount, syncClient]);
 
   return {
     ...state,

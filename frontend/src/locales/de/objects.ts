@@ -92,7 +92,7 @@ export const objects = {
   form: {
     title: '{{name}} bearbeiten',
     moreDetails: 'Weitere Angaben',
-    invalid: 'Noch nicht gespeichert. Prüfen Sie die markierten Felder.',
+    invalidShares: 'Noch nicht gespeichert. Prüfen Sie die Baumartenanteile.',
     addSpecies: 'Baumart hinzufügen',
     removeSpecies: '{{species}} entfernen',
     shareOf: 'Anteil {{species}}',

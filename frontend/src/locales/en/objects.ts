@@ -88,7 +88,7 @@ export const objects = {
   form: {
     title: 'Edit {{name}}',
     moreDetails: 'More details',
-    invalid: 'Not saved yet. Check the marked fields.',
+    invalidShares: 'Not saved yet. Check the species mix.',
     addSpecies: 'Add species',
     removeSpecies: 'Remove {{species}}',
     shareOf: 'Share of {{species}}',

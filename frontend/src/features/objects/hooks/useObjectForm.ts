@@ -45,9 +45,10 @@ export function useObjectForm(object: GeoObject): ObjectFormState {
       if (router.canGoBack()) router.back();
       else router.replace(`/objects/${object.id}`);
     },
-    // The invalid field may be scrolled out of view.
-    () => {
-      showToast({ message: t('form.invalid'), tone: 'danger' });
+    (errors) => {
+      // Any other invalid field takes the focus, which scrolls it into view.
+      if (Object.keys(errors).every((key) => key === 'speciesShares'))
+        showToast({ message: t('form.invalidShares'), tone: 'danger' });
     },
   );
 

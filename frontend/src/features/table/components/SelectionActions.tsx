@@ -9,6 +9,8 @@ import {
 } from '../../../components';
 import type { ObjectStatus } from '../../../database';
 
+type BulkAction = keyof ReturnType<typeof useObjectActions>;
+
 interface SelectionActionsProps {
   ids: string[];
   status: ObjectStatus;
@@ -21,18 +23,16 @@ export function SelectionActions({
   onDone,
 }: SelectionActionsProps): ReactElement {
   const { t } = useTranslation(['table', 'common', 'objects']);
-  const { archiveObjects, deleteObjects, restoreObjects } = useObjectActions();
+  const actions = useObjectActions();
   const showOnMap = useShowOnMap();
-  const [isBusy, setIsBusy] = useState(false);
-  const isDisabled = ids.length === 0 || isBusy;
+  const [runningAction, setRunningAction] = useState<BulkAction | null>(null);
+  const isDisabled = ids.length === 0 || runningAction !== null;
   useAndroidBack(onDone);
 
-  async function runOnSelection(
-    action: (ids: string[]) => Promise<boolean>,
-  ): Promise<void> {
-    setIsBusy(true);
-    const isSaved = await action(ids);
-    setIsBusy(false);
+  async function runOnSelection(action: BulkAction): Promise<void> {
+    setRunningAction(action);
+    const isSaved = await actions[action](ids);
+    setRunningAction(null);
     if (isSaved) onDone();
   }
 
@@ -42,7 +42,8 @@ export function SelectionActions({
       icon="trash-outline"
       label={t('common:delete')}
       isDisabled={isDisabled}
-      onPress={() => runOnSelection(deleteObjects)}
+      isLoading={runningAction === 'deleteObjects'}
+      onPress={() => runOnSelection('deleteObjects')}
     />
   );
 
@@ -54,7 +55,8 @@ export function SelectionActions({
           icon="arrow-undo-outline"
           label={t('common:restore')}
           isDisabled={isDisabled}
-          onPress={() => runOnSelection(restoreObjects)}
+          isLoading={runningAction === 'restoreObjects'}
+          onPress={() => runOnSelection('restoreObjects')}
         />
       </Row>
     );
@@ -67,7 +69,8 @@ export function SelectionActions({
           icon="archive-outline"
           label={t('objects:action.archive')}
           isDisabled={isDisabled}
-          onPress={() => runOnSelection(archiveObjects)}
+          isLoading={runningAction === 'archiveObjects'}
+          onPress={() => runOnSelection('archiveObjects')}
         />
         {deleteButton}
       </Row>
@@ -75,7 +78,6 @@ export function SelectionActions({
         icon="map-outline"
         label={t('selection.showOnMap')}
         isDisabled={isDisabled}
-        isLoading={isBusy}
         onPress={() => {
           onDone();
           return showOnMap(ids);
