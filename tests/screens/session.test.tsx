@@ -1,5 +1,10 @@
 import { requestApi } from '@standbook/dev/company/account';
 import { createSqlJsDriver } from '@standbook/frontend/src/database/testing';
+import {
+  closeStore,
+  createAppStore,
+  preferencesChanged,
+} from '@standbook/frontend/src/store';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
@@ -104,6 +109,17 @@ describe('a revoked session', () => {
 });
 
 describe('starting the app', () => {
+  it('uses the language that was chosen on this device', async () => {
+    const device = app.createDevice();
+    const store = createAppStore(device.services);
+    store.dispatch(preferencesChanged({ language: 'de' }));
+    await store.dispatch(closeStore());
+
+    device.launch();
+
+    expect(await screen.findByLabelText('Passwort')).toBeOnTheScreen();
+  });
+
   it('ignores a session that the keychain kept through a reinstall', async () => {
     const device = app.createDevice();
     await device.storeSession(app.company.administrator);

@@ -1,18 +1,4 @@
-import type { Credentials } from '@standbook/dev/company/account';
-
-import { type Device, expect, test } from './support/fixtures';
-
-/** Unlike `Device.signIn`, does not wait for the first sync. */
-async function submitSignIn(
-  { page, t }: Device,
-  { email, password }: Credentials,
-): Promise<void> {
-  await page.getByLabel(t('auth:email'), { exact: true }).fill(email);
-  await page.getByLabel(t('auth:password'), { exact: true }).fill(password);
-  await page
-    .getByRole('button', { name: t('auth:signIn.submit'), exact: true })
-    .click();
-}
+import { expect, test } from './support/fixtures';
 
 test('unknown link', async ({ company, openDevice, capture }) => {
   const device = await openDevice(company.administrator, {
@@ -48,7 +34,7 @@ test(
     const device = await openDevice();
     const { page, t } = device;
     await page.route('**/sync/pull*', () => {});
-    await submitSignIn(device, company.administrator);
+    await device.submitSignIn(company.administrator);
 
     await expect(page.getByText(t('shell:workspace.loading'))).toBeVisible();
     await capture(device, 'company-loading');
@@ -69,7 +55,7 @@ test('no membership', async ({ company, openDevice, capture }) => {
     const session = (await response.json()) as object;
     await route.fulfill({ response, json: { ...session, companyIds: [] } });
   });
-  await submitSignIn(device, company.administrator);
+  await device.submitSignIn(company.administrator);
 
   await expect(
     device.page.getByText(device.t('shell:workspace.noCompany.title')),

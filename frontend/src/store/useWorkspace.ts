@@ -33,13 +33,19 @@ export interface CurrentWorkspace extends Workspace {
   role?: Role;
   organisation: Organisation;
   isLoading: boolean;
+  isError: boolean;
+  refetch: () => unknown;
 }
 
 /** Screens behind the workspace gate get every field on their first render. */
 export function useWorkspace(): CurrentWorkspace {
   const ids = useAppSelector((state) => state.workspace);
-  const { data: organisation = EMPTY_ORGANISATION, isLoading } =
-    useGetOrganisationQuery();
+  const {
+    data: organisation = EMPTY_ORGANISATION,
+    isLoading,
+    isError,
+    refetch,
+  } = useGetOrganisationQuery();
 
   return useMemo(() => {
     const workspace: Workspace = ids.regionId
@@ -49,6 +55,14 @@ export function useWorkspace(): CurrentWorkspace {
       ({ companyId }) => companyId === workspace.company?.id,
     );
     const role = organisation.roles.find(({ id }) => id === member?.roleId);
-    return { ...workspace, member, role, organisation, isLoading };
-  }, [ids, organisation, isLoading]);
+    return {
+      ...workspace,
+      member,
+      role,
+      organisation,
+      isLoading,
+      isError,
+      refetch,
+    };
+  }, [ids, organisation, isLoading, isError, refetch]);
 }

@@ -48,14 +48,18 @@ export class Device {
     await this.page.evaluate((href) => window.openPath(href), path);
   }
 
-  /** Submits the sign-in form and waits for the first sync. */
-  async signIn({ email, password }: Credentials): Promise<void> {
+  async submitSignIn({ email, password }: Credentials): Promise<void> {
     const { page, t } = this;
     await page.getByLabel(t('auth:email'), { exact: true }).fill(email);
     await page.getByLabel(t('auth:password'), { exact: true }).fill(password);
     await page
       .getByRole('button', { name: t('auth:signIn.submit'), exact: true })
       .click();
+  }
+
+  /** Submits the sign-in form and waits for the first sync. */
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.submitSignIn(credentials);
     await this.waitUntilSynced();
   }
 

@@ -12,7 +12,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
 
   return (
     <View accessible aria-busy style={styles.state}>
-      <ActivityIndicator size="large" color={colors.primary} />
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Text color="textMuted" align="center">
         {message ?? t('loading')}
       </Text>

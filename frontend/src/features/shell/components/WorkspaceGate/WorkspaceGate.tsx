@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { ErrorState } from '../../../../components';
 import { useWorkspace } from '../../../../store';
 import { MessagePage } from '../MessagePage/MessagePage';
 import { MissingWorkspace } from './MissingWorkspace';
@@ -10,10 +11,17 @@ export function WorkspaceGate({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { region, role, isLoading } = useWorkspace();
+  const { region, role, isLoading, isError, refetch } = useWorkspace();
 
-  if (isLoading) {
-    return <MessagePage />;
+  if (region && role) {
+    return <>{children}</>;
   }
-  return region && role ? <>{children}</> : <MissingWorkspace />;
+  if (isError) {
+    return (
+      <MessagePage>
+        <ErrorState onRetry={refetch} />
+      </MessagePage>
+    );
+  }
+  return isLoading ? <MessagePage /> : <MissingWorkspace />;
 }
