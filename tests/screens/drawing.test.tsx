@@ -1,0 +1,109 @@
+import type { Position } from '@standbook/domain';
+import {
+  toPosition,
+  toPositions,
+} from '@standbook/frontend/src/features/drawing/lib/sketchFixtures';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { fillField, pressButton, setUpApp } from './support';
+import type { TestDevice } from './support/TestDevice';
+
+const app = setUpApp();
+
+async function openDrawing(
+  path: string,
+  locationPermission?: 'denied',
+): Promise<TestDevice> {
+  const device = await app.openDevice(app.company.administrator, {
+    path,
+    locationPermission,
+  });
+  await screen.findByRole('button', { name: 'Add point' });
+  aimAt(device, toPosition(50, 50));
+  return device;
+}
+
+function aimAt(device: TestDevice, center: Position): void {
+  act(() => device.services.map.setCamera({ center, zoom: 17 }));
+}
+
+function tapMap(device: TestDevice, ...offsetsM: Position[]): void {
+  for (const position of toPositions(...offsetsM)) {
+    act(() => device.services.map.tapPosition(position));
+  }
+}
+
+function waitForArea(text: string): Promise<void> {
+  return waitFor(() =>
+    expect(screen.getByTestId('drawing-area')).toHaveTextContent(text),
+  );
+}
+
+function listMarkerIcons(device: TestDevice): string[] {
+  return device.services.map.getScene().markers.map(({ icon }) => icon);
+}
+
+describe('drawing', () => {
+  it('marks a crossing of the closing edge until a vertex is moved', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    tapMap(device, [0, 0], [0, 100], [100, 0], [100, 100]);
+    await waitFor(() => expect(listMarkerIcons(device)).toHaveLength(4));
+
+    await pressButton('Save');
+    expect(await screen.findByText('Outline crosses itself')).toBeOnTheScreen();
+    expect(listMarkerIcons(device)).toContain('crossing');
+
+    tapMap(device, [100, 100]);
+    aimAt(device, toPosition(50, -50));
+    await pressButton('Move here');
+    await waitForArea('0.75 ha');
+    expect(screen.queryByText('Outline crosses itself')).toBeNull();
+    expect(listMarkerIcons(device)).not.toContain('crossing');
+  });
+
+  it('keeps adding vertices after one is touched by accident', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    tapMap(device, [0, 0], [100, 0], [100, 100]);
+    await waitForArea('0.50 ha');
+
+    tapMap(device, [102, 2], [0, 100]);
+    await waitForArea('1.00 ha');
+
+    await pressButton('Undo');
+    await waitForArea('0.50 ha');
+  });
+
+  it('keeps the typed name when the save sheet is closed', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    tapMap(device, [0, 0], [100, 0], [100, 100]);
+    await waitForArea('0.50 ha');
+    await pressButton('Save');
+    await fillField('Name', 'Beech slope');
+
+    await pressButton('Close');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
+      'Beech slope',
+    );
+  });
+
+  it('hides walking when location is denied', async () => {
+    await openDrawing('/draw?type=stand', 'denied');
+
+    await waitFor(() =>
+      expect(screen.queryByRole('switch', { name: 'Walk' })).toBeNull(),
+    );
+  });
+
+  it('refuses a type that the role cannot create', async () => {
+    await app.openDevice(await app.company.addMember('fieldWorker'));
+
+    await pressButton('Add an object');
+    await pressButton('Stand');
+
+    expect(
+      await screen.findByText('Your role cannot do this'),
+    ).toBeOnTheScreen();
+  });
+});
