@@ -3,7 +3,7 @@ import {
   toPosition,
   toPositions,
 } from '@standbook/frontend/src/features/drawing/lib/sketchFixtures';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, setUpApp } from './support';
 import type { TestDevice } from './support/TestDevice';
@@ -30,6 +30,17 @@ function aimAt(device: TestDevice, center: Position): void {
 function tapMap(device: TestDevice, ...offsetsM: Position[]): void {
   for (const position of toPositions(...offsetsM)) {
     act(() => device.services.map.tapPosition(position));
+  }
+}
+
+async function walkThrough(
+  { services: { location } }: TestDevice,
+  ...offsetsM: Position[]
+): Promise<void> {
+  fireEvent.press(await screen.findByRole('switch', { name: 'Walk' }));
+  await waitFor(() => expect(location.getWatchModes()).toContain('walk'));
+  for (const position of toPositions(...offsetsM)) {
+    act(() => location.emitFix(position));
   }
 }
 
@@ -86,6 +97,28 @@ describe('drawing', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
       'Beech slope',
     );
+  });
+
+  it('keeps the screen awake only during a walk', async () => {
+    const device = await openDrawing('/draw?type=stand');
+
+    await walkThrough(device, [0, 0]);
+    expect(device.services.keepAwake.isActive()).toBe(true);
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Walk' }));
+    expect(device.services.keepAwake.isActive()).toBe(false);
+  });
+
+  it('resumes a walk after a restart and marks the gap', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    await walkThrough(device, [0, 0], [25, 0], [50, 0], [50, 25], [50, 50]);
+
+    await device.restart();
+    await pressButton(/Continue drawing/);
+    await walkThrough(device, [0, 50], [0, 25]);
+
+    await waitForArea('0.25 ha');
+    expect(screen.getByText(/The walk was interrupted once/)).toBeOnTheScreen();
   });
 
   it('hides walking when location is denied', async () => {

@@ -20,6 +20,7 @@ import { useSketchScene } from '../hooks/useSketchScene';
 import { getDrawingHint, getDrawingTitle } from '../lib/drawingTexts';
 import { getActivePath } from '../lib/sketchEdits';
 import { createSketch } from '../lib/sketchGeometry';
+import { getVertex } from '../lib/sketchSearch';
 import { Crosshair } from './Crosshair';
 import { createStyles, TOP_BAR_SPACE } from './DrawingEditor.styles';
 import { DrawingPanel } from './DrawingPanel';
@@ -65,12 +66,16 @@ export function DrawingEditor({
 
   const isPoint = draft.sketch.kind === 'point';
   const hasSelection = editor.selectedAddress !== null;
-  const lastVertex = getActivePath(draft.sketch)?.vertices.at(-1);
+  const anchor = editor.selectedAddress
+    ? getVertex(draft.sketch, editor.selectedAddress)
+    : getActivePath(draft.sketch)?.vertices.at(-1);
   const aimedPosition =
-    crosshair.isAiming && !hasSelection && !isPoint ? crosshair.position : null;
+    crosshair.position && crosshair.isAiming && !isPoint
+      ? editor.snapping.resolvePosition(crosshair.position)
+      : null;
   const distanceText =
-    aimedPosition && lastVertex
-      ? format.metres(measureDistanceM(lastVertex, aimedPosition))
+    aimedPosition && anchor
+      ? format.metres(measureDistanceM(anchor, aimedPosition))
       : null;
   const scene = useSketchScene(
     editor,

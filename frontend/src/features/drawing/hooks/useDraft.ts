@@ -56,7 +56,10 @@ export function useDraft(
   function updateDraft(update: (draft: DrawingDraft) => DrawingDraft): void {
     dispatch((_dispatch, getState) => {
       const draft = selectDrawingDraft(getState(), target) ?? initialDraft;
-      dispatch(drawingDraftChanged(update(draft)));
+      const changed = update(draft);
+      if (changed.sketch !== draft.sketch || changed.name !== draft.name) {
+        dispatch(drawingDraftChanged(changed));
+      }
     });
   }
 

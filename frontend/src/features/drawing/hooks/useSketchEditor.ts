@@ -21,8 +21,8 @@ export interface SketchEditor {
   /** Applies `edit` and clears the selection, whose address it may invalidate. */
   editSketch: (edit: (sketch: Sketch) => Sketch) => void;
   handleMapPress: (position: Position) => void;
-  addVertexAt: (position: Position) => Promise<void>;
-  moveVertexTo: (address: VertexAddress, position: Position) => Promise<void>;
+  addVertexAt: (position: Position) => void;
+  moveVertexTo: (address: VertexAddress, position: Position) => void;
   clearSelection: () => void;
 }
 
@@ -35,7 +35,11 @@ export function useSketchEditor(
 ): SketchEditor {
   const { sketch } = draft;
   const { haptics } = useServices();
-  const snapping = useSnapping(draft.objectId);
+  // A point object keeps its position; only outlines and lines snap to neighbours.
+  const snapping = useSnapping(
+    sketch.kind === 'point' ? null : viewport,
+    draft.objectId,
+  );
   const [selection, setSelection] = useState<VertexAddress | null>(null);
   const selectedAddress =
     selection && getVertex(sketch, selection) ? selection : null;
@@ -52,16 +56,12 @@ export function useSketchEditor(
     updateSketch(edit);
   }
 
-  async function placeVertex(
+  function placeVertex(
     position: Position,
     edit: (sketch: Sketch, position: Position) => Sketch,
-  ): Promise<void> {
+  ): void {
     haptics.playFeedback('tap');
-    // A point object keeps its position; only outlines and lines snap to neighbours.
-    const target =
-      sketch.kind === 'point'
-        ? position
-        : await snapping.resolvePosition(position, metersPerPoint);
+    const target = snapping.resolvePosition(position);
     editSketch((current) => edit(current, target));
   }
 
@@ -73,10 +73,10 @@ export function useSketchEditor(
     if (handle) {
       pressHandle(handle);
     } else if (selectedAddress && sketch.activePathIndex === null) {
-      void moveVertexTo(selectedAddress, position);
+      moveVertexTo(selectedAddress, position);
     } else {
       // A selection does not interrupt drawing, as a vertex is easily touched by accident.
-      void placeVertex(position, addVertex);
+      placeVertex(position, addVertex);
     }
   }
 
@@ -87,11 +87,8 @@ export function useSketchEditor(
     setSelection(kind === 'selectedVertex' ? null : address);
   }
 
-  function moveVertexTo(
-    address: VertexAddress,
-    position: Position,
-  ): Promise<void> {
-    return placeVertex(position, (current, target) =>
+  function moveVertexTo(address: VertexAddress, position: Position): void {
+    placeVertex(position, (current, target) =>
       moveVertex(current, address, target),
     );
   }

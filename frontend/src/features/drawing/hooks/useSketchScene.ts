@@ -9,12 +9,14 @@ import {
   buildGuideLines,
   buildHandleMarkers,
   buildOutlines,
+  getDrawingGuide,
+  getMoveGuide,
 } from '../lib/sketchScene';
 import type { SketchEditor } from './useSketchEditor';
 
 /** The shapes are memoised, because the guide lines change on every frame of a pan. */
 export function useSketchScene(
-  { sketch, handles, moveVertexTo }: SketchEditor,
+  { sketch, handles, selectedAddress, moveVertexTo }: SketchEditor,
   aimedPosition: Position | null,
   crossing: Position | null,
 ): MapScene {
@@ -27,18 +29,16 @@ export function useSketchScene(
     () => buildOutlines(sketch, colors),
     [sketch, colors],
   );
+  const guide =
+    selectedAddress && aimedPosition
+      ? getMoveGuide(sketch, selectedAddress, aimedPosition)
+      : getDrawingGuide(sketch, aimedPosition);
 
   return {
     polygons,
-    polylines: [
-      ...outlines,
-      ...buildGuideLines(sketch, aimedPosition, colors.label),
-    ],
+    polylines: [...outlines, ...buildGuideLines(guide, colors.label)],
     markers: [
-      ...buildHandleMarkers(
-        handles,
-        (address, position) => void moveVertexTo(address, position),
-      ),
+      ...buildHandleMarkers(handles, moveVertexTo),
       ...buildCrossingMarkers(crossing),
     ],
   };

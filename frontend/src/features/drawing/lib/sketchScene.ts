@@ -90,7 +90,7 @@ function buildDashedLine(
   };
 }
 
-/** The active ring is left open; `buildGuideLines` shows how it closes. */
+/** The active ring is left open; `getDrawingGuide` shows how it closes. */
 export function buildOutlines(
   sketch: Sketch,
   colors: MapColors,
@@ -107,22 +107,45 @@ export function buildOutlines(
   return [...outlines, ...gaps];
 }
 
-/** The edges that are not fixed yet: to the crosshair, if aiming, and back to the first vertex. */
-export function buildGuideLines(
+/** The edges that are not fixed yet: to `aimedPosition`, and back to the first vertex. */
+export function getDrawingGuide(
   sketch: Sketch,
-  crosshair: Position | null,
-  strokeColor: string,
-): MapPolyline[] {
+  aimedPosition: Position | null,
+): Position[] {
   const vertices = getActivePath(sketch)?.vertices ?? [];
-  if (sketch.kind === 'point' || vertices.length === 0) return [];
+  const aimed = aimedPosition ? [aimedPosition] : [];
   const isClosing =
     sketch.kind === 'area' &&
-    vertices.length + (crosshair ? 1 : 0) >= MIN_RING_VERTEX_COUNT;
-  const path = [
+    vertices.length + aimed.length >= MIN_RING_VERTEX_COUNT;
+  return [
     ...vertices.slice(-1),
-    ...(crosshair ? [crosshair] : []),
+    ...aimed,
     ...(isClosing ? vertices.slice(0, 1) : []),
   ];
+}
+
+/** The edges that the vertex at `address` would have at `aimedPosition`. */
+export function getMoveGuide(
+  sketch: Sketch,
+  { pathIndex, vertexIndex }: VertexAddress,
+  aimedPosition: Position,
+): Position[] {
+  const vertices = sketch.paths[pathIndex]?.vertices ?? [];
+  const getNeighbour = (index: number): Position | undefined =>
+    sketch.kind === 'area'
+      ? vertices.at(index % vertices.length)
+      : vertices[index];
+  return [
+    getNeighbour(vertexIndex - 1),
+    aimedPosition,
+    getNeighbour(vertexIndex + 1),
+  ].filter((position) => position !== undefined);
+}
+
+export function buildGuideLines(
+  path: Position[],
+  strokeColor: string,
+): MapPolyline[] {
   return path.length < 2
     ? []
     : [buildDashedLine('sketch-guide', path, strokeColor)];
