@@ -1,2 +1,3 @@
+export { GpsChip } from './GpsChip';
 export { MapChip } from './MapChip';
 export { RegionMap } from './RegionMap';

@@ -10,6 +10,7 @@ import type { SketchEditor } from '../hooks/useSketchEditor';
 import { createStyles } from './DrawingPanel.styles';
 import { SketchFigures } from './SketchFigures';
 import { SketchTools } from './SketchTools';
+import { VertexTools } from './VertexTools';
 
 interface DrawingPanelProps {
   editor: SketchEditor;
@@ -46,7 +47,15 @@ export function DrawingPanel({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
     >
       <SketchFigures sketch={editor.sketch} crosshair={crosshair} />
-      <SketchTools editor={editor} gps={gps} />
+      {editor.selectedAddress && crosshair ? (
+        <VertexTools
+          editor={editor}
+          address={editor.selectedAddress}
+          crosshair={crosshair}
+        />
+      ) : (
+        <SketchTools editor={editor} gps={gps} />
+      )}
       <Row>
         {!isPoint && (
           <Button

@@ -25,8 +25,7 @@ export function SketchTools({ editor, gps }: SketchToolsProps): ReactElement {
   const isNarrow =
     width / fontScale < TOOLS_WIDTH + t('common:undo').length * CHARACTER_WIDTH;
   // A walk appends vertices, which only makes sense on a path that is being extended.
-  const canWalk =
-    gps.isAvailable && (sketch.activePathIndex !== null || gps.isWalking);
+  const canWalk = gps.isAvailable && sketch.activePathIndex !== null;
 
   return (
     <View style={styles.tools}>

@@ -16,7 +16,7 @@ import { useSketchEditor, type SketchEditor } from './useSketchEditor';
 /** Close enough to tell the vertices around a position apart. */
 const MIN_CENTERING_ZOOM = 16;
 
-interface Drawing {
+export interface Drawing {
   mapRef: RefObject<MapHandle | null>;
   controls: DraftControls;
   crosshair: CrosshairState;
@@ -42,6 +42,8 @@ export function useDrawing(
   const location = useLocation('map');
   const gps = useGpsInput(location, controls.updateSketch, centerMap);
   const saveCheck = useSaveCheck(sketch);
+  // Finishing or undoing a hole leaves no path for the walk to extend.
+  if (gps.isWalking && sketch.activePathIndex === null) gps.stopTask();
 
   const showSketch = useEffectEvent(() => {
     const geometry = buildGeometry(sketch);

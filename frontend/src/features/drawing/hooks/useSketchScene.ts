@@ -6,6 +6,7 @@ import { useTheme } from '../../../theme';
 import {
   buildCrossingMarkers,
   buildFillPolygons,
+  buildGuideFills,
   buildGuideLines,
   buildHandleMarkers,
   buildOutlines,
@@ -35,7 +36,10 @@ export function useSketchScene(
       : getDrawingGuide(sketch, aimedPosition);
 
   return {
-    polygons,
+    polygons:
+      sketch.kind === 'area'
+        ? [...polygons, ...buildGuideFills(guide, colors)]
+        : polygons,
     polylines: [...outlines, ...buildGuideLines(guide, colors.label)],
     markers: [
       ...buildHandleMarkers(handles, moveVertexTo),

@@ -18,6 +18,7 @@ import { findGapEdges } from './walk';
 /** Above every shape and marker of the backdrop. */
 const BASE_Z_INDEX = 1000;
 const FILL_OPACITY = 0.45;
+const GUIDE_FILL_OPACITY = 0.25;
 const LINE_WIDTH = 3;
 const CASING_WIDTH = 6;
 
@@ -140,6 +141,25 @@ export function getMoveGuide(
     aimedPosition,
     getNeighbour(vertexIndex + 1),
   ].filter((position) => position !== undefined);
+}
+
+/** The triangle that the aimed vertex would add to the area or take from it. */
+export function buildGuideFills(
+  path: Position[],
+  colors: MapColors,
+): MapPolygon[] {
+  if (path.length < MIN_RING_VERTEX_COUNT) return [];
+  const fillColor = applyOpacity(colors.selection, GUIDE_FILL_OPACITY);
+  return [
+    {
+      id: 'sketch-guide-fill',
+      zIndex: BASE_Z_INDEX,
+      rings: [closeRing(path)],
+      fillColor,
+      strokeColor: fillColor,
+      strokeWidth: 0,
+    },
+  ];
 }
 
 export function buildGuideLines(

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import {
+  GpsChip,
   RegionMap,
   useLocation,
   useRunAction,
@@ -14,7 +15,6 @@ import {
 } from '../../../components';
 import { useWorkspace } from '../../../store';
 import { useStyles } from '../../../theme';
-import { GpsChip } from '../components/GpsChip';
 import { MapControls } from '../components/MapControls';
 import { TOP_BAR_HEIGHT } from '../components/MapTopBar.styles';
 import type { MapSnapshot } from '../components/Screenshot/ScreenshotCard';

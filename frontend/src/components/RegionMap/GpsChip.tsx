@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  isLocationGranted,
-  MapChip,
-  type LocationState,
-} from '../../../components';
-import { useFormat } from '../../../locales';
+import { useFormat } from '../../locales';
+import { isLocationGranted, type LocationState } from '../hooks/useLocation';
+import { MapChip } from './MapChip';
 
 const MAX_GOOD_ACCURACY_M = 15;
 
