@@ -1,0 +1,309 @@
+import type { Position } from '@standbook/domain';
+import { buildPoint, buildSquare } from '@standbook/domain/src/testing';
+import { expect, test, type Device } from './support/fixtures';
+import {
+  chooseLayerOption,
+  closeSheet,
+  getButton,
+  getScene,
+  getSelectionPanel,
+  getViewport,
+  setCamera,
+  setMinimumOpacity,
+  tapMap,
+} from './support/map';
+
+/** The centre of the default square and the default point. */
+const CENTER: Position = [11.0005, 48.0005];
+
+async function selectAllInView(device: Device): Promise<void> {
+  await getButton(device, 'Select several').click();
+  await getButton(device, 'Select all in view').click();
+}
+
+test('satellite at 25 % keeps outlines light and opaque', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([{ type: 'stand' }]);
+  const device = await openDevice(company.administrator);
+
+  await chooseLayerOption(device, 'Satellite');
+  await setMinimumOpacity(device);
+
+  await expect
+    .poll(() => getScene(device))
+    .toMatchObject({
+      baseMap: 'satellite',
+      polygons: [
+        {
+          fillColor: expect.stringMatching(/^#.{6}40$/),
+          strokeColor: '#f4f8e8',
+        },
+      ],
+    });
+});
+
+test('an enclosed stand wins the tap, and the stand around it stays reachable', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([
+    { name: 'Inner' },
+    {
+      name: 'Outer',
+      geometry: buildSquare({ west: 10.998, south: 47.998, sizeDeg: 0.005 }),
+    },
+  ]);
+  const device = await openDevice(company.administrator);
+  const heading = getSelectionPanel(device).getByRole('heading');
+  await setCamera(device, CENTER, 16);
+
+  await tapMap(device, CENTER);
+  await expect(heading).toHaveText('Inner');
+
+  await getButton(device, 'Outer').click();
+  await expect(heading).toHaveText('Outer');
+});
+
+test('select all in view takes clustered and undrawn objects, but not a mere bounding box', async ({
+  company,
+  openDevice,
+}) => {
+  const tinyStands = Array.from({ length: 950 }, (_, index) => ({
+    geometry: buildSquare({
+      west: 11 + (index % 38) * 0.00002,
+      south: 48 + Math.floor(index / 38) * 0.00002,
+      sizeDeg: 0.00002,
+    }),
+  }));
+  await company.addObjects([
+    ...tinyStands,
+    { type: 'habitatTree', geometry: buildPoint(11.002, 48.001) },
+    { type: 'habitatTree', geometry: buildPoint(11.00201, 48.001) },
+    {
+      type: 'parcel',
+      geometry: {
+        type: 'Polygon',
+        coordinates: [
+          [
+            [11, 48.05],
+            [11.05, 48],
+            [11.05, 48.05],
+            [11, 48.05],
+          ],
+        ],
+      },
+    },
+  ]);
+  const device = await openDevice(company.administrator);
+  await setCamera(device, CENTER, 16);
+  await expect(
+    device.page.getByText('Zoom in to see everything'),
+  ).toBeVisible();
+  await expect
+    .poll(() => getScene(device))
+    .toMatchObject({ markers: [{ icon: 'cluster-2' }] });
+
+  await selectAllInView(device);
+
+  await expect(getSelectionPanel(device)).toContainText('952 objects selected');
+  await expect(getSelectionPanel(device)).toContainText(
+    'Stand × 950 · Habitat tree × 2',
+  );
+});
+
+test('select all in view respects the filters', async ({
+  company,
+  openDevice,
+}) => {
+  const worker = await company.addMember('fieldWorker', {
+    name: 'Jonas Keller',
+  });
+  await company.addObjects([{ type: 'stand' }, { type: 'marker' }]);
+  await company.addObjects(
+    [{ type: 'calamity', geometry: buildPoint() }],
+    worker,
+  );
+  const device = await openDevice(company.administrator);
+  await getButton(device, 'Filters').click();
+  await device.page.getByRole('checkbox', { name: 'Jonas Keller' }).click();
+  await closeSheet(device);
+
+  await selectAllInView(device);
+
+  await expect(getSelectionPanel(device)).toContainText(
+    '1 object selectedCalamity × 1',
+  );
+});
+
+test('deleting a selection removes it from the map, and Undo brings it back', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([
+    { name: 'West' },
+    { name: 'East', geometry: buildSquare({ west: 11.001 }) },
+  ]);
+  const device = await openDevice(company.administrator);
+  const countPolygons = async (): Promise<number> =>
+    (await getScene(device)).polygons.length;
+  await setCamera(device, [11.001, 48.0005], 17);
+  await getButton(device, 'Select several').click();
+  await tapMap(device, CENTER);
+  await tapMap(device, [11.0015, 48.0005]);
+  await expect(getSelectionPanel(device)).toContainText('2 objects selected');
+
+  await getButton(device, 'Delete').click();
+  await device.page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect.poll(countPolygons).toBe(0);
+
+  await getButton(device, 'Undo').click();
+  await expect.poll(countPolygons).toBe(2);
+});
+
+test('a search result is selected and brought into view', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([
+    { name: 'Stand' },
+    {
+      type: 'boundaryStone',
+      name: 'Stone 114',
+      geometry: buildPoint(11.2, 48.1),
+    },
+  ]);
+  const device = await openDevice(company.administrator);
+  await setCamera(device, CENTER, 16);
+
+  await getButton(device, 'Search by name').click();
+  await device.page.getByRole('searchbox').fill('stone 114');
+  await device.page.getByRole('button', { name: /^Stone 114/ }).click();
+
+  await expect(getSelectionPanel(device).getByRole('heading')).toHaveText(
+    'Stone 114',
+  );
+  await expect
+    .poll(async () => (await getViewport(device)).center)
+    .toEqual([expect.closeTo(11.2, 5), expect.closeTo(48.1, 5)]);
+});
+
+test('the map follows the position until the user pans', async ({
+  company,
+  openDevice,
+}) => {
+  const device = await openDevice(company.administrator);
+  const getLongitude = async (): Promise<number> =>
+    (await getViewport(device)).center[0];
+  await getButton(device, 'Show my position').click();
+  await device.setPosition(CENTER);
+  await device.setPosition([11.002, 48.0005]);
+  await expect.poll(getLongitude).toBeCloseTo(11.002, 5);
+
+  await device.page.mouse.move(200, 400);
+  await device.page.mouse.down();
+  await device.page.mouse.move(100, 400, { steps: 3 });
+  await device.page.mouse.up();
+  await device.setPosition(CENTER, 9);
+
+  await expect(device.page.getByLabel('GPS accuracy: 9')).toBeVisible();
+  expect(await getLongitude()).toBeGreaterThan(11.003);
+});
+
+test('a selected boundary stone shows its distance and bearing', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([{ type: 'boundaryStone' }]);
+  const device = await openDevice(company.administrator, {
+    locationPermission: 'precise',
+  });
+  await setCamera(device, CENTER, 16);
+  await device.setPosition([11.0005, 47.9995]);
+
+  await tapMap(device, CENTER);
+
+  await expect(getSelectionPanel(device)).toContainText(
+    '111 m to the north (0°)',
+  );
+});
+
+test('with location denied, the position is not read and a banner leads to the settings', async ({
+  company,
+  openDevice,
+}) => {
+  const device = await openDevice(company.administrator, {
+    locationPermission: 'denied',
+  });
+
+  await getButton(device, 'Open settings').click();
+
+  expect(
+    await device.page.evaluate(() => {
+      const { location, map } = window.fakeDevices;
+      return [
+        location.getSettingsOpenCount(),
+        location.getWatchModes(),
+        map.getScene().markers,
+      ];
+    }),
+  ).toEqual([1, [], []]);
+});
+
+test('layers, filters and the camera persist over a restart', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([{ type: 'stand' }, { type: 'marker' }]);
+  const device = await openDevice(company.administrator);
+  await setCamera(device, [11.0012, 48.0007], 15.5);
+  await chooseLayerOption(device, 'Satellite');
+  await setMinimumOpacity(device);
+  await closeSheet(device);
+  await getButton(device, 'Filters').click();
+  await device.page
+    .getByRole('checkbox', { name: 'Stand', exact: true })
+    .click();
+  await closeSheet(device);
+
+  await device.restart();
+
+  await expect(getButton(device, 'Filters (1)')).toBeVisible();
+  await expect
+    .poll(() => getScene(device))
+    .toMatchObject({
+      baseMap: 'satellite',
+      polygons: [{ fillColor: expect.stringMatching(/40$/) }],
+      markers: [],
+    });
+  expect(await getViewport(device)).toMatchObject({
+    center: [expect.closeTo(11.0012, 6), expect.closeTo(48.0007, 6)],
+    zoom: 15.5,
+  });
+});
+
+test('a map screenshot is saved as a PNG named after the region', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([{ type: 'stand' }]);
+  const device = await openDevice(company.administrator);
+  await expect
+    .poll(async () => (await getScene(device)).polygons)
+    .toHaveLength(1);
+  await getButton(device, 'Map screenshot').click();
+  await expect(device.page.getByRole('list', { name: 'Legend' })).toHaveText(
+    'Stand',
+  );
+
+  const file = await device.receiveFile(() =>
+    getButton(device, 'Save').click(),
+  );
+
+  expect(file.name).toMatch(/^North range \d{4}-\d\d-\d\d \d{4}\.png$/);
+  expect(file.bytes.subarray(1, 4).toString()).toBe('PNG');
+});
