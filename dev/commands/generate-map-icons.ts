@@ -5,14 +5,29 @@ import { chromium, type Browser } from 'playwright-core';
 
 import { getLaunchOptions } from '../chromium/launch-options';
 import { ICON_DRAWINGS } from '../map-icons/icon-drawings';
+import { getRepositoryPath } from '../repository-paths';
 
-const FRONTEND_DIRECTORY = path.resolve(__dirname, '../../frontend');
-const OUTPUT_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'assets/map-icons');
-const INDEX_PATH = path.join(
-  FRONTEND_DIRECTORY,
-  'src/platform/mapIcons.generated.ts',
-);
-const SCALES = [1, 2, 3];
+interface IconSet {
+  outputDirectory: string;
+  indexPath: string;
+  scalesBySuffix: Record<string, number>;
+}
+
+const ICON_SETS: IconSet[] = [
+  {
+    outputDirectory: getRepositoryPath('frontend/assets/map-icons'),
+    indexPath: getRepositoryPath(
+      'frontend/src/platform/native/mapIcons.generated.ts',
+    ),
+    scalesBySuffix: { '': 1, '@2x': 2, '@3x': 3 },
+  },
+  {
+    // Expo's web build uses only the file without a suffix, which is blurred at scale 1.
+    outputDirectory: getRepositoryPath('dev/fakes/map/icons'),
+    indexPath: getRepositoryPath('dev/fakes/map/mapIcons.generated.ts'),
+    scalesBySuffix: { '': 3 },
+  },
+];
 const FONT_MODULES = {
   Pictograms:
     '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
@@ -33,30 +48,38 @@ async function buildPageHtml(): Promise<string> {
   return `<style>svg { display: block; } ${fontFaces.join('')}</style>${images.join('')}`;
 }
 
-async function writeImages(browser: Browser, scale: number): Promise<void> {
-  const page = await browser.newPage({ deviceScaleFactor: scale });
-  await page.setContent(await buildPageHtml());
-  await page.evaluate('document.fonts.ready');
-  const suffix = scale === 1 ? '' : `@${scale}x`;
-  for (const { name } of ICON_DRAWINGS) {
-    await page.locator(`#${name}`).screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}${suffix}.png`),
-      omitBackground: true,
-    });
+async function writeImages(
+  browser: Browser,
+  { outputDirectory, scalesBySuffix }: IconSet,
+): Promise<void> {
+  await rm(outputDirectory, { recursive: true, force: true });
+  await mkdir(outputDirectory, { recursive: true });
+  for (const [suffix, deviceScaleFactor] of Object.entries(scalesBySuffix)) {
+    const page = await browser.newPage({ deviceScaleFactor });
+    await page.setContent(await buildPageHtml());
+    await page.evaluate('document.fonts.ready');
+    for (const { name } of ICON_DRAWINGS) {
+      await page.locator(`#${name}`).screenshot({
+        path: path.join(outputDirectory, `${name}${suffix}.png`),
+        omitBackground: true,
+      });
+    }
   }
 }
 
-function buildIndexSource(): string {
+function buildIndexSource({ outputDirectory, indexPath }: IconSet): string {
+  const relativeDirectory = path
+    .relative(path.dirname(indexPath), outputDirectory)
+    .replaceAll(path.sep, '/')
+    .replace(/^(?!\.)/, './');
   const entries = ICON_DRAWINGS.map(
     ({ name, size }) =>
-      `  '${name}': { size: ${size}, source: require('../../assets/map-icons/${name}.png') },`,
+      `  '${name}': { size: ${size}, source: require('${relativeDirectory}/${name}.png') as number },`,
   );
   return [
-    '// Written by `npm run icons:generate`.',
-    "import type { MapIconName } from './mapView';",
-    '',
+    '// Written by `npm run icons:map`.',
     '// prettier-ignore',
-    'export const MAP_ICONS: Record<MapIconName, { size: number; source: number }> = {',
+    'export const MAP_ICONS = {',
     ...entries,
     '};',
     '',
@@ -64,15 +87,15 @@ function buildIndexSource(): string {
 }
 
 async function generateMapIcons(): Promise<void> {
-  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const browser = await chromium.launch(getLaunchOptions());
   try {
-    for (const scale of SCALES) await writeImages(browser, scale);
+    for (const iconSet of ICON_SETS) {
+      await writeImages(browser, iconSet);
+      await writeFile(iconSet.indexPath, buildIndexSource(iconSet));
+    }
   } finally {
     await browser.close();
   }
-  await writeFile(INDEX_PATH, buildIndexSource());
 }
 
 void generateMapIcons();

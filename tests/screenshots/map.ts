@@ -138,3 +138,25 @@ test('map with location denied', async ({ demo, openDevice, capture }) => {
   await expect(device.page.getByTestId('sync-status-offline')).toBeVisible();
   await capture(device, 'location-denied');
 });
+
+test('map while its region downloads', async ({
+  demo,
+  openDevice,
+  capture,
+}) => {
+  const device = await openDevice();
+  const { page, t } = device;
+  // A handler that never answers keeps the request pending.
+  await page.route(/sync\/pull.*regionId/, () => undefined);
+  await device.submitSignIn(demo.accounts.forester);
+  await expect(
+    page.getByText(t('map:download.title', { region: 'North range' })),
+  ).toBeVisible();
+  await capture(device, 'downloading');
+
+  await device.goOffline();
+  await page.unrouteAll();
+  await device.restart();
+  await expect(page.getByText(t('map:download.waitingMessage'))).toBeVisible();
+  await capture(device, 'download-waiting');
+});

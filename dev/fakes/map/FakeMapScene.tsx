@@ -5,11 +5,12 @@ import {
   type Projection,
 } from '@standbook/domain';
 import type { MapScene } from '@standbook/frontend/src/platform';
-import { MAP_ICONS } from '@standbook/frontend/src/platform/mapIcons.generated';
 import { MapLabelText } from '@standbook/frontend/src/platform/MapLabelText';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+
+import { MAP_ICONS } from './mapIcons.generated';
 
 const LABEL_BOX_SIZE = 200;
 

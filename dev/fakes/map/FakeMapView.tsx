@@ -18,7 +18,6 @@ import {
   type MapMarker,
   type MapViewProps,
 } from '@standbook/frontend/src/platform';
-import { MAP_ICONS } from '@standbook/frontend/src/platform/mapIcons.generated';
 import { fromByteArray } from 'base64-js';
 import {
   useEffect,
@@ -33,6 +32,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FakeMapGround } from './FakeMapGround';
 import { FakeMapScene } from './FakeMapScene';
+import { MAP_ICONS } from './mapIcons.generated';
 import { useMapGestures } from './useMapGestures';
 
 export interface MountedMap {
@@ -176,6 +176,7 @@ export function FakeMapView({
     <View
       ref={viewRef}
       testID="map"
+      role="img"
       aria-label={props.accessibilityLabel}
       style={[styles.map, { backgroundColor: props.backgroundColor }]}
       onLayout={({ nativeEvent: { layout } }) => {

@@ -46,6 +46,10 @@ export const lightTheme: Theme = {
 export const darkTheme: Theme = {
   ...sharedTokens,
   scheme: 'dark',
+  // A shadow alone does not separate a dark control from a dark map.
+  floatingShadow: {
+    boxShadow: `0 0 0 1px ${darkColors.border}, ${sharedTokens.floatingShadow.boxShadow}`,
+  },
   colors: darkColors,
   map: darkMapColors,
   objectIconColors: darkObjectIconColors,

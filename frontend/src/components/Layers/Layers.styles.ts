@@ -2,7 +2,11 @@ import { defineStyles } from '../../theme';
 
 export const createStyles = defineStyles((theme) => ({
   section: { gap: theme.spacing.sm },
-  tiles: { flexDirection: 'row', gap: theme.spacing.xs },
+  tiles: {
+    paddingBottom: theme.spacing.xs,
+    flexDirection: 'row',
+    gap: theme.spacing.xs,
+  },
   tile: { flex: 1, gap: 2 },
   frame: {
     padding: 2,

@@ -8,16 +8,12 @@ import {
 } from '@standbook/domain';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { MAP_ICONS } from '../../platform/mapIcons.generated';
-import { useStyles, useTheme } from '../../theme';
-import {
-  getObjectPointIcon,
-  getShapeStyle,
-  type MapStyleContext,
-} from '../mapStyle';
+import { getObjectIcon, useStyles, useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { getShapeStyle, type MapStyleContext } from '../mapStyle';
 import { createStyles } from './MiniMap.styles';
 
 const DASH_PATTERN = [6, 4];
@@ -102,7 +98,10 @@ export function MiniMapDrawing({
     .filter((neighbor) => neighbor.geometry.type !== 'Point')
     .map((neighbor) => ({ neighbor, ...getShapeStyle(neighbor, context) }))
     .sort((first, second) => first.zIndex - second.zIndex);
-  const icon = MAP_ICONS[getObjectPointIcon(object)];
+  const icon = getObjectIcon(
+    object.type,
+    'kind' in object.attrs ? object.attrs.kind : null,
+  );
   const point =
     geometry.type === 'Point' ? projection.project(geometry.coordinates) : null;
 
@@ -142,18 +141,18 @@ export function MiniMapDrawing({
         )}
       </Svg>
       {point && (
-        <Image
-          source={icon.source}
+        <View
           style={[
-            styles.icon,
+            styles.marker,
             {
-              left: point[0] - icon.size / 2,
-              top: point[1] - icon.size / 2,
-              width: icon.size,
-              height: icon.size,
+              left: point[0],
+              top: point[1],
+              backgroundColor: theme.objectColors[object.type],
             },
           ]}
-        />
+        >
+          <Icon name={icon} size={19} tint={theme.map.onMarker} />
+        </View>
       )}
     </>
   );

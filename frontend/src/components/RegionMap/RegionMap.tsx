@@ -1,5 +1,6 @@
 import type { MapViewport, Position, Region } from '@standbook/domain';
 import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import {
   useEffect,
   useImperativeHandle,
@@ -152,6 +153,7 @@ function LoadedRegionMap({
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      {isFocused && baseMap === 'satellite' && <StatusBar style="light" />}
       <MapView
         ref={mapRef}
         {...scene}

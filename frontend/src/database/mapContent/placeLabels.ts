@@ -23,7 +23,7 @@ const LABEL_HEIGHT = 18;
 const MARKER_SIZE = 36;
 const MIN_CLEARANCE = 10;
 const MAX_TEXT_LENGTH = 20;
-const MAX_CANDIDATE_COUNT = 2 * MAP_BUDGET.labelCount;
+const MAX_CANDIDATE_COUNT = 150;
 
 interface Box {
   center: PlanePoint;
@@ -125,5 +125,6 @@ export function placeLabels(
       labels.push({ objectId: shape.object.id, text, position });
     }
   }
-  return labels.slice(0, MAP_BUDGET.labelCount);
+  const freeMarkerCount = MAP_BUDGET.markerCount - 2 * pointGroups.length;
+  return labels.slice(0, Math.min(MAP_BUDGET.labelCount, freeMarkerCount));
 }

@@ -17,7 +17,9 @@ export const MAP_BUDGET = {
   lineCount: 200,
   vertexCount: 34_000,
   pointMarkerCount: 75,
-  labelCount: 40,
+  /** Labels are markers too, and get what the points and their rings leave. */
+  markerCount: 195,
+  labelCount: 100,
   selectionShapeCount: 90,
   selectionVertexCount: 5800,
 };

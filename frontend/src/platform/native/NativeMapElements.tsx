@@ -10,7 +10,6 @@ import {
   type MapMarker as MarkerInstance,
 } from 'react-native-maps';
 
-import { MAP_ICONS } from '../mapIcons.generated';
 import { MapLabelText } from '../MapLabelText';
 import type {
   MapElement,
@@ -21,6 +20,7 @@ import type {
   MapScene,
 } from '../mapView';
 import { toLatLng, toPosition } from './mapCoordinates';
+import { MAP_ICONS } from './mapIcons.generated';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const DASH_PATTERN = [8, 6];

@@ -4,10 +4,10 @@ import { createRef } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import MapView, { Marker, Polygon, Polyline, WMSTile } from 'react-native-maps';
 
-import { MAP_ICONS } from '../mapIcons.generated';
 import type { MapHandle, MapPolygon, MapViewProps } from '../mapView';
 import type { Services } from '../services';
 import { ServicesContext } from '../ServicesContext';
+import { MAP_ICONS } from './mapIcons.generated';
 import { NativeMapView } from './NativeMapView';
 
 const mockMap = {

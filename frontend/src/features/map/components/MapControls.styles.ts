@@ -18,6 +18,8 @@ export const createStyles = defineStyles((theme) => ({
   },
   messages: { flex: 1, gap: theme.spacing.sm, pointerEvents: 'box-none' },
   prompt: {
+    // Mirrors the button column, which centres the prompt on the screen.
+    paddingLeft: theme.sizes.mapControl + theme.spacing.sm,
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

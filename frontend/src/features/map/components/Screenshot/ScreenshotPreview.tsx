@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import {
   useRunAction,
 } from '../../../../components';
 import { useServices, type ExportFile } from '../../../../platform';
-import { useStyles } from '../../../../theme';
+import { useStyles, useTheme } from '../../../../theme';
 import { createStyles } from './Screenshot.styles';
 import { ScreenshotCard, type MapSnapshot } from './ScreenshotCard';
 
@@ -26,6 +27,7 @@ export function ScreenshotPreview({
   onClose,
 }: ScreenshotPreviewProps): ReactElement {
   const { t } = useTranslation('map');
+  const { scheme } = useTheme();
   const styles = useStyles(createStyles);
   const { photoLibrary, shareSheet, viewCapture } = useServices();
   const runAction = useRunAction();
@@ -67,6 +69,7 @@ export function ScreenshotPreview({
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Screen
         title={t('screenshot.title')}
         leading="close"
