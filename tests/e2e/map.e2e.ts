@@ -1,10 +1,10 @@
 import type { Position } from '@standbook/domain';
 import { buildPoint, buildSquare } from '@standbook/domain/src/testing';
+import { getButton } from './support/controls';
 import { expect, test, type Device } from './support/fixtures';
 import {
   chooseLayerOption,
   closeSheet,
-  getButton,
   getScene,
   getSelectionPanel,
   getViewport,

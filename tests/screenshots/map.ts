@@ -1,8 +1,8 @@
 import { getBoundsCenter, type Position } from '@standbook/domain';
+import { getButton } from '../e2e/support/controls';
 import {
   chooseLayerOption,
   closeSheet,
-  getButton,
   getScene,
   getSelectionPanel,
   setCamera,

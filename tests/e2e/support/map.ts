@@ -1,11 +1,8 @@
 import type { Locator } from '@playwright/test';
 import type { FakeMap } from '@standbook/dev/fakes/map/createFakeMap';
 import type { MapViewport, Position } from '@standbook/domain';
+import { getButton } from './controls';
 import { expect, type Device } from './fixtures';
-
-export function getButton({ page }: Device, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getSelectionPanel({ page }: Device): Locator {
   return page.getByTestId('selection-panel');

@@ -18,6 +18,7 @@ import { useStyles, useTheme } from '../../theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { createStyles } from './Sheet.styles';
+import { SHEET_CHROME_PROPS } from './sheetChrome';
 import { IsInsideSheetContext } from './SheetContext';
 import { SheetHeader } from './SheetHeader';
 
@@ -102,7 +103,7 @@ function OpenSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      {...SHEET_CHROME_PROPS}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
@@ -111,8 +112,6 @@ function OpenSheet({
       enablePanDownToClose={!hasUnsavedChanges}
       onDismiss={handleDismiss}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
       style={{
         marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
       }}

@@ -43,6 +43,9 @@ export function Slider({
       </View>
       <NativeSlider
         accessibilityLabel={label}
+        aria-valuemin={minimum}
+        aria-valuemax={maximum}
+        aria-valuenow={slidingValue ?? value}
         value={value}
         minimumValue={minimum}
         maximumValue={maximum}

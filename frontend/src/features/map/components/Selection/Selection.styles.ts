@@ -1,19 +1,6 @@
 import { defineStyles } from '../../../../theme';
 
-export const HANDLE_HEIGHT = 22;
-
 export const createStyles = defineStyles((theme) => ({
-  background: {
-    ...theme.floatingShadow,
-    borderRadius: theme.radii.sheet,
-    backgroundColor: theme.colors.surface,
-  },
-  handle: { height: HANDLE_HEIGHT, justifyContent: 'center', padding: 0 },
-  handleIndicator: {
-    width: 40,
-    height: 5,
-    backgroundColor: theme.colors.border,
-  },
   content: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
   actions: { gap: theme.spacing.sm },
   mainActions: {

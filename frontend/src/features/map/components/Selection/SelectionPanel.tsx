@@ -6,11 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from '../../../../components';
+import {
+  SHEET_CHROME_PROPS,
+  SHEET_HANDLE_HEIGHT,
+  useAndroidBack,
+} from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
 import type { MapSelection } from '../../hooks/useMapSelection';
 import { MultipleSelection } from './MultipleSelection';
-import { createStyles, HANDLE_HEIGHT } from './Selection.styles';
+import { createStyles } from './Selection.styles';
 import { SingleSelection } from './SingleSelection';
 
 const MAX_HEIGHT_RATIO = 0.6;
@@ -40,13 +44,10 @@ export function SelectionPanel({
 
   return (
     <BottomSheet
-      accessible={false}
+      {...SHEET_CHROME_PROPS}
       enablePanDownToClose
       maxDynamicContentSize={maxHeight}
       onClose={selection.clear}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
       style={{
         marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2),
       }}
@@ -61,7 +62,9 @@ export function SelectionPanel({
             { paddingBottom: insets.bottom + spacing.sm },
           ]}
           onLayout={({ nativeEvent: { layout } }) =>
-            onHeightChange(Math.min(layout.height + HANDLE_HEIGHT, maxHeight))
+            onHeightChange(
+              Math.min(layout.height + SHEET_HANDLE_HEIGHT, maxHeight),
+            )
           }
         >
           {selection.object ? (
