@@ -1,2 +1,1 @@
 export { startInbox, type Inbox } from './inbox';
-export type { InboxMessage } from './inbox-message';
