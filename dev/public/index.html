@@ -26,6 +26,10 @@
       body > div[style*='safe-area-inset'] {
         padding: 47px 0 34px !important;
       }
+      /* The browser's switch ignores thumbColor while it is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

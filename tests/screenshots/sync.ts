@@ -51,5 +51,7 @@ test('conflict', async ({ company, openDevice, capture }) => {
 
   await keepButton.click();
   await expect(page.getByText(t('sync:pending.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('sync:situation.synced.title'))).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await capture(device, 'synced');
 });

@@ -46,6 +46,8 @@ export const menu = {
     remove: 'Revier entfernen',
     removeHint: 'Nur wenn es leer ist',
     removeMessage: 'Das leere Revier wird für alle im Unternehmen entfernt.',
+    notEmpty:
+      '{{name}} enthält noch Objekte. Nur ein leeres Revier kann entfernt werden.',
     downloadFirst:
       'Laden Sie {{name}} zuerst herunter, damit es auf Objekte geprüft werden kann.',
   },

@@ -36,6 +36,11 @@ export const sync = {
       title: 'Nicht alles wurde angenommen',
       message: 'Diese Änderungen stehen unten. Alles andere ist abgeglichen.',
     },
+    conflict: {
+      title: 'Abgeglichen, bitte prüfen',
+      message:
+        'Was Sie geändert haben, wurde auch auf einem anderen Gerät geändert.',
+    },
     server: {
       title: 'Der Server hat ein Problem',
       message: 'Ihre Änderungen sind hier sicher. Die App versucht es weiter.',

@@ -46,6 +46,8 @@ export const menu = {
     remove: 'Remove region',
     removeHint: 'Only if it is empty',
     removeMessage: 'The empty region is removed for everyone in the company.',
+    notEmpty:
+      '{{name}} still has objects. Only an empty region can be removed.',
     downloadFirst:
       'Download {{name}} first, so that it can be checked for objects.',
   },

@@ -33,6 +33,10 @@ export const sync = {
       title: 'Some changes were not accepted',
       message: 'They are kept below. Everything else is synced.',
     },
+    conflict: {
+      title: 'Synced, with changes to review',
+      message: 'Something you changed was also changed on another device.',
+    },
     server: {
       title: 'The server has a problem',
       message: 'Your changes are safe here. The app keeps trying.',

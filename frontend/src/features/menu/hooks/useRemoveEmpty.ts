@@ -1,35 +1,45 @@
 import type { Operation, Region } from '@standbook/domain';
 import { useTranslation } from 'react-i18next';
-import { showToast, useConfirm } from '../../../components';
-import { useCommit, useWorkspace } from '../../../store';
+import { showToast, useConfirm, useRunAction } from '../../../components';
+import { hasObjects } from '../../../database';
+import { useCommit, useDatabase, useWorkspace } from '../../../store';
 import { useRegionDownloads } from './useRegionDownloads';
 
 /** Returns a function that removes a region, or an operation with its regions, if they are empty. */
 export function useRemoveEmpty(): (
   target: Operation | Region,
-) => Promise<void> {
+) => Promise<unknown> {
   const { t } = useTranslation('menu');
   const confirm = useConfirm();
   const commit = useCommit();
+  const runAction = useRunAction();
+  const database = useDatabase();
   const { organisation } = useWorkspace();
   const { getState } = useRegionDownloads();
 
-  return async (target) => {
+  /** Returns the message for the first of `regions` that is not known to be empty. */
+  async function findRefusal(regions: Region[]): Promise<string | null> {
+    for (const region of regions) {
+      const { id, name, bbox } = region;
+      if (await database.read((reader) => hasObjects(reader, id)))
+        return t('region.notEmpty', { name });
+      // A null bbox means that the region never had an object.
+      if (bbox !== null && getState(region) !== 'complete')
+        return t('region.downloadFirst', { name });
+    }
+    return null;
+  }
+
+  async function removeIfEmpty(target: Operation | Region): Promise<void> {
     const { entity, name } = target;
     const childRegions = organisation.regions.filter(
       ({ operationId }) => operationId === target.id,
     );
-    const regions = target.entity === 'region' ? [target] : childRegions;
-
-    // A null bbox means that the region never had an object.
-    const uncheckedRegion = regions.find(
-      (region) => region.bbox !== null && getState(region) !== 'complete',
+    const refusal = await findRefusal(
+      target.entity === 'region' ? [target] : childRegions,
     );
-    if (uncheckedRegion) {
-      showToast({
-        message: t('region.downloadFirst', { name: uncheckedRegion.name }),
-        tone: 'info',
-      });
+    if (refusal) {
+      showToast({ message: refusal, tone: 'danger' });
       return;
     }
 
@@ -48,5 +58,7 @@ export function useRemoveEmpty(): (
       successMessage: t('removed', { name }),
       canUndo: true,
     });
-  };
+  }
+
+  return (target) => runAction(() => removeIfEmpty(target));
 }

@@ -8,17 +8,28 @@ import {
   useSyncSummary,
 } from '../../../components';
 import { useFormat } from '../../../locales';
-import { useTheme } from '../../../theme';
+import type { sync } from '../../../locales/en/sync';
+import type { SyncStatus } from '../../../sync';
+import { useStyles, useTheme } from '../../../theme';
+import { createStyles } from './StatusCard.styles';
+
+function getSituation(status: SyncStatus): keyof typeof sync.situation {
+  if (status.kind === 'error') return status.reason;
+  return status.kind === 'synced' && status.conflictCount > 0
+    ? 'conflict'
+    : status.kind;
+}
 
 export function StatusCard(): ReactElement {
   const { t } = useTranslation('sync');
   const format = useFormat();
+  const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { status, icon, color } = useSyncSummary();
-  const situation = status.kind === 'error' ? status.reason : status.kind;
+  const situation = getSituation(status);
 
   return (
-    <Card testID="sync-status-card">
+    <Card style={styles.card}>
       <ListRow
         icon={icon}
         iconTint={
@@ -34,7 +45,7 @@ export function StatusCard(): ReactElement {
         label={t('lastSync')}
         value={
           status.lastSyncedAt
-            ? format.dateTime(status.lastSyncedAt)
+            ? format.recentTime(status.lastSyncedAt)
             : t('never')
         }
       />
