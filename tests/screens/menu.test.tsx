@@ -13,7 +13,7 @@ async function renameRegion(name: string): Promise<void> {
 
 async function chooseRegionAction(
   regionName: string,
-  action: RegExp,
+  action: string,
 ): Promise<void> {
   await pressButton(`Actions for ${regionName}`);
   await pressButton(action);
@@ -66,7 +66,7 @@ describe('side menu', () => {
     await app.company.addRegion('River woods');
     await openRegionSheet();
 
-    await chooseRegionAction('River woods', /^Remove region/);
+    await chooseRegionAction('River woods', 'Remove region');
     await screen.findByText('Remove River woods?');
     await pressButton('Remove region');
 
@@ -80,7 +80,7 @@ describe('side menu', () => {
     await app.company.addObjects([{ type: 'stand' }]);
     await openRegionSheet();
 
-    await chooseRegionAction('North range', /^Remove region/);
+    await chooseRegionAction('North range', 'Remove region');
 
     expect(
       await screen.findByText(/^North range still has objects/),
@@ -90,12 +90,13 @@ describe('side menu', () => {
   it('removes the download of a region', async () => {
     await app.company.addRegion('River woods');
     await openRegionSheet();
-    await chooseRegionAction('River woods', /^Download\s*Work/);
+    await chooseRegionAction('River woods', 'Download');
     await waitFor(() =>
       expect(screen.getAllByText('On this device')).toHaveLength(2),
     );
 
-    await chooseRegionAction('River woods', /^Remove download/);
+    await chooseRegionAction('River woods', 'Remove download');
+    await screen.findByText('Remove River woods from this device?');
     await pressButton('Remove download');
 
     expect(await screen.findByText('Not on this device')).toBeOnTheScreen();
