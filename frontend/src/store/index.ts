@@ -9,7 +9,6 @@ export * from './mapSlice';
 export * from './preferencesSlice';
 export * from './regionDownloadApi';
 export * from './restrictionApi';
-export type { RootState } from './rootReducer';
 export * from './selectionSlice';
 export * from './sessionSlice';
 export * from './sessionThunks';
