@@ -3,7 +3,9 @@ import {
   type PickedDocument,
   toSafeFileName,
 } from '@standbook/frontend/src/platform';
+import { loadPrintFonts } from '@standbook/frontend/src/platform/native/loadPrintFonts';
 import { nativeImagePicker } from '@standbook/frontend/src/platform/native/nativeImagePicker';
+import { fromByteArray } from 'base64-js';
 
 import type { DeviceHost } from './deviceHost';
 
@@ -39,6 +41,12 @@ function downloadFile({ name, mimeType, bytes }: ExportFile): void {
   link.click();
 }
 
+// Loaded at start, so that printing works offline as it does on a phone.
+const printFonts = loadPrintFonts(async (uri) => {
+  const response = await fetch(uri);
+  return fromByteArray(new Uint8Array(await response.arrayBuffer()));
+});
+
 /** A page cannot print itself to PDF bytes, so another Chromium does it. */
 async function renderPdf(html: string): Promise<Uint8Array> {
   if (window.renderPdfAsBase64) {
@@ -62,5 +70,6 @@ export const browserHost: DeviceHost = {
   chooseDocument,
   chooseImages: () => nativeImagePicker.pickImages('library'),
   downloadFile,
+  loadFonts: () => printFonts,
   renderPdf,
 };

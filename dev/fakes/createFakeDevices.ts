@@ -61,7 +61,7 @@ export function createFakeDevices(
     map,
     MapView: map.MapView,
     photoLibrary: createFakePhotoLibrary(host.downloadFile),
-    printer: createFakePrinter(host.renderPdf),
+    printer: createFakePrinter(host),
     shareSheet: createFakeShareSheet(host.downloadFile),
   };
 }

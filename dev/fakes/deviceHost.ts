@@ -2,6 +2,7 @@ import type {
   ExportFile,
   ImagePickResult,
   PickedDocument,
+  PrintFonts,
 } from '@standbook/frontend/src/platform';
 
 /** What the stand-ins need from their environment: a browser or Jest. */
@@ -9,5 +10,6 @@ export interface DeviceHost {
   chooseDocument: (mimeTypes?: string[]) => Promise<PickedDocument | null>;
   chooseImages: () => Promise<ImagePickResult>;
   downloadFile: (file: ExportFile) => void;
+  loadFonts: () => Promise<PrintFonts>;
   renderPdf: (html: string) => Promise<Uint8Array>;
 }

@@ -26,6 +26,7 @@ export * from './ObjectPage';
 export * from './ObjectRow';
 export * from './OptionList';
 export * from './OverlayProvider';
+export * from './PdfExport';
 export * from './Photos';
 export * from './ProgressBar';
 export * from './RadioCard';

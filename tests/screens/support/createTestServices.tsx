@@ -27,6 +27,7 @@ const headlessHost: DeviceHost = {
   chooseDocument: async () => null,
   chooseImages: async () => ({ status: 'cancelled' }),
   downloadFile: () => {},
+  loadFonts: async () => ({ medium: 'data:,', bold: 'data:,' }),
   renderPdf: async (html) => new TextEncoder().encode(`%PDF-1.7\n${html}`),
 };
 

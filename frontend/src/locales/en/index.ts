@@ -9,6 +9,7 @@ import { objects } from './objects';
 import { sync } from './sync';
 import { shell } from './shell';
 import { history } from './history';
+import { pdf } from './pdf';
 import { photos } from './photos';
 import { table } from './table';
 import { validation } from './validation';
@@ -25,6 +26,7 @@ export const en = {
   sync,
   shell,
   history,
+  pdf,
   photos,
   table,
   validation,

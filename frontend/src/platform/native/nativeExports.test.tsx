@@ -47,6 +47,7 @@ describe('nativePrinter', () => {
       html: '<p>Plan</p>',
       width: 595,
       height: 842,
+      margins: { top: 42, right: 42, bottom: 50, left: 42 },
       textZoom: 100,
     });
   });

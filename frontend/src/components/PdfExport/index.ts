@@ -1,0 +1,3 @@
+export { PdfProgressSheet } from './PdfProgressSheet';
+export { useCreatePdfContext } from './useCreatePdfContext';
+export { usePdfExport } from './usePdfExport';

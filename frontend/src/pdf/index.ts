@@ -1,0 +1,5 @@
+export { html, type Html, type HtmlValue } from './html';
+export * from './layout';
+export type * from './pdfContext';
+export { renderMapPlate } from './plate/mapPlate';
+export { formatPosition } from './plate/marginalia';

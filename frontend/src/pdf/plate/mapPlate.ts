@@ -1,0 +1,197 @@
+import {
+  createProjection,
+  fitCamera,
+  getViewport,
+  intersectsBounds,
+  mergeBounds,
+  simplifyGeometry,
+  toSvgPath,
+  type GeoObject,
+  type MapSize,
+  type MapViewport,
+  type Projection,
+} from '@standbook/domain';
+
+import { listObjectsInBounds } from '../../database';
+import { lightColors } from '../../theme/colors';
+import { html, type Html } from '../html';
+import type { PdfContext, PlateBackground } from '../pdfContext';
+import { renderLabels, type PlateLabel } from './labels';
+import {
+  formatPosition,
+  renderLegend,
+  renderNorthArrow,
+  renderScaleBar,
+} from './marginalia';
+import {
+  getPrintStyle,
+  isRescuePoint,
+  renderPointSymbol,
+  renderShape,
+  renderTarget,
+} from './symbols';
+
+/** In CSS pixels: the printable width of A4, and a height that fits twice on a page. */
+const PLATE_SIZE: MapSize = { width: 680, height: 380 };
+const MAX_NEIGHBOR_COUNT = 1500;
+
+export interface MapPlate {
+  heading: string;
+  /** Highlighted, and all in view. At least one. */
+  targets: GeoObject[];
+  /** What the legend calls the highlight. */
+  targetLabel: string;
+  /** The text on a target; by default its name. */
+  getTargetText?: (target: GeoObject) => string;
+  /** In view as well, without a highlight. */
+  landmarks?: GeoObject[];
+  height?: number;
+}
+
+function renderBackground(background: PlateBackground, size: MapSize): Html[] {
+  return background.images.map(
+    ({ dataUri, opacity }) =>
+      html`<image
+        href="${dataUri}"
+        opacity="${opacity}"
+        width="${size.width}"
+        height="${size.height}"
+        preserveAspectRatio="none"
+      />`,
+  );
+}
+
+/** Drops vertices closer than a third of a pixel, which keeps an overview of thousands of objects printable. */
+function simplifyObject(object: GeoObject, viewport: MapViewport): GeoObject {
+  const [west, , east] = viewport.bounds;
+  const toleranceDeg = (east - west) / PLATE_SIZE.width / 3;
+  return {
+    ...object,
+    geometry: simplifyGeometry(object.geometry, toleranceDeg),
+  };
+}
+
+function renderObjects(
+  targets: GeoObject[],
+  neighbors: GeoObject[],
+  projection: Projection,
+): Html {
+  const shapes = neighbors
+    .filter(({ geometry }) => geometry.type !== 'Point')
+    .map((object) => ({ object, zIndex: getPrintStyle(object).zIndex }))
+    .sort((first, second) => first.zIndex - second.zIndex)
+    .map(({ object }) =>
+      renderShape(object, toSvgPath(object.geometry, projection)),
+    );
+  const highlights = targets.map((target) => renderTarget(target, projection));
+  const points = neighbors.map(
+    (object) =>
+      object.geometry.type === 'Point' &&
+      renderPointSymbol(
+        object,
+        projection.project(object.geometry.coordinates),
+      ),
+  );
+  return html`${shapes}${highlights}${points}`;
+}
+
+function listLabels(
+  plate: MapPlate,
+  targets: GeoObject[],
+  neighbors: GeoObject[],
+): PlateLabel[] {
+  const namedNeighbors = [
+    ...neighbors.filter(isRescuePoint),
+    ...neighbors.filter(({ type }) => type === 'stand'),
+  ];
+  return [
+    ...targets.map((target) => ({
+      text: plate.getTargetText?.(target) ?? target.name,
+      geometry: target.geometry,
+      isTarget: true,
+    })),
+    ...namedNeighbors.map(({ name, geometry }) => ({
+      text: name,
+      geometry,
+      isTarget: false,
+    })),
+  ];
+}
+
+async function loadNeighbors(
+  { database, scope }: PdfContext,
+  { targets, landmarks = [] }: MapPlate,
+  { bounds }: MapViewport,
+): Promise<GeoObject[]> {
+  const regionId = targets[0]?.regionId ?? scope.regionId;
+  const knownIds = new Set([...targets, ...landmarks].map(({ id }) => id));
+  const candidates = await database.read((reader) =>
+    listObjectsInBounds(
+      reader,
+      { ...scope, regionId },
+      bounds,
+      MAX_NEIGHBOR_COUNT,
+    ),
+  );
+  return candidates
+    .filter(
+      ({ id, geometry }) =>
+        !knownIds.has(id) && intersectsBounds(geometry, bounds),
+    )
+    .concat(landmarks);
+}
+
+/** A vector map of the targets among their neighbours. It needs no connection. */
+export async function renderMapPlate(
+  context: PdfContext,
+  plate: MapPlate,
+): Promise<Html> {
+  const size = { ...PLATE_SIZE, height: plate.height ?? PLATE_SIZE.height };
+  const contentBounds = [...plate.targets, ...(plate.landmarks ?? [])]
+    .map(({ bounds }) => bounds)
+    .reduce(mergeBounds);
+  const viewport = getViewport(fitCamera(contentBounds, size), size);
+  const projection = createProjection(viewport, size);
+  const simplify = (object: GeoObject): GeoObject =>
+    simplifyObject(object, viewport);
+  const targets = plate.targets.map(simplify);
+  const neighbors = (await loadNeighbors(context, plate, viewport)).map(
+    simplify,
+  );
+  const background = await context.loadBackground?.(viewport.bounds, size);
+  const [west, south, east, north] = viewport.bounds;
+  const renderCorners = (latitude: number): Html =>
+    html`<div class="corners">
+      <span>${formatPosition(context, [west, latitude])}</span>
+      <span>${formatPosition(context, [east, latitude])}</span>
+    </div>`;
+  const pointTargets = targets.filter(
+    ({ geometry }) => geometry.type === 'Point',
+  );
+
+  return html`<figure>
+    <h2>${plate.heading}</h2>
+    ${renderCorners(north)}
+    <svg
+      viewBox="0 0 ${size.width} ${size.height}"
+      fill-rule="evenodd"
+      stroke-linejoin="round"
+    >
+      ${background && renderBackground(background, size)}
+      ${renderObjects(targets, neighbors, projection)}
+      ${renderLabels(listLabels(plate, targets, neighbors), projection, size)}
+      ${renderScaleBar(context.format, viewport.metersPerPoint, size)}
+      ${renderNorthArrow(context.i18n.t('pdf:compass.north'), size)}
+      <rect
+        width="100%"
+        height="100%"
+        fill="none"
+        stroke="${lightColors.ink}"
+        stroke-width="1.5"
+      />
+    </svg>
+    ${renderCorners(south)}
+    ${renderLegend(context, plate.targetLabel, [...neighbors, ...pointTargets])}
+    ${background && html`<p class="corners">${background.attribution}</p>`}
+  </figure>`;
+}
