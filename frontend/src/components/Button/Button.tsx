@@ -55,7 +55,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
       testID={testID}
     >
-      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
       <Text
         variant="subheading"

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales';
-import { useDocument } from '../../store';
+import { useWorkspace } from '../../store';
 import { Button } from '../Button';
 import { useObjectActions } from '../hooks/useObjectActions';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
@@ -39,7 +39,8 @@ export function ObjectPage({
   const showOnMap = useShowOnMap();
   const checkPermission = usePermissionGuard();
   const { restoreObjects } = useObjectActions();
-  const { data: region } = useDocument('region', object.regionId);
+  const { organisation } = useWorkspace();
+  const region = organisation.regions.find(({ id }) => id === object.regionId);
   const subtitle = [TERMS[language].objectType[object.type], region?.name]
     .filter(Boolean)
     .join(' · ');

@@ -10,4 +10,5 @@ export const createStyles = defineStyles((theme) => ({
   texts: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  keyFigure: { flexGrow: 1, flexShrink: 0 },
 }));

@@ -46,7 +46,7 @@ export function ObjectRow({
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={[object.name, summary, keyFigure].filter(Boolean).join(', ')}
+      aria-label={[object.name, keyFigure, summary].filter(Boolean).join(', ')}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[styles.row, style]}
@@ -66,12 +66,16 @@ export function ObjectRow({
           {isRestricted && (
             <Icon name="lock-closed" size={14} color="warning" />
           )}
+          {keyFigure !== undefined && (
+            <Text variant="bodyStrong" align="right" style={styles.keyFigure}>
+              {keyFigure}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
           {summary}
         </Text>
       </View>
-      {keyFigure !== undefined && <Text variant="bodyStrong">{keyFigure}</Text>}
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ export const objects = {
   summary: {
     age_one: '{{count}} Jahr',
     age_other: '{{count}} Jahre',
-    found: 'festgestellt am {{date}}',
+    found: 'entdeckt {{date}}',
     section: 'Flur {{section}}',
     restricted: 'eingeschränkt',
     archived: 'archiviert',

@@ -13,7 +13,7 @@ export const photos = {
   missingMessage:
     'Das Foto wird geladen, sobald es hochgeladen ist und Sie eine Verbindung haben.',
   retry: 'Neu laden',
-  retryLabel: '{{label}} ist nicht auf dem Gerät. Erneut versuchen',
+  retryLabel: '{{label}} ist nicht auf dem Gerät. Neu laden',
   noneLeft: 'Keine Fotos',
   previous: 'Vorheriges',
   next: 'Nächstes',

@@ -6,7 +6,7 @@ import {
 } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, TextField } from '../../../components';
+import { Button, Notice, Screen, TextField } from '../../../components';
 import { useFormat } from '../../../locales';
 import { useObjectForm } from '../hooks/useObjectForm';
 import { ActiveForestField } from './ActiveForestField';
@@ -51,6 +51,14 @@ export function ObjectForm({ object }: { object: GeoObject }): ReactElement {
         />
       }
     >
+      {object.deleted && (
+        <Notice
+          tone="danger"
+          icon="trash"
+          title={t('detail.deletedTitle')}
+          message={t('detail.deletedMessage')}
+        />
+      )}
       <TextField control={control} name="name" label={t('field.name')} />
       {object.type === 'otherArea' && (
         <ActiveForestField control={control} area={object} />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   ErrorState,
   FilterChips,
@@ -13,18 +14,21 @@ import {
 import type { TableSort } from '../../../database';
 import { useFormat } from '../../../locales';
 import { useObjectScope, useWorkspace } from '../../../store';
+import { useStyles } from '../../../theme';
 import { EmptyTable } from '../components/EmptyTable';
 import { ObjectTable } from '../components/ObjectTable';
 import { SelectionActions } from '../components/SelectionActions';
 import { SortButton } from '../components/SortButton';
 import { useTableRows } from '../hooks/useTableRows';
 import { useTableSelection } from '../hooks/useTableSelection';
+import { createStyles } from './TableScreen.styles';
 
 const SEARCH_DELAY_MS = 200;
 
 export function TableScreen(): ReactElement {
   const { t } = useTranslation('table');
   const format = useFormat();
+  const styles = useStyles(createStyles);
   const { region } = useWorkspace();
   const scope = useObjectScope();
   const [typedText, setTypedText] = useState('');
@@ -70,13 +74,6 @@ export function TableScreen(): ReactElement {
         subtitle: t('selection.hint'),
         leading: 'close' as const,
         onLeadingPress: selection.end,
-        actions: (
-          <IconButton
-            icon="checkmark-done"
-            label={t('selection.selectAll')}
-            onPress={selection.selectAll}
-          />
-        ),
         footer: (
           <SelectionActions
             ids={[...selection.ids]}
@@ -89,26 +86,26 @@ export function TableScreen(): ReactElement {
         title: t('title'),
         subtitle: <SyncBanner prefix={region?.name} />,
         leading: 'menu' as const,
-        actions: (
-          <>
-            <IconButton
-              icon="checkbox-outline"
-              label={t('selection.start')}
-              isDisabled={!rows?.length}
-              onPress={selection.start}
-            />
-            <SortButton sort={sort} onChange={setSort} />
-          </>
-        ),
+        actions: <SortButton sort={sort} onChange={setSort} />,
       };
 
   return (
     <Screen isScrollable={false} {...screenProps}>
-      <SearchField
-        value={typedText}
-        onChangeText={setTypedText}
-        placeholder={t('search')}
-      />
+      <View style={styles.searchLine}>
+        <View style={styles.searchField}>
+          <SearchField
+            value={typedText}
+            onChangeText={setTypedText}
+            placeholder={t('search')}
+          />
+        </View>
+        <IconButton
+          icon={selection.ids ? 'checkmark-done' : 'checkbox-outline'}
+          label={t(selection.ids ? 'selection.selectAll' : 'selection.start')}
+          isDisabled={!rows?.length}
+          onPress={selection.ids ? selection.selectAll : selection.start}
+        />
+      </View>
       <FilterChips />
       {renderBody()}
     </Screen>
