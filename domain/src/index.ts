@@ -1,6 +1,7 @@
 export * from './attributes';
 export * from './cartography';
 export * from './changes';
+export * from './contracts';
 export * from './documents';
 export * from './errors';
 export * from './escape-html';

@@ -1,4 +1,5 @@
 import type { DraftOf } from '@standbook/domain';
+import { buildUsageDraft } from '@standbook/domain/src/testing';
 import { NetworkError } from '@standbook/frontend/src/api';
 import { listRejectedItems } from '@standbook/frontend/src/sync';
 import { randomUUID } from 'node:crypto';
@@ -28,17 +29,28 @@ async function arrangeContract(): Promise<TestDevice> {
     bytes: new TextEncoder().encode('%PDF-1.7'),
     mimeType: 'application/pdf',
   });
-  await device.commit([fixture.buildDraft({ name: 'Earlier' })]);
+  const { id: parcelId, regionId } = parcel;
+  const landUseId = randomUUID();
   await device.commit([
+    fixture.buildDraft({ name: 'Earlier' }),
     {
-      entity: 'contract',
-      id: randomUUID(),
-      regionId: parcel.regionId,
-      kind: 'usage',
-      ownerObjectId: parcel.id,
-      parties: { seller: { name: 'Berger' }, buyer: { name: 'Huber' } },
-      pdfAttachment: pdf.id,
+      entity: 'landUse',
+      id: landUseId,
+      regionId,
+      parcelId,
+      useType: 'agriculture',
+      amount: 50,
+      unit: 'pct',
     },
+  ]);
+  await device.commit([
+    buildUsageDraft({
+      id: randomUUID(),
+      regionId,
+      ownerObjectId: parcelId,
+      landUseId,
+      pdfAttachment: pdf.id,
+    }),
   ]);
   return device;
 }

@@ -3,6 +3,14 @@ import type { ChangeSet, DocumentChange } from './change-set';
 import { overlayReader } from './memory-reader';
 import { prepareChanges, type WriteContext } from './prepare-changes';
 import {
+  checkContractChanges,
+  checkContractTier,
+} from './rules/contract-rules';
+import {
+  checkContractedDeletions,
+  checkLockedLandUses,
+} from './rules/contract-subject-rules';
+import {
   checkAdministratorRemains,
   checkOperationRemoval,
   checkRegionRemoval,
@@ -14,6 +22,10 @@ import type { Rule } from './rules/rule';
 const RULES: Rule[] = [
   checkRegions,
   checkReferences,
+  checkContractChanges,
+  checkContractTier,
+  checkContractedDeletions,
+  checkLockedLandUses,
   checkRegionRemoval,
   checkOperationRemoval,
   checkRoleRemoval,

@@ -66,10 +66,17 @@ export function listReferences(content: DocumentContent): Reference[] {
     case 'actualCost':
       return referToObject(content.fellingSiteId, 'fellingSite');
     case 'contract':
-      return referToObject(
-        content.ownerObjectId,
-        content.kind === 'stumpage' ? 'fellingSite' : 'parcel',
-      );
+      return content.kind === 'stumpage'
+        ? [
+            ...referToObject(content.ownerObjectId, 'fellingSite'),
+            ...content.parentObjects.flatMap(({ id, type }) =>
+              referToObject(id, type),
+            ),
+          ]
+        : [
+            ...referToObject(content.ownerObjectId, 'parcel'),
+            ...referTo(content.landUseId, 'landUse'),
+          ];
     case 'plantingPlan':
       return referToObject(content.standId, 'stand');
     case 'photo':

@@ -29,6 +29,17 @@ export const ERROR_CATALOG = {
   LAST_ADMINISTRATOR: [409, 'The company must keep one administrator.'],
   ROLE_IN_USE: [409, 'The role is assigned to a member.'],
 
+  PRO_TIER_REQUIRED: [403, 'Stumpage contracts require the pro tier.'],
+  CONTRACT_LOCKED: [409, 'The status of the contract forbids this change.'],
+  CONTRACT_CHANGED: [409, 'rev is not the current revision of the contract.'],
+  CONTRACT_STATE_INVALID: [422, 'status does not match the PDF or signature.'],
+  CONTRACT_SERVER_ONLY: [403, 'Only the server sends and signs by e-mail.'],
+  CONTRACT_PAPER_ONLY: [422, 'A hunting lease requires the paper method.'],
+  CONTRACT_EMAIL_MISSING: [422, 'parties.buyer.email is null.'],
+  CONTRACT_DATES_INVALID: [422, 'The later date precedes the earlier one.'],
+  CONTRACT_PREVENTS_DELETION: [409, 'A sent or signed contract refers to it.'],
+  LAND_USE_LOCKED: [409, 'A signed contract locks useType, amount and unit.'],
+
   MEDIA_CHECKSUM_MISMATCH: [422, 'sha256 differs from the hash of the file.'],
   MEDIA_TYPE_UNSUPPORTED: [415, 'The file is not a JPEG, PNG or PDF.'],
   MEDIA_ID_CONFLICT: [409, 'id already names a different file.'],

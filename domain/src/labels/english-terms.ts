@@ -190,6 +190,33 @@ export const ENGLISH_TERMS: Terms = {
     alpinePasture: 'Alpine pasture',
     other: 'Other',
   },
+  contractStatus: {
+    draft: 'Draft',
+    sent: 'Sent',
+    signed: 'Signed',
+    void: 'Void',
+  },
+  signatureMethod: {
+    device: 'On the device',
+    email: 'By e-mail',
+    paper: 'On paper',
+  },
+  measurementMethod: {
+    forest: 'In the forest',
+    mill: 'At the mill',
+    harvester: 'By harvester',
+  },
+  riskTransfer: {
+    signing: 'At signing',
+    processingStart: 'When felling starts',
+  },
+  usageKind: {
+    landLease: 'Land lease',
+    huntingLease: 'Hunting lease',
+    rental: 'Rental',
+    rightOfUse: 'Right of use',
+  },
+  rentInterval: { year: 'Yearly', month: 'Monthly', once: 'Once' },
   builtinRole: {
     administrator: 'Administrator',
     forester: 'Forester',

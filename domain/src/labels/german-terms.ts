@@ -190,6 +190,33 @@ export const GERMAN_TERMS: Terms = {
     alpinePasture: 'Alpe',
     other: 'Sonstige',
   },
+  contractStatus: {
+    draft: 'Entwurf',
+    sent: 'Versendet',
+    signed: 'Unterzeichnet',
+    void: 'Aufgehoben',
+  },
+  signatureMethod: {
+    device: 'Auf dem Gerät',
+    email: 'Per E-Mail',
+    paper: 'Auf Papier',
+  },
+  measurementMethod: {
+    forest: 'Waldmaß',
+    mill: 'Werksmaß',
+    harvester: 'Harvestermaß',
+  },
+  riskTransfer: {
+    signing: 'Mit Unterzeichnung',
+    processingStart: 'Mit Einschlagsbeginn',
+  },
+  usageKind: {
+    landLease: 'Landpacht',
+    huntingLease: 'Jagdpacht',
+    rental: 'Miete',
+    rightOfUse: 'Gestattung',
+  },
+  rentInterval: { year: 'Jährlich', month: 'Monatlich', once: 'Einmalig' },
   builtinRole: {
     administrator: 'Administrator',
     forester: 'Förster',

@@ -2,17 +2,23 @@ import type {
   BuiltinRoleKey,
   CalamityCause,
   CalamityState,
+  ContractStatus,
   DevelopmentStage,
   HuntingFacilityKind,
   LandUseType,
   MarkerKind,
+  MeasurementMethod,
   Microhabitat,
   ObjectType,
   OtherAreaKind,
+  RentInterval,
+  RiskTransfer,
+  SignatureMethod,
   Species,
   StoneVisibility,
   TimberQuality,
   TrackKind,
+  UsageKind,
   WorkflowStatus,
   WorkflowType,
 } from '../vocabulary';
@@ -34,5 +40,11 @@ export interface Terms {
   workflowType: Record<WorkflowType, string>;
   workflowStatus: Record<WorkflowStatus, string>;
   landUseType: Record<LandUseType, string>;
+  contractStatus: Record<ContractStatus, string>;
+  signatureMethod: Record<SignatureMethod, string>;
+  measurementMethod: Record<MeasurementMethod, string>;
+  riskTransfer: Record<RiskTransfer, string>;
+  usageKind: Record<UsageKind, string>;
+  rentInterval: Record<RentInterval, string>;
   builtinRole: Record<BuiltinRoleKey, string>;
 }

@@ -1,2 +1,3 @@
 export * from './builders';
 export * from './check-drafts';
+export * from './contract-builders';

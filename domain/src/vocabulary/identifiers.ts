@@ -219,3 +219,26 @@ export type BuiltinRoleKey = (typeof BUILTIN_ROLE_KEYS)[number];
 
 export const LANGUAGES = ['en', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
+
+export const CONTRACT_STATUSES = ['draft', 'sent', 'signed', 'void'] as const;
+export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
+
+export const SIGNATURE_METHODS = ['device', 'email', 'paper'] as const;
+export type SignatureMethod = (typeof SIGNATURE_METHODS)[number];
+
+export const MEASUREMENT_METHODS = ['forest', 'mill', 'harvester'] as const;
+export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
+
+export const RISK_TRANSFERS = ['signing', 'processingStart'] as const;
+export type RiskTransfer = (typeof RISK_TRANSFERS)[number];
+
+export const USAGE_KINDS = [
+  'landLease',
+  'huntingLease',
+  'rental',
+  'rightOfUse',
+] as const;
+export type UsageKind = (typeof USAGE_KINDS)[number];
+
+export const RENT_INTERVALS = ['year', 'month', 'once'] as const;
+export type RentInterval = (typeof RENT_INTERVALS)[number];

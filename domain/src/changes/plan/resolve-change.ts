@@ -1,4 +1,5 @@
-import type { AnyDocument } from '../../documents';
+import { isContractLocked } from '../../contracts';
+import { isEntity, type AnyDocument } from '../../documents';
 import type { DocumentChange } from '../change-set';
 import type { Lineage } from './lineage';
 
@@ -17,9 +18,16 @@ export function isConcurrent({ baseRev, previous }: DocumentChange): boolean {
 
 /**
  * Decides between two concurrent revisions: the later edit wins, whichever
- * arrived first. An entity with a stricter rule gets its branch here.
+ * arrived first. Contracts are stricter: a signed or void one is never replaced,
+ * and a signature replaces any other revision.
  */
 function doesIncomingWin(stored: AnyDocument, incoming: AnyDocument): boolean {
+  if (isEntity(stored, 'contract') && isContractLocked(stored)) {
+    return false;
+  }
+  if (isEntity(incoming, 'contract') && incoming.status === 'signed') {
+    return true;
+  }
   if (incoming.updatedAt !== stored.updatedAt) {
     return incoming.updatedAt > stored.updatedAt;
   }

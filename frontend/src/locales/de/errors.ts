@@ -34,6 +34,24 @@ export const errors = {
   LAST_ADMINISTRATOR: 'Ein Unternehmen braucht mindestens einen Administrator.',
   ROLE_IN_USE: 'Ein Mitglied hat diese Rolle noch.',
 
+  PRO_TIER_REQUIRED: 'Stockkaufverträge gehören zu Standbook Pro.',
+  CONTRACT_LOCKED:
+    'Dieser Vertrag lässt sich nicht mehr ändern. Heben Sie ihn auf und legen Sie einen neuen Entwurf an.',
+  CONTRACT_CHANGED:
+    'Der Vertrag wurde inzwischen geändert. Prüfen Sie ihn und versuchen Sie es erneut.',
+  CONTRACT_STATE_INVALID:
+    'PDF oder Unterschrift passen nicht zum Status des Vertrags. Öffnen Sie ihn und versuchen Sie es erneut.',
+  CONTRACT_SERVER_ONLY:
+    'Wählen Sie „Zur Unterschrift senden“, um einen Vertrag per E-Mail unterzeichnen zu lassen.',
+  CONTRACT_PAPER_ONLY:
+    'Ein Jagdpachtvertrag muss auf Papier unterzeichnet werden.',
+  CONTRACT_EMAIL_MISSING:
+    'Tragen Sie zuerst die E-Mail-Adresse der Gegenseite im Vertrag ein.',
+  CONTRACT_DATES_INVALID: 'Dieses Datum darf nicht vor dem vorherigen liegen.',
+  CONTRACT_PREVENTS_DELETION:
+    'Dazu gibt es einen versendeten oder unterzeichneten Vertrag. Heben Sie ihn zuerst auf.',
+  LAND_USE_LOCKED:
+    'Ein unterzeichneter Vertrag legt Art und Umfang dieser Nutzung fest. Heben Sie ihn zuerst auf.',
   MEDIA_CHECKSUM_MISMATCH:
     'Die Datei wurde beim Übertragen beschädigt. Bitte fügen Sie sie erneut hinzu.',
   MEDIA_TYPE_UNSUPPORTED:

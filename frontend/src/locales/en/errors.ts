@@ -32,6 +32,23 @@ export const errors = {
   LAST_ADMINISTRATOR: 'A company needs at least one administrator.',
   ROLE_IN_USE: 'A member still has this role.',
 
+  PRO_TIER_REQUIRED: 'Stumpage contracts are part of Standbook Pro.',
+  CONTRACT_LOCKED:
+    'This contract can no longer be changed. Void it and create a new draft.',
+  CONTRACT_CHANGED:
+    'The contract was changed meanwhile. Check it and try again.',
+  CONTRACT_STATE_INVALID:
+    'The contract’s PDF or signature does not match its status. Open it and try again.',
+  CONTRACT_SERVER_ONLY:
+    'Use “Send for signature” to have a contract signed by e-mail.',
+  CONTRACT_PAPER_ONLY: 'A hunting lease must be signed on paper.',
+  CONTRACT_EMAIL_MISSING:
+    'Add the signer’s e-mail address to the contract first.',
+  CONTRACT_DATES_INVALID: 'This date cannot be before the previous one.',
+  CONTRACT_PREVENTS_DELETION:
+    'It has a sent or signed contract. Void the contract first.',
+  LAND_USE_LOCKED:
+    'A signed contract fixes the type and amount of this land use. Void the contract first.',
   MEDIA_CHECKSUM_MISMATCH:
     'The file was damaged on its way. Please add it again.',
   MEDIA_TYPE_UNSUPPORTED: 'Only JPEG, PNG and PDF files can be attached.',
