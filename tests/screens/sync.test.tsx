@@ -59,3 +59,30 @@ describe('a rejected change', () => {
     ).toContain('Upper range');
   });
 });
+
+describe('an edit that lost a conflict', () => {
+  it('is compared with the current object', async () => {
+    const [stand] = await app.company.addObjects([
+      { type: 'stand', name: 'Stand 33 b' },
+    ]);
+    await app.openDevice(app.company.administrator, {
+      path: `/objects/${stand.id}`,
+    });
+    app.setOnline(false);
+    await pressButton('More actions');
+    await pressButton('Rename');
+    await fillField('Name', 'Beech slope');
+    await pressButton('Save');
+    openPath('/sync');
+    await screen.findByTestId('pending-items');
+    app.server.setFaults({ isOffline: false });
+    await app.company.push([{ ...stand, name: 'Fir slope' }]);
+    app.setOnline(true);
+
+    await pressButton('Compare');
+
+    expect(await screen.findByLabelText('Fir slope')).toHaveTextContent(
+      /NameYoursBeech slopeCurrentFir slope/,
+    );
+  });
+});

@@ -55,13 +55,14 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
     <Card testID="rejected-item">
       <QueueItemRow item={item} />
       <Notice message={getErrorMessage(item.error)} />
-      <Row minItemWidth={96}>
-        <Button
-          variant="outline"
-          label={t('common:retry')}
-          isLoading={isRetrying}
-          onPress={retryItem}
-        />
+      <Button
+        variant="outline"
+        icon="refresh"
+        label={t('common:retry')}
+        isLoading={isRetrying}
+        onPress={retryItem}
+      />
+      <Row minItemWidth={112}>
         {canCorrect && (
           <Button
             variant="outline"
