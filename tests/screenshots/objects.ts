@@ -1,3 +1,4 @@
+import type { GeoObjectOf } from '@standbook/domain';
 import { buildSquare } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
 import { getButton } from '../e2e/support/controls';
@@ -128,8 +129,7 @@ test('history and archive', async ({ company, openDevice, capture }) => {
   await company.push(
     [
       {
-        ...stand,
-        type: 'stand',
+        ...(stand as GeoObjectOf<'stand'>),
         geometry: buildSquare({ sizeDeg: 0.0014 }),
         attrs: { developmentStage: 'smallTimber' },
       },
