@@ -1,4 +1,4 @@
-export { createFormatter, type Formatter } from './createFormatter';
+export { createFormatter, type Formatter } from '@standbook/domain';
 export { createI18n } from './createI18n';
 export { formatDecimalInput, parseDecimal } from './decimalInput';
 export { resolveLanguage, type LanguagePreference } from './languages';

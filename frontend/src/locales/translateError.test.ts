@@ -1,6 +1,6 @@
 import { DomainError } from '@standbook/domain';
 import { NetworkError } from '../api';
-import { createFormatter } from './createFormatter';
+import { createFormatter } from '@standbook/domain';
 import { createI18n } from './createI18n';
 import { translateError } from './translateError';
 

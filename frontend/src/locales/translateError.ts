@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import type { Formatter } from './createFormatter';
+import type { Formatter } from '@standbook/domain';
 import { errors } from './en/errors';
 
 type MessageCode = keyof typeof errors;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createFormatter } from './createFormatter';
+import { createFormatter } from '@standbook/domain';
 import { createI18n } from './createI18n';
 import { translateIssue } from './translateIssue';
 

@@ -1,6 +1,6 @@
 import type { ParseKeys, TFunction } from 'i18next';
 import type { core } from 'zod';
-import type { Formatter } from './createFormatter';
+import type { Formatter } from '@standbook/domain';
 
 type Issue = core.$ZodRawIssue;
 type LimitIssue = Extract<Issue, { code: 'too_small' | 'too_big' }>;

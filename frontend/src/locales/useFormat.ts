@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { createFormatter, type Formatter } from './createFormatter';
+import { createFormatter, type Formatter } from '@standbook/domain';
 import { findLanguage } from './languages';
 
 const FORMATTERS = { en: createFormatter('en'), de: createFormatter('de') };

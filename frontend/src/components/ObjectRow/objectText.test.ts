@@ -1,6 +1,6 @@
 import type { DraftOf } from '@standbook/domain';
 import { buildObject } from '@standbook/domain/src/testing';
-import { createFormatter } from '../../locales/createFormatter';
+import { createFormatter } from '@standbook/domain';
 import { createI18n } from '../../locales/createI18n';
 import { describeObject, formatKeyFigure } from './objectText';
 

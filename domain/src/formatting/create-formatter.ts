@@ -1,4 +1,4 @@
-import type { Language } from '@standbook/domain';
+import type { Language } from '../vocabulary';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 

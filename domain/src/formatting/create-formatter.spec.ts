@@ -1,4 +1,4 @@
-import { createFormatter } from './createFormatter';
+import { createFormatter } from './create-formatter';
 
 const english = createFormatter('en');
 const german = createFormatter('de');
