@@ -5,9 +5,9 @@ import {
   toPositions,
 } from '@standbook/frontend/src/features/drawing/lib/sketchFixtures';
 import { closeRing } from '@standbook/frontend/src/features/drawing/lib/sketchPath';
+import { getButton } from './support/controls';
 import {
   aimAt,
-  getButton,
   openSaveSheet,
   saveDrawing,
   startDrawing,

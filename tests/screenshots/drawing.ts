@@ -1,7 +1,7 @@
 import { getBoundsCenter, getPaths, type Position } from '@standbook/domain';
+import { getButton } from '../e2e/support/controls';
 import {
   aimAt,
-  getButton,
   openSaveSheet,
   startDrawing,
   tapMap,

@@ -131,7 +131,7 @@ test('history and archive', async ({ company, openDevice, capture }) => {
       {
         ...(stand as GeoObjectOf<'stand'>),
         geometry: buildSquare({ sizeDeg: 0.0014 }),
-        attrs: { developmentStage: 'smallTimber' },
+        attrs: { developmentStage: 'smallTimber' as const },
       },
     ],
     forester,

@@ -1,13 +1,10 @@
 import { expect, type Locator } from '@playwright/test';
 import type { ObjectType, Position } from '@standbook/domain';
+import { getButton } from './controls';
 import type { Device } from './device';
 
 /** At this zoom and 48° N one point is 0.8 m, so a phone shows about 310 m. */
 const DRAWING_ZOOM = 17;
-
-export function getButton({ page }: Device, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Pans the map, as a gesture would, until the crosshair is on `center`. */
 export async function aimAt(
