@@ -7,6 +7,7 @@ export * from './errors';
 export * from './escape-html';
 export * from './formatting';
 export * from './geometry';
+export * from './imports';
 export * from './labels';
 export * from './limits';
 export * from './objects';

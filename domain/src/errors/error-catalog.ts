@@ -40,6 +40,30 @@ export const ERROR_CATALOG = {
   CONTRACT_PREVENTS_DELETION: [409, 'A sent or signed contract refers to it.'],
   LAND_USE_LOCKED: [409, 'A signed contract locks useType, amount and unit.'],
 
+  GEODATA_TIMEOUT: [422, 'The geodata task exceeded its time limit.'],
+  GEODATA_OUT_OF_MEMORY: [422, 'The geodata task exceeded its memory limit.'],
+  IMPORT_TOO_LARGE: [413, 'The files exceed limitMb.'],
+  IMPORT_UNPACKED_TOO_LARGE: [413, 'The unpacked files exceed limitMb.'],
+  IMPORT_TOO_MANY_FEATURES: [413, 'The feature count exceeds limitCount.'],
+  IMPORT_FORMAT_UNSUPPORTED: [415, 'No file has a supported format.'],
+  IMPORT_FILE_DAMAGED: [422, 'fileName is truncated or malformed.'],
+  IMPORT_FILE_MISSING: [422, 'The Shapefile lacks fileName.'],
+  IMPORT_EMPTY: [422, 'The files contain no geometry.'],
+  IMPORT_COORDINATE_COLUMNS_MISSING: [
+    422,
+    'fileName has no header with coordinate columns.',
+  ],
+  IMPORT_ROW_MALFORMED: [422, 'rowNumber does not match the header.'],
+  IMPORT_CRS_MISMATCH: [
+    422,
+    'The coordinates cannot be transformed from the CRS.',
+  ],
+  IMPORT_STATUS_CONFLICT: [
+    409,
+    'The status of the import forbids this action.',
+  ],
+  IMPORT_ALREADY_RUNNING: [409, 'Another import is writing to the region.'],
+
   MEDIA_CHECKSUM_MISMATCH: [422, 'sha256 differs from the hash of the file.'],
   MEDIA_TYPE_UNSUPPORTED: [415, 'The file is not a JPEG, PNG or PDF.'],
   MEDIA_ID_CONFLICT: [409, 'id already names a different file.'],

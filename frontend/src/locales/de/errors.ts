@@ -52,6 +52,33 @@ export const errors = {
     'Dazu gibt es einen versendeten oder unterzeichneten Vertrag. Heben Sie ihn zuerst auf.',
   LAND_USE_LOCKED:
     'Ein unterzeichneter Vertrag legt Art und Umfang dieser Nutzung fest. Heben Sie ihn zuerst auf.',
+  GEODATA_TIMEOUT:
+    'Die Verarbeitung dauert zu lange. Teilen Sie die Daten in kleinere Teile.',
+  GEODATA_OUT_OF_MEMORY:
+    'Die Daten sind zu groß für einen Durchgang. Teilen Sie sie in kleinere Teile.',
+  IMPORT_TOO_LARGE:
+    'Die Dateien sind größer als {{limitMb}} MB. Teilen Sie die Daten auf.',
+  IMPORT_UNPACKED_TOO_LARGE:
+    'Entpackt ist das Archiv größer als {{limitMb}} MB. Teilen Sie die Daten auf.',
+  IMPORT_TOO_MANY_FEATURES:
+    'Die Datei hat mehr als {{limitCount}} Objekte. Teilen Sie sie auf.',
+  IMPORT_FORMAT_UNSUPPORTED:
+    'Diese Dateiart kann Standbook nicht lesen. Wählen Sie Shapefile, GeoPackage, GeoJSON, KML, KMZ, GPX oder CSV.',
+  IMPORT_FILE_DAMAGED:
+    '„{{fileName}}“ ist unvollständig oder beschädigt. Exportieren oder laden Sie die Datei erneut.',
+  IMPORT_FILE_MISSING:
+    '„{{fileName}}“ fehlt. Wählen Sie alle Dateien des Shapefiles zusammen oder ein ZIP, das sie enthält.',
+  IMPORT_EMPTY: 'Die Datei enthält keine Punkte, Linien oder Flächen.',
+  IMPORT_COORDINATE_COLUMNS_MISSING:
+    '„{{fileName}}“ hat keine Koordinatenspalten. Nennen Sie sie „Rechtswert“ und „Hochwert“, „Längengrad“ und „Breitengrad“ oder „X“ und „Y“.',
+  IMPORT_ROW_MALFORMED:
+    'Zeile {{rowNumber}} von „{{fileName}}“ passt nicht zur Kopfzeile. Prüfen Sie sie auf fehlende Zellen, überzählige Trennzeichen und offene Anführungszeichen.',
+  IMPORT_CRS_MISMATCH:
+    'Die Koordinaten in „{{fileName}}“ passen nicht zum Koordinatensystem, oder das System ist unbekannt.',
+  IMPORT_STATUS_CONFLICT:
+    'Dieser Import ist bereits weiter. Öffnen Sie ihn erneut, um den Stand zu sehen.',
+  IMPORT_ALREADY_RUNNING:
+    'In diesem Revier läuft ein anderer Import. Versuchen Sie es danach erneut.',
   MEDIA_CHECKSUM_MISMATCH:
     'Die Datei wurde beim Übertragen beschädigt. Bitte fügen Sie sie erneut hinzu.',
   MEDIA_TYPE_UNSUPPORTED:

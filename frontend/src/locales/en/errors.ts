@@ -49,6 +49,33 @@ export const errors = {
     'It has a sent or signed contract. Void the contract first.',
   LAND_USE_LOCKED:
     'A signed contract fixes the type and amount of this land use. Void the contract first.',
+  GEODATA_TIMEOUT:
+    'The data took too long to process. Split it into smaller parts.',
+  GEODATA_OUT_OF_MEMORY:
+    'The data is too large to process at once. Split it into smaller parts.',
+  IMPORT_TOO_LARGE:
+    'The files are larger than {{limitMb}} MB. Split the data into smaller files.',
+  IMPORT_UNPACKED_TOO_LARGE:
+    'Unpacked, the archive is larger than {{limitMb}} MB. Split the data into smaller files.',
+  IMPORT_TOO_MANY_FEATURES:
+    'The file has more than {{limitCount}} features. Split it into smaller files.',
+  IMPORT_FORMAT_UNSUPPORTED:
+    'Standbook cannot read this kind of file. Choose a Shapefile, GeoPackage, GeoJSON, KML, KMZ, GPX or CSV file.',
+  IMPORT_FILE_DAMAGED:
+    '“{{fileName}}” is incomplete or damaged. Export or download it again.',
+  IMPORT_FILE_MISSING:
+    '“{{fileName}}” is missing. Choose all files of the Shapefile together, or a ZIP that holds them.',
+  IMPORT_EMPTY: 'The file contains no points, lines or areas.',
+  IMPORT_COORDINATE_COLUMNS_MISSING:
+    '“{{fileName}}” has no coordinate columns. Head them “Longitude” and “Latitude”, “Easting” and “Northing”, or “X” and “Y”.',
+  IMPORT_ROW_MALFORMED:
+    'Row {{rowNumber}} of “{{fileName}}” does not match the header. Check it for a missing cell, an extra separator or an open quotation mark.',
+  IMPORT_CRS_MISMATCH:
+    'The coordinates in “{{fileName}}” do not fit the coordinate system, or the system is unknown.',
+  IMPORT_STATUS_CONFLICT:
+    'This import has already moved on. Open it again to see its state.',
+  IMPORT_ALREADY_RUNNING:
+    'Another import is running in this region. Try again when it has finished.',
   MEDIA_CHECKSUM_MISMATCH:
     'The file was damaged on its way. Please add it again.',
   MEDIA_TYPE_UNSUPPORTED: 'Only JPEG, PNG and PDF files can be attached.',
