@@ -15,5 +15,11 @@ export const createStyles = defineStyles((theme) => ({
     borderRadius: theme.radii.button,
   },
   selectedFrame: { borderColor: theme.colors.primary },
-  picture: { height: 60, overflow: 'hidden', borderRadius: theme.radii.tile },
+  picture: {
+    height: 60,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    overflow: 'hidden',
+    borderRadius: theme.radii.tile,
+  },
 }));

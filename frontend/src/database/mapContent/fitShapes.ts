@@ -9,7 +9,7 @@ import {
 import type { MapShape } from './types';
 
 /** Tried in order until the shapes fit. Beyond two points, gaps between neighbours show. */
-const TOLERANCES_IN_POINTS = [0, 0.5, 2];
+const TOLERANCES_IN_POINTS = [0.5, 2];
 
 export interface ShapeBudget {
   shapeCount: number;
@@ -60,6 +60,27 @@ function takeWithinBudget<Item>(
   });
 }
 
+/** Simplifies from the last shape to the first, and stops once they fit `vertexCount`. */
+function simplifyUntilFit(
+  shapes: readonly MapShape[],
+  toleranceDeg: number,
+  vertexCount: number,
+): MapShape[] {
+  let excessCount =
+    shapes.reduce((sum, { geometry }) => sum + countPositions(geometry), 0) -
+    vertexCount;
+  return [...shapes]
+    .reverse()
+    .map((shape) => {
+      if (excessCount <= 0) return shape;
+      const simplified = getShape(shape.object, toleranceDeg);
+      excessCount -=
+        countPositions(shape.geometry) - countPositions(simplified.geometry);
+      return simplified;
+    })
+    .reverse();
+}
+
 /** Simplifies `objects` as little as possible, and drops the last ones if that is not enough. */
 export function fitShapes(
   objects: readonly GeoObject[],
@@ -67,19 +88,17 @@ export function fitShapes(
   budget: ShapeBudget,
 ): MapShape[] {
   const degreesPerPoint = 360 / getWorldSize(Math.ceil(zoom));
-  const keptObjects = takeWithinBudget(objects, budget.shapeCount, (object) =>
+  let shapes = takeWithinBudget(objects, budget.shapeCount, (object) =>
     countParts(object.geometry),
-  );
-  let shapes: MapShape[] = [];
+  ).map((object) => getShape(object, 0));
   for (const tolerance of TOLERANCES_IN_POINTS) {
-    shapes = takeWithinBudget(
-      keptObjects.map((object) =>
-        getShape(object, tolerance * degreesPerPoint),
-      ),
+    shapes = simplifyUntilFit(
+      shapes,
+      tolerance * degreesPerPoint,
       budget.vertexCount,
-      (shape) => countPositions(shape.geometry),
     );
-    if (shapes.length === keptObjects.length) break;
   }
-  return shapes;
+  return takeWithinBudget(shapes, budget.vertexCount, ({ geometry }) =>
+    countPositions(geometry),
+  );
 }

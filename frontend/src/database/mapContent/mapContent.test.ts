@@ -100,6 +100,17 @@ describe('fitShapes', () => {
     ).toBe(stand.geometry);
   });
 
+  it('simplifies the last shapes first, and no more than the budget needs', () => {
+    const objects = [buildObject(), buildObject()];
+
+    const shapes = fitShapes(objects, 5, { shapeCount: 2, vertexCount: 9 });
+
+    expect(shapes.map(({ toleranceDeg }) => toleranceDeg > 0)).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   it('counts each part of a multi-polygon as a shape', () => {
     const coordinates = [11, 11.01].map(
       (west) => buildSquare({ west }).coordinates as Position[][],

@@ -6,7 +6,6 @@ export const createStyles = defineStyles((theme) => ({
   bar: {
     ...theme.floatingShadow,
     minHeight: TOP_BAR_HEIGHT,
-    maxWidth: theme.sizes.maxContentWidth,
     flexDirection: 'row',
     alignItems: 'center',
     padding: theme.spacing.xs,
