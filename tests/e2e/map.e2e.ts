@@ -307,3 +307,24 @@ test('a map screenshot is saved as a PNG named after the region', async ({
   expect(file.name).toMatch(/^North range \d{4}-\d\d-\d\d \d{4}\.png$/);
   expect(file.bytes.subarray(1, 4).toString()).toBe('PNG');
 });
+
+test("an object's page opens the map focused on it", async ({
+  company,
+  openDevice,
+}) => {
+  const [stand] = await company.addObjects([
+    { name: 'Eichhalde 4 a' },
+    { geometry: buildSquare({ west: 11.5 }) },
+  ]);
+  const device = await openDevice(company.administrator, { path: '/table' });
+  await device.openPath(`/objects/${stand.id}`);
+
+  await getButton(device, 'Eichhalde 4 a on the map').click();
+
+  await expect(getSelectionPanel(device).getByRole('heading')).toHaveText(
+    'Eichhalde 4 a',
+  );
+  await expect
+    .poll(async () => (await getViewport(device)).center)
+    .toEqual([expect.closeTo(11.0005, 5), expect.closeTo(48.0005, 5)]);
+});

@@ -93,7 +93,7 @@ function getMap() {
 }
 
 async function emitMapReady() {
-  await act(async () => getMap().props.onMapReady());
+  await act(async () => fireEvent(getMap(), 'mapReady'));
 }
 
 async function renderReadyMap(props: Partial<MapViewProps> = {}) {
