@@ -11,6 +11,7 @@ export * from './imports';
 export * from './labels';
 export * from './limits';
 export * from './objects';
+export * from './parcels';
 export * from './permissions';
 export * from './protocol';
 export * from './vocabulary';

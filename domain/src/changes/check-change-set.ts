@@ -16,6 +16,7 @@ import {
   checkRegionRemoval,
   checkRoleRemoval,
 } from './rules/organisation-rules';
+import { checkLandUseSums, checkOwnerShares } from './rules/parcel-rules';
 import { checkReferences, checkRegions } from './rules/reference-rules';
 import type { Rule } from './rules/rule';
 
@@ -26,6 +27,8 @@ const RULES: Rule[] = [
   checkContractTier,
   checkContractedDeletions,
   checkLockedLandUses,
+  checkLandUseSums,
+  checkOwnerShares,
   checkRegionRemoval,
   checkOperationRemoval,
   checkRoleRemoval,

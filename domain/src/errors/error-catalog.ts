@@ -29,6 +29,12 @@ export const ERROR_CATALOG = {
   LAST_ADMINISTRATOR: [409, 'The company must keep one administrator.'],
   ROLE_IN_USE: [409, 'The role is assigned to a member.'],
 
+  LAND_USE_SUM_EXCEEDED: [422, 'The pct amounts sum to more than 100.'],
+  LAND_USE_AREA_EXCEEDED: [422, 'The ha amounts exceed areaHa + 0.01.'],
+  LAND_USE_UNITS_MIXED: [422, 'The land uses of a parcel differ in unit.'],
+  LAND_USE_PERCENT_REQUIRED: [422, 'unit must be pct when areaHa is 0.'],
+  OWNER_SHARES_EXCEEDED: [422, 'The owner shares sum to more than 100.'],
+
   PRO_TIER_REQUIRED: [403, 'Stumpage contracts require the pro tier.'],
   CONTRACT_LOCKED: [409, 'The status of the contract forbids this change.'],
   CONTRACT_CHANGED: [409, 'rev is not the current revision of the contract.'],

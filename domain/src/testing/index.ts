@@ -1,3 +1,4 @@
 export * from './builders';
 export * from './check-drafts';
 export * from './contract-builders';
+export * from './parcel-builders';

@@ -34,6 +34,17 @@ export const errors = {
   LAST_ADMINISTRATOR: 'Ein Unternehmen braucht mindestens einen Administrator.',
   ROLE_IN_USE: 'Ein Mitglied hat diese Rolle noch.',
 
+  LAND_USE_SUM_EXCEEDED:
+    'Die Nutzungen ergeben {{actualSum}}\u00a0%, mehr als {{maximumSum}}\u00a0%.',
+  LAND_USE_AREA_EXCEEDED:
+    'Die Nutzungen ergeben {{actualSum}}\u00a0ha. Das Flurstück hat nur {{maximumSum}}\u00a0ha.',
+  LAND_USE_UNITS_MIXED:
+    'Alle Nutzungen eines Flurstücks brauchen dieselbe Einheit, Hektar oder Prozent.',
+  LAND_USE_PERCENT_REQUIRED:
+    'Dieses Flurstück ist für Hektar zu klein. Verwenden Sie Prozent.',
+  OWNER_SHARES_EXCEEDED:
+    'Die Eigentumsanteile ergeben {{actualSum}}\u00a0%, mehr als {{maximumSum}}\u00a0%.',
+
   PRO_TIER_REQUIRED: 'Stockkaufverträge gehören zu Standbook Pro.',
   CONTRACT_LOCKED:
     'Dieser Vertrag lässt sich nicht mehr ändern. Heben Sie ihn auf und legen Sie einen neuen Entwurf an.',

@@ -32,6 +32,17 @@ export const errors = {
   LAST_ADMINISTRATOR: 'A company needs at least one administrator.',
   ROLE_IN_USE: 'A member still has this role.',
 
+  LAND_USE_SUM_EXCEEDED:
+    'Land uses add up to {{actualSum}}\u00a0%, over {{maximumSum}}\u00a0%.',
+  LAND_USE_AREA_EXCEEDED:
+    'Land uses add up to {{actualSum}}\u00a0ha, over the parcel’s {{maximumSum}}\u00a0ha.',
+  LAND_USE_UNITS_MIXED:
+    'All land uses of a parcel need the same unit, hectares or per cent.',
+  LAND_USE_PERCENT_REQUIRED:
+    'This parcel is too small for hectares. Use per cent.',
+  OWNER_SHARES_EXCEEDED:
+    'Owner shares add up to {{actualSum}}\u00a0%, over {{maximumSum}}\u00a0%.',
+
   PRO_TIER_REQUIRED: 'Stumpage contracts are part of Standbook Pro.',
   CONTRACT_LOCKED:
     'This contract can no longer be changed. Void it and create a new draft.',
