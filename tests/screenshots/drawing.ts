@@ -7,7 +7,7 @@ import {
   tapMap,
   waitForDrawingScreen,
 } from '../e2e/support/drawing';
-import { expect, test } from './support/fixtures';
+import { expect, test, type Device } from './support/fixtures';
 
 const STAND_NAME = 'Eichhalde 4 a';
 const ZOOM = 16;
@@ -27,6 +27,14 @@ function offsetPosition(
   return [longitude + east / 10_000, latitude + north / 10_000];
 }
 
+async function waitForBackdrop({ page }: Device): Promise<void> {
+  await page.waitForFunction(() =>
+    window.fakeDevices.map
+      .getScene()
+      .polygons.some(({ id }) => !id.startsWith('sketch')),
+  );
+}
+
 test(
   'drawing an area',
   { tag: '@main' },
@@ -41,6 +49,7 @@ test(
     const { page, t } = device;
     await startDrawing(device, 'stand');
     await aimAt(device, center, ZOOM);
+    await waitForBackdrop(device);
     await capture(device, 'empty');
 
     await tapMap(device, outline.slice(0, -1));
@@ -89,6 +98,7 @@ test('an outline that crosses itself', async ({
   await expect(
     page.getByText(t('errors:GEOMETRY_SELF_INTERSECTS')),
   ).toBeVisible();
+  await waitForBackdrop(device);
   await capture(device, 'crossing');
 
   await getButton(device, t('close')).click();
@@ -111,6 +121,7 @@ test(
     await expect(
       getButton(device, device.t('drawing:action.moveHere')),
     ).toBeVisible();
+    await waitForBackdrop(device);
     await capture(device, 'edit');
   },
 );
@@ -133,6 +144,7 @@ test(
     await waitForDrawingScreen(device);
     await aimAt(device, offsetPosition(center, [8, 5]), ZOOM);
     await device.setPosition(center);
+    await waitForBackdrop(device);
     await capture(device, 'point');
 
     await getButton(device, t('drawing:action.myPosition')).click();
@@ -169,5 +181,6 @@ test('a walk with a gap', async ({ demo, openDevice, capture }) => {
   await expect(
     device.page.getByText(device.t('drawing:gps.gap', { count: 1 })),
   ).toBeVisible();
+  await waitForBackdrop(device);
   await capture(device, 'walk');
 });

@@ -24,7 +24,7 @@ export const drawing = {
     part: 'Neuer Teil',
   },
   hint: {
-    add: 'Tippen oder zielen und Punkt setzen',
+    add: 'Karte antippen oder zielen',
     place: 'Tippen oder zielen und speichern',
     placeAgain: 'Tippen verschiebt den Punkt',
     edit: 'Punkt antippen, um ihn zu ändern',

@@ -26,16 +26,13 @@ export function DrawingMap({
     drawing;
   const { sketch, selectedAddress } = editor;
   const isPoint = sketch.kind === 'point';
+  const crossing = saveCheck.problem?.crossing ?? null;
 
   const aimedPosition =
     crosshair.position && crosshair.isAiming && !isPoint
       ? editor.snapping.resolvePosition(crosshair.position)
       : null;
-  const scene = useSketchScene(
-    editor,
-    aimedPosition,
-    saveCheck.problem?.crossing ?? null,
-  );
+  const scene = useSketchScene(editor, aimedPosition, crossing);
   const anchor = selectedAddress
     ? getVertex(sketch, selectedAddress)
     : getActivePath(sketch)?.vertices.at(-1);
@@ -44,6 +41,10 @@ export function DrawingMap({
       ? format.metres(measureDistanceM(anchor, aimedPosition))
       : null;
   const isPointPlaced = isPoint && editor.handles.length > 0;
+  // The map may be centred on the crossing, which the crosshair would cover.
+  const isShowingCrossing =
+    crossing !== null && !selectedAddress && !crosshair.isAiming;
+  const hasCrosshair = !gps.isWalking && !isPointPlaced && !isShowingCrossing;
 
   function handlePress(position: Position): void {
     if (gps.isLocating) gps.stopTask();
@@ -66,7 +67,7 @@ export function DrawingMap({
       >
         <GpsChip location={location} />
       </RegionMap>
-      {!gps.isWalking && !isPointPlaced && (
+      {hasCrosshair && (
         <Crosshair padding={padding} distanceText={distanceText} />
       )}
     </>

@@ -8,8 +8,9 @@ import type { SketchEditor } from '../hooks/useSketchEditor';
 import { redoEdit, undoEdit } from '../lib/sketchHistory';
 import { createStyles } from './SketchTools.styles';
 
-/** The width that the row needs apart from the Undo label, and that label's width per character. */
-const TOOLS_WIDTH = 340;
+/** In font-scaled points. Below each width, one more label gives way to its icon. */
+const MIN_WIDTH_FOR_SNAP_LABEL = 360;
+const MIN_WIDTH_BESIDE_UNDO_LABEL = 340;
 const CHARACTER_WIDTH = 9;
 
 interface SketchToolsProps {
@@ -22,8 +23,11 @@ export function SketchTools({ editor, gps }: SketchToolsProps): ReactElement {
   const styles = useStyles(createStyles);
   const { sketch, snapping, editSketch } = editor;
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow =
-    width / fontScale < TOOLS_WIDTH + t('common:undo').length * CHARACTER_WIDTH;
+  const scaledWidth = width / fontScale;
+  const undoLabel = t('common:undo');
+  const hasUndoLabel =
+    scaledWidth >=
+    MIN_WIDTH_BESIDE_UNDO_LABEL + undoLabel.length * CHARACTER_WIDTH;
   // A walk appends vertices, which only makes sense on a path that is being extended.
   const canWalk = gps.isAvailable && sketch.activePathIndex !== null;
 
@@ -32,8 +36,8 @@ export function SketchTools({ editor, gps }: SketchToolsProps): ReactElement {
       <View style={styles.group}>
         <Chip
           icon="arrow-undo-outline"
-          label={t('common:undo')}
-          isLabelHidden={isNarrow}
+          label={undoLabel}
+          isLabelHidden={!hasUndoLabel}
           isDisabled={sketch.undoSteps.length === 0}
           onPress={() => editSketch(undoEdit)}
         />
@@ -51,6 +55,7 @@ export function SketchTools({ editor, gps }: SketchToolsProps): ReactElement {
             role="switch"
             icon="mci:magnet"
             label={t('action.snap')}
+            isLabelHidden={scaledWidth < MIN_WIDTH_FOR_SNAP_LABEL}
             isSelected={snapping.isEnabled}
             onPress={snapping.toggleEnabled}
           />
