@@ -3,6 +3,7 @@ import { DOCUMENT_ROUTES } from './documents/documents.routes';
 import { HEALTH_ROUTES } from './health/health.routes';
 import type { Route } from './http/route';
 import { MEDIA_ROUTES } from './media/media.routes';
+import { SUPPORT_ROUTES } from './support/support.routes';
 import { SYNC_ROUTES } from './sync/sync.routes';
 
 /** Every route of the API. Both Express and the OpenAPI file are built from it. */
@@ -11,5 +12,6 @@ export const ROUTES: Route[] = [
   ...DOCUMENT_ROUTES,
   ...HEALTH_ROUTES,
   ...MEDIA_ROUTES,
+  ...SUPPORT_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -21,6 +21,7 @@ const TEST_ENVIRONMENT: Environment = {
   JOB_POLL_INTERVAL_MS: '100',
   LOG_LEVEL: 'error',
   MAIL_FROM: 'Standbook <no-reply@standbook.example>',
+  OPERATOR_EMAIL: 'operator@standbook.example',
   PORT: '0',
 };
 

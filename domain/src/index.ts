@@ -9,6 +9,7 @@ export * from './formatting';
 export * from './geometry';
 export * from './imports';
 export * from './labels';
+export * from './licence';
 export * from './limits';
 export * from './objects';
 export * from './parcels';

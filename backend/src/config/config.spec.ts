@@ -5,6 +5,7 @@ const REQUIRED_SETTINGS = {
   JWT_SECRET: 's'.repeat(32),
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'no-reply@standbook.example',
+  OPERATOR_EMAIL: 'operator@standbook.example',
 };
 
 it('reports every missing setting in one error', () => {

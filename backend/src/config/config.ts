@@ -17,6 +17,7 @@ const environmentSchema = z.object({
   BCRYPT_COST: integerSchema(4, 16, 12),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  OPERATOR_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
   PORT: integerSchema(0, 65_535, 3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
@@ -25,6 +26,7 @@ const environmentSchema = z.object({
   AUTH_RATE_LIMIT: integerSchema(1, 1_000_000, 30),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
   JOB_POLL_INTERVAL_MS: integerSchema(10, 60_000, 1000),
+  LICENCE_NOTICE_DELAY_MS: integerSchema(0, 3_600_000, 30_000),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -37,6 +39,7 @@ const configSchema = environmentSchema.transform((values) => ({
   bcryptCost: values.BCRYPT_COST,
   smtpUrl: values.SMTP_URL,
   mailFrom: values.MAIL_FROM,
+  operatorEmail: values.OPERATOR_EMAIL,
   host: values.HOST,
   port: values.PORT,
   publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
@@ -45,6 +48,7 @@ const configSchema = environmentSchema.transform((values) => ({
   authRateLimit: values.AUTH_RATE_LIMIT,
   mediaDirectory: path.resolve(PACKAGE_DIRECTORY, values.MEDIA_DIRECTORY),
   jobPollIntervalMs: values.JOB_POLL_INTERVAL_MS,
+  licenceNoticeDelayMs: values.LICENCE_NOTICE_DELAY_MS,
   logLevel: values.LOG_LEVEL,
 }));
 

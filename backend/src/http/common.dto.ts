@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 export const idParamsDto = z.object({ id: idSchema });
 
+export const companyParamsDto = z.object({ companyId: idSchema });
+
 export const errorDto = z
   .object({
     code: z

@@ -38,6 +38,7 @@ function createBackendEnv(
   return {
     JWT_SECRET: 'development-only-signing-key-5f1c0a7e93b64d28',
     MAIL_FROM: 'Standbook <standbook@example.com>',
+    OPERATOR_EMAIL: 'operator@example.com',
     MEDIA_DIRECTORY: getRepositoryPath('backend', 'storage'),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     DATABASE_URL: settings.databaseUrl,

@@ -5,4 +5,5 @@ export * from './media-requests';
 export * from './media-rules';
 export * from './paging';
 export * from './pull-page';
+export * from './support-request';
 export * from './sync-requests';

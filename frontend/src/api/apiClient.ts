@@ -2,12 +2,14 @@ import { createAuthApi, type AuthApi } from './authApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
+import { createSupportApi, type SupportApi } from './supportApi';
 import { createSyncApi, type SyncApi } from './syncApi';
 
 export interface ApiClient {
   auth: AuthApi;
   documents: DocumentsApi;
   media: MediaApi;
+  support: SupportApi;
   sync: SyncApi;
 }
 
@@ -17,6 +19,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     auth: createAuthApi(http),
     documents: createDocumentsApi(http),
     media: createMediaApi(http),
+    support: createSupportApi(http),
     sync: createSyncApi(http),
   };
 }

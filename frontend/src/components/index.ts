@@ -49,6 +49,7 @@ export * from './UnfinishedDrawingBanner';
 export { useAndroidBack } from './hooks/useAndroidBack';
 export { useAuthorName } from './hooks/useAuthorName';
 export { useDebouncedValue } from './hooks/useDebouncedValue';
+export { useDocumentEdit } from './hooks/useDocumentEdit';
 export { useNameList } from './hooks/useNameList';
 export * from './hooks/useLocation';
 export { useObjectActions } from './hooks/useObjectActions';

@@ -7,6 +7,7 @@ import { menu } from './menu';
 import { map } from './map';
 import { objects } from './objects';
 import { sync } from './sync';
+import { settings } from './settings';
 import { shell } from './shell';
 import { history } from './history';
 import { pdf } from './pdf';
@@ -24,6 +25,7 @@ export const de = {
   map,
   objects,
   sync,
+  settings,
   shell,
   history,
   pdf,

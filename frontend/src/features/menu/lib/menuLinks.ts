@@ -14,4 +14,9 @@ interface MenuLink {
 export const MENU_LINKS: MenuLink[] = [
   { routeName: 'index', icon: 'map-outline', labelKey: 'links.map' },
   { routeName: 'table', icon: 'list-outline', labelKey: 'links.table' },
+  {
+    routeName: 'settings',
+    icon: 'settings-outline',
+    labelKey: 'links.settings',
+  },
 ];

@@ -1,0 +1,39 @@
+import type { Href } from 'expo-router';
+import type { IconName } from '../../../components';
+import type { settings } from '../../../locales/en/settings';
+
+export const SETTINGS_SECTIONS = [
+  'personal',
+  'company',
+  'team',
+  'data',
+] as const;
+
+interface SettingsLink {
+  section: (typeof SETTINGS_SECTIONS)[number];
+  /** Selects the title and the hint in the `settings` namespace. */
+  key: keyof typeof settings.links;
+  icon: IconName;
+  href: Href;
+}
+
+export const SETTINGS_LINKS: SettingsLink[] = [
+  {
+    section: 'company',
+    key: 'address',
+    icon: 'business-outline',
+    href: '/settings/address',
+  },
+  {
+    section: 'company',
+    key: 'payment',
+    icon: 'card-outline',
+    href: '/settings/payment',
+  },
+  {
+    section: 'company',
+    key: 'terms',
+    icon: 'document-text-outline',
+    href: '/settings/terms',
+  },
+];
