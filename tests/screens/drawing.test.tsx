@@ -121,6 +121,39 @@ describe('drawing', () => {
     expect(screen.getByText(/The walk was interrupted once/)).toBeOnTheScreen();
   });
 
+  it('saves a track that was drawn with the crosshair', async () => {
+    const device = await openDrawing('/draw?type=forestTrack');
+    for (const position of toPositions([0, 0], [100, 0], [100, 50])) {
+      aimAt(device, position);
+      await pressButton('Add point');
+    }
+
+    await pressButton('Save');
+    await screen.findByLabelText('Name');
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { busy: true })).toBeNull(),
+    );
+    await pressButton('Save');
+
+    await waitFor(async () =>
+      expect(await app.company.pullDocuments('geoObject')).toMatchObject([
+        { name: 'Forest track 1', perimeterM: 150 },
+      ]),
+    );
+  });
+
+  it('measures a distance and leaves no draft', async () => {
+    const device = await openDrawing('/draw');
+    fireEvent.press(screen.getByRole('radio', { name: 'Distance' }));
+
+    tapMap(device, [0, 0], [120, 0]);
+    expect(screen.getByTestId('drawing-length')).toHaveTextContent('120 m');
+
+    await pressButton('Done');
+    await screen.findByRole('button', { name: 'Add an object' });
+    expect(screen.queryByText('Continue drawing')).toBeNull();
+  });
+
   it('hides walking when location is denied', async () => {
     await openDrawing('/draw?type=stand', 'denied');
 

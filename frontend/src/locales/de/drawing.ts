@@ -28,6 +28,7 @@ export const drawing = {
     place: 'Tippen oder zielen und speichern',
     placeAgain: 'Tippen verschiebt den Punkt',
     edit: 'Punkt antippen, um ihn zu ändern',
+    zoomIn: 'An die Punkte heranzoomen',
     selected: 'Zielen, dann „Hierher“ tippen',
     hole: 'Innerhalb der Fläche zeichnen',
     walking: 'Aufzeichnung · Bildschirm bleibt an',

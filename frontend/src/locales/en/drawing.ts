@@ -28,6 +28,7 @@ export const drawing = {
     place: 'Tap the map, or aim and save',
     placeAgain: 'Tap the map to move the point',
     edit: 'Tap a point to move or remove it',
+    zoomIn: 'Zoom in on the points to edit',
     selected: 'Aim, then tap Move here',
     hole: 'Draw the hole inside the area',
     walking: 'Walking · the screen stays on',

@@ -37,6 +37,7 @@ export function DrawingControls({
     isWaitingForGps: gps.isLocating || (gps.isWalking && !gps.hasSignal),
     isWalking: gps.isWalking,
     hasSelection: editor.selectedAddress !== null,
+    hasHandles: editor.handles.length > 0,
   };
 
   return (

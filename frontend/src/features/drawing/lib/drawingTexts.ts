@@ -9,6 +9,7 @@ interface InputState {
   isWaitingForGps: boolean;
   isWalking: boolean;
   hasSelection: boolean;
+  hasHandles: boolean;
 }
 
 export function getDrawingTitle(draft: DrawingDraft, t: Translate): string {
@@ -30,6 +31,8 @@ export function getDrawingHint(
     return t(sketch.paths[0]?.vertices[0] ? 'hint.placeAgain' : 'hint.place');
   }
   if (input.hasSelection) return t('hint.selected');
-  if (sketch.activePathIndex === null) return t('hint.edit');
+  if (sketch.activePathIndex === null) {
+    return t(input.hasHandles ? 'hint.edit' : 'hint.zoomIn');
+  }
   return t(getExtraPathRole(sketch) === 'hole' ? 'hint.hole' : 'hint.add');
 }
