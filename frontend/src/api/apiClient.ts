@@ -1,4 +1,5 @@
 import { createAuthApi, type AuthApi } from './authApi';
+import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
@@ -7,6 +8,7 @@ import { createSyncApi, type SyncApi } from './syncApi';
 
 export interface ApiClient {
   auth: AuthApi;
+  contracts: ContractsApi;
   documents: DocumentsApi;
   media: MediaApi;
   support: SupportApi;
@@ -17,6 +19,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
   const http = createHttpClient(options);
   return {
     auth: createAuthApi(http),
+    contracts: createContractsApi(http),
     documents: createDocumentsApi(http),
     media: createMediaApi(http),
     support: createSupportApi(http),

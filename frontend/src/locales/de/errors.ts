@@ -54,6 +54,12 @@ export const errors = {
     'PDF oder Unterschrift passen nicht zum Status des Vertrags. Öffnen Sie ihn und versuchen Sie es erneut.',
   CONTRACT_SERVER_ONLY:
     'Wählen Sie „Zur Unterschrift senden“, um einen Vertrag per E-Mail unterzeichnen zu lassen.',
+  CONTRACT_FILE_MISSING:
+    'Das PDF oder die Unterschrift hat den Server nicht erreicht. Bitte versuchen Sie es erneut.',
+  SIGNATURE_HASH_MISMATCH:
+    'Die Unterschrift passt nicht zum PDF des Vertrags. Bitte lassen Sie erneut unterschreiben.',
+  SIGNATURE_IMAGE_INVALID:
+    'Die Unterschrift war nicht lesbar. Bitte unterschreiben Sie erneut.',
   CONTRACT_PAPER_ONLY:
     'Ein Jagdpachtvertrag muss auf Papier unterzeichnet werden.',
   CONTRACT_EMAIL_MISSING:

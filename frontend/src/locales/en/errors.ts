@@ -52,6 +52,12 @@ export const errors = {
     'The contract’s PDF or signature does not match its status. Open it and try again.',
   CONTRACT_SERVER_ONLY:
     'Use “Send for signature” to have a contract signed by e-mail.',
+  CONTRACT_FILE_MISSING:
+    'The contract’s PDF or signature did not reach the server. Please try again.',
+  SIGNATURE_HASH_MISMATCH:
+    'The signature does not match the contract’s PDF. Please have it signed again.',
+  SIGNATURE_IMAGE_INVALID:
+    'The signature could not be read. Please sign again.',
   CONTRACT_PAPER_ONLY: 'A hunting lease must be signed on paper.',
   CONTRACT_EMAIL_MISSING:
     'Add the signer’s e-mail address to the contract first.',
