@@ -60,11 +60,12 @@ export async function sendContract(
     if (contract.rev !== rev) {
       throw new DomainError('CONTRACT_CHANGED', { documentId: contractId });
     }
-    await writeDocuments(
-      transaction,
-      [{ ...contract, status: 'sent', sentAt: new Date().toISOString() }],
-      userId,
-    );
+    const sentContract: Contract = {
+      ...contract,
+      status: 'sent',
+      sentAt: new Date().toISOString(),
+    };
+    await writeDocuments(transaction, [sentContract], userId);
     // Throws, and so rolls back, unless the signer will be able to open the PDF.
     await readFrozenPdf(context.config, executor, contract);
     await mailSigningLink(transaction, contract);
