@@ -14,5 +14,7 @@ export * from './limits';
 export * from './objects';
 export * from './parcels';
 export * from './permissions';
+export * from './planting';
 export * from './protocol';
 export * from './vocabulary';
+export * from './workflows';

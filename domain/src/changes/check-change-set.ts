@@ -17,8 +17,10 @@ import {
   checkRoleRemoval,
 } from './rules/organisation-rules';
 import { checkLandUseSums, checkOwnerShares } from './rules/parcel-rules';
+import { checkPlantingPlans } from './rules/planting-rules';
 import { checkReferences, checkRegions } from './rules/reference-rules';
 import type { Rule } from './rules/rule';
+import { checkWorkflowRestrictions } from './rules/workflow-rules';
 
 const RULES: Rule[] = [
   checkRegions,
@@ -29,6 +31,8 @@ const RULES: Rule[] = [
   checkLockedLandUses,
   checkLandUseSums,
   checkOwnerShares,
+  checkWorkflowRestrictions,
+  checkPlantingPlans,
   checkRegionRemoval,
   checkOperationRemoval,
   checkRoleRemoval,

@@ -10,6 +10,16 @@ export const plantingPlanSchema = z.object({
   standId: idSchema,
   species: z.enum(SPECIES),
   share: percentSchema.default(100),
+  /** The area left without trails and existing regeneration; null for the whole stand. */
+  netAreaHa: z
+    .number()
+    .min(0.01)
+    .max(1_000_000)
+    .multipleOf(0.01)
+    .nullable()
+    .default(null),
+  /** In a triangular grid, `spacingRowM` follows from `spacingPlantM`. */
+  pattern: z.enum(['rectangular', 'triangular']).default('rectangular'),
   spacingRowM: spacingMSchema,
   spacingPlantM: spacingMSchema,
 });

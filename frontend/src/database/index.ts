@@ -12,3 +12,4 @@ export * from './settings';
 export * from './spatialGrid';
 export * from './storageError';
 export * from './tableQueries';
+export * from './workflowQueries';

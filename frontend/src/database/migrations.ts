@@ -1,5 +1,10 @@
 import type { SqliteConnection } from '../platform/sqlite';
 
+const INSERT_WORKFLOW_TARGETS = `
+  INSERT INTO workflow_targets (object_id, workflow_id, status)
+  SELECT DISTINCT value, new.id, (SELECT new.body ->> '$.status')
+  FROM json_each(new.body, '$.objectIds') WHERE NOT new.deleted;`;
+
 // `body` is the last column, so that reading the others skips its overflow pages.
 // Each index on `documents` slows the first sync of a region.
 const INITIAL_SCHEMA = `
@@ -34,6 +39,24 @@ const INITIAL_SCHEMA = `
   CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
   CREATE INDEX documents_by_area ON documents (area_m2) WHERE area_m2 > 0;
   CREATE INDEX documents_by_owner ON documents (owner_id) WHERE owner_id IS NOT NULL;
+
+  CREATE TABLE workflow_targets (
+    object_id TEXT NOT NULL,
+    workflow_id TEXT NOT NULL,
+    status TEXT NOT NULL,
+    PRIMARY KEY (object_id, workflow_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX workflow_targets_by_workflow ON workflow_targets (workflow_id);
+  CREATE TRIGGER workflow_inserted AFTER INSERT ON documents WHEN new.entity = 'workflow' BEGIN
+    ${INSERT_WORKFLOW_TARGETS}
+  END;
+  CREATE TRIGGER workflow_updated AFTER UPDATE OF body ON documents WHEN new.entity = 'workflow' BEGIN
+    DELETE FROM workflow_targets WHERE workflow_id = old.id;
+    ${INSERT_WORKFLOW_TARGETS}
+  END;
+  CREATE TRIGGER workflow_deleted AFTER DELETE ON documents WHEN old.entity = 'workflow' BEGIN
+    DELETE FROM workflow_targets WHERE workflow_id = old.id;
+  END;
 
   CREATE TABLE server_versions (
     id TEXT PRIMARY KEY NOT NULL,

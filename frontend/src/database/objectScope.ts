@@ -1,8 +1,12 @@
-import { createSearchKey, type ObjectType } from '@standbook/domain';
+import {
+  createSearchKey,
+  type ObjectType,
+  type WorkflowStatus,
+} from '@standbook/domain';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { IS_NOT_DELETED } from './documentQueries';
-import { documents } from './schema';
+import { documents, workflowTargets } from './schema';
 
 export type ObjectStatus = 'active' | 'archived' | 'deleted';
 
@@ -14,12 +18,21 @@ export interface ObjectScope {
   /** User ids. An empty list matches every author. */
   createdBy: string[];
   status: ObjectStatus;
+  /** Matches the targets of workflows with one of these statuses; all objects when empty. */
+  workflowStatuses?: WorkflowStatus[];
 }
 
 function matchStatus(status: ObjectStatus): SQL | undefined {
   return status === 'deleted'
     ? eq(documents.deleted, true)
     : and(IS_NOT_DELETED, eq(documents.archived, status === 'archived'));
+}
+
+function matchWorkflowStatuses(statuses: WorkflowStatus[]): SQL {
+  return sql`EXISTS (
+    SELECT 1 FROM ${workflowTargets}
+    WHERE ${workflowTargets.objectId} = ${documents.id} AND ${inArray(workflowTargets.status, statuses)}
+  )`;
 }
 
 /** Omits the region, as the `filter` of `matchObjectsInBounds` must. */
@@ -30,6 +43,9 @@ export function matchObjectFilters(scope: ObjectScope): SQL | undefined {
       ? inArray(documents.createdBy, scope.createdBy)
       : undefined,
     matchStatus(scope.status),
+    scope.workflowStatuses?.length
+      ? matchWorkflowStatuses(scope.workflowStatuses)
+      : undefined,
   );
 }
 

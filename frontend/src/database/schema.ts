@@ -1,4 +1,9 @@
-import type { Entity, ObjectType, Violation } from '@standbook/domain';
+import type {
+  Entity,
+  ObjectType,
+  Violation,
+  WorkflowStatus,
+} from '@standbook/domain';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // Indexes and constraints are declared in migrations.ts.
@@ -34,6 +39,13 @@ export const documents = sqliteTable('documents', {
   /** The scope's generation when this row was pulled. */
   generation: integer('generation').notNull(),
   body: text('body').notNull(),
+});
+
+/** One row for each target of a workflow that is not deleted. Triggers on `documents` maintain it. */
+export const workflowTargets = sqliteTable('workflow_targets', {
+  objectId: text('object_id').notNull(),
+  workflowId: text('workflow_id').notNull(),
+  status: text('status').$type<WorkflowStatus>().notNull(),
 });
 
 /** The server version of each document that shows a queued revision. */

@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { ObjectType } from '@standbook/domain';
+import type { ObjectType, WorkflowStatus } from '@standbook/domain';
 
 import type { ObjectStatus } from '../database';
 import { workspaceSelected } from './workspaceSlice';
@@ -14,12 +14,14 @@ export interface ObjectFilters {
   /** User ids. */
   createdBy: string[];
   status: ObjectStatus;
+  workflowStatuses: WorkflowStatus[];
 }
 
 export const NO_FILTERS: ObjectFilters = {
   types: [],
   createdBy: [],
   status: 'active',
+  workflowStatuses: [],
 };
 
 export const filtersSlice = createSlice({
@@ -61,6 +63,6 @@ export function countActiveFilters(filters: ObjectFilters): number {
   return [
     filters.types.length > 0,
     filters.createdBy.length > 0,
-    filters.status !== 'active',
+    filters.status !== 'active' || filters.workflowStatuses.length > 0,
   ].filter(Boolean).length;
 }

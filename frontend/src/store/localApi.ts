@@ -1,7 +1,7 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { DomainError } from '@standbook/domain';
 
-import type { ChangeTopic, DatabaseReader } from '../database';
+import type { ChangeTopic, DatabaseReader, ObjectScope } from '../database';
 import type { StoreContext } from './storeContext';
 
 type LocalQuery = (
@@ -60,3 +60,14 @@ export const localApi = createApi({
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** `providesTags` for a query of the objects in `scope`. */
+export function provideScopeTags(
+  _result: unknown,
+  _error: unknown,
+  { scope }: { scope: ObjectScope },
+): ChangeTopic[] {
+  return scope.workflowStatuses?.length
+    ? ['geoObject', 'workflow']
+    : ['geoObject'];
+}

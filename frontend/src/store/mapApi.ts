@@ -7,7 +7,7 @@ import {
   type MapContentRequest,
   type ObjectScope,
 } from '../database';
-import { localApi } from './localApi';
+import { localApi, provideScopeTags } from './localApi';
 
 const loadMapContent = createMapContentLoader();
 
@@ -16,7 +16,7 @@ export const { useGetMapContentQuery, useListObjectsInBoundsQuery } =
     endpoints: (build) => ({
       getMapContent: build.query<MapContent, MapContentRequest>({
         query: (request) => (reader) => loadMapContent(reader, request),
-        providesTags: ['geoObject'],
+        providesTags: provideScopeTags,
         // The loader already reuses unchanged objects, without comparing vertices.
         structuralSharing: false,
       }),
@@ -28,7 +28,7 @@ export const { useGetMapContentQuery, useListObjectsInBoundsQuery } =
           ({ scope, bounds, limit }) =>
           (reader) =>
             listObjectsInBounds(reader, scope, bounds, limit),
-        providesTags: ['geoObject'],
+        providesTags: provideScopeTags,
       }),
     }),
   });

@@ -8,6 +8,7 @@ import { drawingSlice } from './drawingSlice';
 import { filtersSlice } from './filtersSlice';
 import { localApi } from './localApi';
 import { mapSlice } from './mapSlice';
+import { newWorkflowSlice } from './newWorkflowSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { selectionSlice } from './selectionSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
@@ -19,6 +20,7 @@ const reduceSlices = combineSlices(
   filtersSlice,
   localApi,
   mapSlice,
+  newWorkflowSlice,
   preferencesSlice,
   selectionSlice,
   sessionSlice,

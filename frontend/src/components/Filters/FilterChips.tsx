@@ -14,14 +14,18 @@ export function FilterChips(): ReactElement {
   const { t } = useTranslation(['map', 'terms']);
   const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
-  const { types, createdBy, status } = useAppSelector(selectObjectFilters);
+  const { types, createdBy, status, workflowStatuses } =
+    useAppSelector(selectObjectFilters);
   const authorOptions = useAuthorOptions();
   const valuesByFilter = {
     type: types.map((type) => t(`terms:objectType.${type}`)),
     createdBy: authorOptions
       .filter(({ value }) => createdBy.includes(value))
       .map(({ label }) => label),
-    status: status === 'active' ? [] : [t(`filters.statuses.${status}`)],
+    status: [
+      ...(status === 'active' ? [] : [t(`filters.statuses.${status}`)]),
+      ...workflowStatuses.map((value) => t(`terms:workflowStatus.${value}`)),
+    ],
   };
 
   return (

@@ -1,4 +1,4 @@
-import { OBJECT_TYPES } from '@standbook/domain';
+import { OBJECT_TYPES, WORKFLOW_STATUSES } from '@standbook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -129,6 +129,28 @@ export function FilterSheet({
           onSelect={(status) => dispatch(filtersChanged({ status }))}
         />
       </Section>
+      {can('workflow', 'r') && (
+        <Section title={t('filters.workflowStatus')}>
+          <ChipGroup
+            accessibilityLabel={t('filters.workflowStatus')}
+            options={WORKFLOW_STATUSES.map((value) => ({
+              value,
+              label: t(`terms:workflowStatus.${value}`),
+            }))}
+            value={filters.workflowStatuses}
+            onSelect={(status) =>
+              dispatch(
+                filtersChanged({
+                  workflowStatuses: toggleValue(
+                    filters.workflowStatuses,
+                    status,
+                  ),
+                }),
+              )
+            }
+          />
+        </Section>
+      )}
     </Sheet>
   );
 }

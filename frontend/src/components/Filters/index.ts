@@ -1,2 +1,3 @@
 export { FilterChips } from './FilterChips';
 export { FilterSheet } from './FilterSheet';
+export { useAuthorOptions } from './useAuthorOptions';

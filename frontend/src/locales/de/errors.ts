@@ -27,6 +27,11 @@ export const errors = {
 
   DOCUMENT_TYPE_CHANGED: 'Der Typ lässt sich nach dem Speichern nicht ändern.',
   REFERENCE_NOT_FOUND: 'Das verweist auf etwas, das es nicht mehr gibt.',
+  WORKFLOW_TYPE_RESTRICTED:
+    'Eines der Objekte ist eingeschränkt. Dort sind nur Grenzkontrolle, Aufnahme und Pflege jagdlicher Einrichtungen erlaubt.',
+  PLANTING_SHARE_EXCEEDED:
+    'Die Anteile ergeben {{actualSum}}\u00a0%, mehr als 100\u00a0%.',
+  PLANTING_SPECIES_DUPLICATED: 'Diese Baumart steht schon im Pflanzplan.',
   REGION_REMOVED: 'Das Revier wurde entfernt.',
   REGION_NOT_EMPTY: 'Nur ein leeres Revier kann entfernt werden.',
   OPERATION_NOT_EMPTY: 'Nur ein Betrieb ohne Reviere kann entfernt werden.',

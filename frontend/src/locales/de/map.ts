@@ -59,6 +59,7 @@ export const map = {
     createdBy: 'Erstellt von',
     status: 'Status',
     statuses: { active: 'Aktiv', archived: 'Archiviert', deleted: 'Gelöscht' },
+    workflowStatus: 'Status der Maßnahmen',
     me: 'Mir',
     chosenCount: '{{label}} · {{total}}',
     clear: 'Zurücksetzen',

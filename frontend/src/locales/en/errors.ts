@@ -25,6 +25,11 @@ export const errors = {
 
   DOCUMENT_TYPE_CHANGED: 'The type cannot be changed after saving.',
   REFERENCE_NOT_FOUND: 'This refers to something that no longer exists.',
+  WORKFLOW_TYPE_RESTRICTED:
+    'One of the objects is restricted. Only a boundary check, a survey or hunting maintenance is allowed there.',
+  PLANTING_SHARE_EXCEEDED:
+    'The shares add up to {{actualSum}}\u00a0%, over 100\u00a0%.',
+  PLANTING_SPECIES_DUPLICATED: 'This species is already in the planting plan.',
   REGION_REMOVED: 'The region has been removed.',
   REGION_NOT_EMPTY: 'Only an empty region can be removed.',
   OPERATION_NOT_EMPTY: 'Only an operation without regions can be removed.',

@@ -59,6 +59,7 @@ export const map = {
     createdBy: 'Created by',
     status: 'Status',
     statuses: { active: 'Active', archived: 'Archived', deleted: 'Deleted' },
+    workflowStatus: 'Workflow status',
     me: 'Me',
     chosenCount: '{{label}} · {{total}}',
     clear: 'Clear filters',

@@ -9,7 +9,7 @@ import {
   type ObjectScope,
   type SelectionTotals,
 } from '../../../database';
-import { localApi } from '../../../store';
+import { localApi, provideScopeTags } from '../../../store';
 
 interface SelectedObjects {
   totals: SelectionTotals | null;
@@ -50,7 +50,7 @@ export const {
         ({ scope, text }) =>
         (reader) =>
           searchObjects(reader, scope, text),
-      providesTags: ['geoObject'],
+      providesTags: provideScopeTags,
     }),
   }),
 });

@@ -7,7 +7,7 @@ import {
   type TableQuery,
   type TableTotals,
 } from '../../../database';
-import { localApi } from '../../../store';
+import { localApi, provideScopeTags } from '../../../store';
 
 export const { useGetTablePagesInfiniteQuery, useGetTableTotalsQuery } =
   localApi.injectEndpoints({
@@ -25,11 +25,11 @@ export const { useGetTablePagesInfiniteQuery, useGetTableTotalsQuery } =
           ({ queryArg, pageParam }) =>
           (reader) =>
             getTablePage(reader, queryArg, pageParam),
-        providesTags: ['geoObject'],
+        providesTags: provideScopeTags,
       }),
       getTableTotals: build.query<TableTotals, TableFilter>({
         query: (filter) => (reader) => getTableTotals(reader, filter),
-        providesTags: ['geoObject'],
+        providesTags: provideScopeTags,
       }),
     }),
   });

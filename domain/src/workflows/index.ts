@@ -1,0 +1,3 @@
+export * from './workflow-drafts';
+export * from './workflow-status';
+export * from './workflow-types';

@@ -1,0 +1,1 @@
+export { WorkflowsScreen as default } from '../../../src/features/workflows/screens/WorkflowsScreen';

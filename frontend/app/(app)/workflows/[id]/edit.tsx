@@ -1,0 +1,1 @@
+export { WorkflowEditScreen as default } from '../../../../src/features/workflows/screens/WorkflowEditScreen';

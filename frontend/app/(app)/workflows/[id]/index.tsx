@@ -1,0 +1,1 @@
+export { WorkflowDetailScreen as default } from '../../../../src/features/workflows/screens/WorkflowDetailScreen';

@@ -1,0 +1,1 @@
+export { NewWorkflowScreen as default } from '../../../src/features/workflows/screens/NewWorkflowScreen';

@@ -1,0 +1,130 @@
+import type { GeoObject, Workflow } from '@standbook/domain';
+
+import { getToday, toCountOptions } from '../../../../locales';
+import {
+  formatPosition,
+  renderDocument,
+  renderFacts,
+  renderMapPlate,
+  renderParagraph,
+  renderSection,
+  renderSignatureLines,
+  type Html,
+  type PdfContext,
+} from '../../../../pdf';
+import { loadWorkSite, type WorkSite } from './loadWorkSite';
+import {
+  renderProtectedTable,
+  renderRescueCallout,
+  renderTargetTable,
+} from './sections';
+import { rankRescuePoints } from './siteQueries';
+
+const OVERVIEW_MAX_ZOOM = 15;
+/** A rescue point further away would shrink the work area to a dot on the overview. */
+const MAX_LANDMARK_DISTANCE_M = 3000;
+
+async function renderPlates(
+  context: PdfContext,
+  site: WorkSite,
+): Promise<Html[]> {
+  const t = context.i18n.getFixedT(null, 'workflows', 'order');
+  const targets = site.targets.objects;
+  const numbersById = new Map(
+    targets.map(({ id }, index) => [id, String(index + 1)]),
+  );
+  const targetStyle = {
+    targetLabel: t('workArea'),
+    getTargetText: ({ id, name }: GeoObject): string =>
+      (targets.length > 1 && numbersById.get(id)) || name,
+  };
+  const landmarks = rankRescuePoints(site.rescueMarkers, targets)
+    .slice(0, 1)
+    .filter(({ distanceM }) => distanceM <= MAX_LANDMARK_DISTANCE_M)
+    .map(({ marker }) => marker);
+  const plates = [
+    await renderMapPlate(context, {
+      ...targetStyle,
+      heading: t('overviewPlate'),
+      targets,
+      landmarks,
+      maxZoom: OVERVIEW_MAX_ZOOM,
+    }),
+  ];
+
+  for (const [index, group] of site.plateGroups.entries()) {
+    context.reportProgress((index + 1) / (site.plateGroups.length + 1));
+    const [rescuePoint] = rankRescuePoints(site.rescueMarkers, group);
+    plates.push(
+      await renderMapPlate(context, {
+        ...targetStyle,
+        heading: t('detailPlate', { number: index + 1 }),
+        note:
+          rescuePoint &&
+          `${t('nearestRescuePoint')}: ${rescuePoint.marker.name} (${formatPosition(context, rescuePoint.position)})`,
+        targets,
+        focus: group,
+      }),
+    );
+  }
+  return plates;
+}
+
+function renderWorkflowFacts(
+  { i18n, format }: PdfContext,
+  workflow: Workflow,
+  site: WorkSite,
+  assigneeName: string,
+): Html {
+  const t = i18n.getFixedT(null, ['workflows', 'terms']);
+  const { areaHa } = site.targets;
+  const extent = [
+    t('objectCount', toCountOptions(format, workflow.objectIds.length)),
+    areaHa > 0 && format.hectares(areaHa),
+  ];
+  return renderFacts([
+    { label: t('order.region'), value: site.regionName },
+    { label: t('order.extent'), value: extent.filter(Boolean).join(' · ') },
+    { label: t('field.assignee'), value: assigneeName },
+    {
+      label: t('field.dueDate'),
+      value: workflow.dueDate ? format.date(workflow.dueDate) : t('noDueDate'),
+    },
+    {
+      label: t('field.status'),
+      value: t(`terms:workflowStatus.${workflow.status}`),
+    },
+    { label: t('order.issuedOn'), value: format.date(getToday()) },
+  ]);
+}
+
+/** Returns the HTML of the work order that a contractor takes into the forest. */
+export async function renderWorkOrder(
+  context: PdfContext,
+  workflow: Workflow,
+  assigneeName: string,
+): Promise<string> {
+  const t = context.i18n.getFixedT(null, ['workflows', 'terms']);
+  const site = await context.database.read((reader) =>
+    loadWorkSite(reader, context.scope, workflow),
+  );
+  const targets = site.targets.objects;
+  const hasTargets = targets.length > 0;
+
+  return renderDocument(context, {
+    title: `${t('order.title')}: ${t(`terms:workflowType.${workflow.type}`)}`,
+    body: [
+      renderWorkflowFacts(context, workflow, site, assigneeName),
+      workflow.notes.trim() !== '' &&
+        renderSection(t('order.task'), renderParagraph(workflow.notes)),
+      renderRescueCallout(
+        context,
+        hasTargets ? rankRescuePoints(site.rescueMarkers, targets) : [],
+      ),
+      renderTargetTable(context, site),
+      hasTargets && renderProtectedTable(context, site.protectedObjects),
+      renderSignatureLines([t('order.briefing'), t('order.acceptance')]),
+      hasTargets && (await renderPlates(context, site)),
+    ],
+  });
+}
