@@ -9,9 +9,11 @@ import { seedHuntingFacilities } from './content/hunting-facilities';
 import { seedLicence } from './content/licence';
 import { seedMarkers } from './content/markers';
 import { seedOtherAreas } from './content/other-areas';
+import { seedPlantingPlans } from './content/planting-plans';
 import { seedStands } from './content/stands';
 import { seedSubAreas } from './content/sub-areas';
 import { seedValuableTimber } from './content/valuable-timber';
+import { seedWorkflows } from './content/workflows';
 import type { Demo } from './demo';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo-logins';
 
@@ -29,6 +31,8 @@ const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedBoundaryStones,
   seedHuntingFacilities,
   seedMarkers,
+  seedWorkflows,
+  seedPlantingPlans,
 ];
 
 /** Creates the demo company on `server`. Its logins must not exist yet. */

@@ -62,3 +62,11 @@ export function roundUpToBundles(
 ): number {
   return Math.ceil(plantCount / bundleSize) * bundleSize;
 }
+
+/** The largest share first; equal shares keep a stable order by species code. */
+export function sortByShare(plans: readonly PlantingPlan[]): PlantingPlan[] {
+  return [...plans].sort(
+    (first, second) =>
+      second.share - first.share || (first.species < second.species ? -1 : 1),
+  );
+}

@@ -1,6 +1,8 @@
 export { createFormatter, type Formatter } from '@standbook/domain';
 export { createI18n } from './createI18n';
 export { formatDecimalInput, parseDecimal } from './decimalInput';
+export { getToday } from './getToday';
+export { toCountOptions } from './toCountOptions';
 export { resolveLanguage, type LanguagePreference } from './languages';
 export { isErrorCode, isExpectedError, translateError } from './translateError';
 export { useErrorMessage } from './useErrorMessage';

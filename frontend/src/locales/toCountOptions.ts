@@ -1,4 +1,4 @@
-import type { Formatter } from './createFormatter';
+import type { Formatter } from '@standbook/domain';
 
 /** The options of a plural text that shows its number as `{{formattedCount}}`. */
 export function toCountOptions(

@@ -60,6 +60,10 @@ th { font-size: 8pt; color: ${colors.textMuted}; border-bottom: 1pt solid ${colo
 tfoot td { border-top: 1pt solid ${colors.inputBorder}; border-bottom: 0; }
 .numeric { width: 1%; text-align: right; white-space: nowrap; }
 figure { margin-top: 14pt; }
+figcaption { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; }
+figcaption h2 { white-space: nowrap; }
+figcaption span { font-size: 8pt; text-align: right; }
+.tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt; }
 figure > svg { display: block; width: 100%; }
 .corners { display: flex; justify-content: space-between; font-size: 7pt; color: ${colors.textMuted}; }
 .legend { display: flex; flex-wrap: wrap; gap: 2pt 12pt; margin-top: 4pt; font-size: 8pt; }

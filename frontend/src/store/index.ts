@@ -18,6 +18,7 @@ export * from './syncThunks';
 export * from './useCommit';
 export * from './useObjectScope';
 export * from './usePermissions';
+export * from './useReadableTypes';
 export * from './useWorkspace';
 export * from './workflowApi';
 export * from './workspaceSlice';

@@ -1,18 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { selectObjectFilters, useAppSelector } from '../../store';
-import { useStyles } from '../../theme';
 import { Chip } from '../Chip';
-import { createStyles } from './Filters.styles';
+import { ChipBar } from '../ChipBar';
 import { FilterSheet } from './FilterSheet';
 import { useAuthorOptions } from './useAuthorOptions';
 
 /** One chip for each filter, showing its value. Each opens the filter sheet. */
 export function FilterChips(): ReactElement {
   const { t } = useTranslation(['map', 'terms']);
-  const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const { types, createdBy, status, workflowStatuses } =
     useAppSelector(selectObjectFilters);
@@ -30,13 +27,7 @@ export function FilterChips(): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipBar}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipBar>
         {(['type', 'createdBy', 'status'] as const).map((filter) => {
           const values = valuesByFilter[filter];
           const label = t(`filters.${filter}`);
@@ -54,7 +45,7 @@ export function FilterChips(): ReactElement {
             />
           );
         })}
-      </ScrollView>
+      </ChipBar>
       <FilterSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

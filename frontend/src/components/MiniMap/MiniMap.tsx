@@ -33,6 +33,8 @@ interface MiniMapProps {
   object: GeoObject;
   /** Drawn dashed, to compare two versions of the object. */
   previousGeometry?: Geometry;
+  /** Further objects to highlight and keep in view. */
+  companions?: GeoObject[];
   height?: number;
   onPress?: () => unknown;
 }
@@ -41,6 +43,7 @@ interface MiniMapProps {
 export function MiniMap({
   object,
   previousGeometry,
+  companions = [],
   height = 160,
   onPress,
 }: MiniMapProps): ReactElement {
@@ -48,11 +51,14 @@ export function MiniMap({
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const size = { width, height };
-  const bounds = mergeBounds(
-    getBounds(object.geometry),
-    getBounds(previousGeometry ?? object.geometry),
-  );
-  const isSinglePoint = object.geometry.type === 'Point' && !previousGeometry;
+  const objects = [object, ...companions];
+  const bounds = objects
+    .map(({ geometry }) => getBounds(geometry))
+    .reduce(mergeBounds, getBounds(previousGeometry ?? object.geometry));
+  const isSinglePoint =
+    object.geometry.type === 'Point' &&
+    !previousGeometry &&
+    companions.length === 0;
   const camera = fitCamera(
     bounds,
     size,
@@ -73,9 +79,11 @@ export function MiniMap({
     },
     children: (
       <MiniMapDrawing
-        object={object}
+        objects={objects}
         previousGeometry={previousGeometry}
-        neighbors={nearbyObjects.filter(({ id }) => id !== object.id)}
+        neighbors={nearbyObjects.filter(
+          ({ id }) => !objects.some((other) => other.id === id),
+        )}
         projection={createProjection(camera, size)}
         size={size}
       />

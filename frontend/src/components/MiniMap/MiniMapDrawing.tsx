@@ -19,7 +19,7 @@ import { createStyles } from './MiniMap.styles';
 const DASH_PATTERN = [6, 4];
 
 interface MiniMapDrawingProps {
-  object: GeoObject;
+  objects: GeoObject[];
   previousGeometry?: Geometry;
   neighbors: GeoObject[];
   projection: Projection;
@@ -77,16 +77,43 @@ function CasedOutline({
   );
 }
 
-export function MiniMapDrawing({
+function PointIcon({
   object,
+  projection,
+}: {
+  object: GeoObject;
+  projection: Projection;
+}): ReactElement | null {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  if (object.geometry.type !== 'Point') return null;
+
+  const kind = 'kind' in object.attrs ? object.attrs.kind : null;
+  const [left, top] = projection.project(object.geometry.coordinates);
+  return (
+    <View
+      style={[
+        styles.marker,
+        { left, top, backgroundColor: theme.objectColors[object.type] },
+      ]}
+    >
+      <Icon
+        name={getObjectIcon(object.type, kind)}
+        size={19}
+        tint={theme.map.onMarker}
+      />
+    </View>
+  );
+}
+
+export function MiniMapDrawing({
+  objects,
   previousGeometry,
   neighbors,
   projection,
   size,
 }: MiniMapDrawingProps): ReactElement {
   const theme = useTheme();
-  const styles = useStyles(createStyles);
-  const { geometry } = object;
   const context: MapStyleContext = {
     theme,
     isSatellite: false,
@@ -98,12 +125,6 @@ export function MiniMapDrawing({
     .filter((neighbor) => neighbor.geometry.type !== 'Point')
     .map((neighbor) => ({ neighbor, ...getShapeStyle(neighbor, context) }))
     .sort((first, second) => first.zIndex - second.zIndex);
-  const icon = getObjectIcon(
-    object.type,
-    'kind' in object.attrs ? object.attrs.kind : null,
-  );
-  const point =
-    geometry.type === 'Point' ? projection.project(geometry.coordinates) : null;
 
   return (
     <>
@@ -123,13 +144,17 @@ export function MiniMapDrawing({
             />
           ),
         )}
-        {!point && (
-          <CasedOutline
-            geometry={geometry}
-            projection={projection}
-            color={theme.map.selectionOutline}
-            fill={theme.map.selection}
-          />
+        {objects.map(
+          ({ id, geometry }) =>
+            geometry.type !== 'Point' && (
+              <CasedOutline
+                key={id}
+                geometry={geometry}
+                projection={projection}
+                color={theme.map.selectionOutline}
+                fill={theme.map.selection}
+              />
+            ),
         )}
         {previousGeometry && (
           <CasedOutline
@@ -140,20 +165,9 @@ export function MiniMapDrawing({
           />
         )}
       </Svg>
-      {point && (
-        <View
-          style={[
-            styles.marker,
-            {
-              left: point[0],
-              top: point[1],
-              backgroundColor: theme.objectColors[object.type],
-            },
-          ]}
-        >
-          <Icon name={icon} size={19} tint={theme.map.onMarker} />
-        </View>
-      )}
+      {objects.map((object) => (
+        <PointIcon key={object.id} object={object} projection={projection} />
+      ))}
     </>
   );
 }

@@ -12,18 +12,20 @@ import { MiniMap } from '../MiniMap';
 import { PhotosCard } from '../Photos';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
+import { NewWorkflowButton } from '../Workflows';
 import { ExtraDetailsCard } from './ExtraDetailsCard';
 import { ObjectFigures } from './ObjectFigures';
 import { ObjectMenu } from './ObjectMenu';
 import { ObjectNotices } from './ObjectNotices';
 import { RecordCard } from './RecordCard';
 import { ChildrenCard, ParentCard } from './RelationCards';
+import { WorkflowsCard } from './WorkflowsCard';
 
 interface ObjectPageProps {
   object: GeoObject;
   /** The cards between the figures and the photos, usually `AttributeCards` first. */
   children: ReactNode;
-  /** A filled button beside Edit, shown while the object is active. */
+  /** A filled button beside Edit, shown while the object is active. The default is New workflow. */
   mainAction?: ReactNode;
 }
 
@@ -53,12 +55,14 @@ export function ObjectPage({
   const footer = isActiveObject(object) ? (
     <Row>
       <Button
-        variant={mainAction ? 'outline' : 'filled'}
+        variant="outline"
         icon="create-outline"
         label={t('edit')}
         onPress={openForm}
       />
-      {mainAction}
+      {mainAction ?? (
+        <NewWorkflowButton targetIds={[object.id]} regionId={object.regionId} />
+      )}
     </Row>
   ) : (
     <Button
@@ -86,6 +90,10 @@ export function ObjectPage({
       />
       <ObjectFigures object={object} />
       {children}
+      <WorkflowsCard
+        object={object}
+        hasNewButton={mainAction !== undefined && isActiveObject(object)}
+      />
       <PhotosCard object={object} />
       <ParentCard object={object} />
       <ChildrenCard object={object} />

@@ -12,8 +12,10 @@ import { shell } from './shell';
 import { history } from './history';
 import { pdf } from './pdf';
 import { photos } from './photos';
+import { planting } from './planting';
 import { table } from './table';
 import { validation } from './validation';
+import { workflows } from './workflows';
 
 export const de = {
   auth,
@@ -30,6 +32,8 @@ export const de = {
   history,
   pdf,
   photos,
+  planting,
   table,
   validation,
+  workflows,
 };

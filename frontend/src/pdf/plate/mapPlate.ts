@@ -1,5 +1,6 @@
 import {
   createProjection,
+  doBoundsIntersect,
   fitCamera,
   getViewport,
   intersectsBounds,
@@ -35,17 +36,22 @@ import {
 const PLATE_SIZE: MapSize = { width: 680, height: 380 };
 const MAX_NEIGHBOR_COUNT = 1500;
 
-export interface MapPlate {
+interface MapPlate {
   heading: string;
-  /** Highlighted, and all in view. At least one. */
+  /** Highlighted. At least one. */
   targets: GeoObject[];
+  /** The targets that must be in view; by default all. */
+  focus?: GeoObject[];
   /** What the legend calls the highlight. */
   targetLabel: string;
   /** The text on a target; by default its name. */
   getTargetText?: (target: GeoObject) => string;
   /** In view as well, without a highlight. */
   landmarks?: GeoObject[];
+  /** Shown beside the heading. */
+  note?: string;
   height?: number;
+  maxZoom?: number;
 }
 
 function renderBackground(background: PlateBackground, size: MapSize): Html[] {
@@ -147,14 +153,22 @@ export async function renderMapPlate(
   plate: MapPlate,
 ): Promise<Html> {
   const size = { ...PLATE_SIZE, height: plate.height ?? PLATE_SIZE.height };
-  const contentBounds = [...plate.targets, ...(plate.landmarks ?? [])]
+  const contentBounds = [
+    ...(plate.focus ?? plate.targets),
+    ...(plate.landmarks ?? []),
+  ]
     .map(({ bounds }) => bounds)
     .reduce(mergeBounds);
-  const viewport = getViewport(fitCamera(contentBounds, size), size);
+  const viewport = getViewport(
+    fitCamera(contentBounds, size, plate.maxZoom),
+    size,
+  );
   const projection = createProjection(viewport, size);
   const simplify = (object: GeoObject): GeoObject =>
     simplifyObject(object, viewport);
-  const targets = plate.targets.map(simplify);
+  const targets = plate.targets
+    .filter(({ bounds }) => doBoundsIntersect(bounds, viewport.bounds))
+    .map(simplify);
   const neighbors = (await loadNeighbors(context, plate, viewport)).map(
     simplify,
   );
@@ -170,7 +184,10 @@ export async function renderMapPlate(
   );
 
   return html`<figure>
-    <h2>${plate.heading}</h2>
+    <figcaption>
+      <h2>${plate.heading}</h2>
+      <span>${plate.note}</span>
+    </figcaption>
     ${renderCorners(north)}
     <svg
       viewBox="0 0 ${size.width} ${size.height}"

@@ -19,8 +19,8 @@ import {
   useAppDispatch,
   useAppSelector,
   useObjectScope,
+  useSearchObjectsQuery,
 } from '../../../store';
-import { useSearchObjectsQuery } from '../hooks/mapScreenApi';
 
 const SEARCH_DELAY_MS = 200;
 

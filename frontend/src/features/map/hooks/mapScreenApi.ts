@@ -4,12 +4,10 @@ import {
   getDocument,
   getSelectionTotals,
   hasObjects,
-  searchObjects,
   type DatabaseReader,
-  type ObjectScope,
   type SelectionTotals,
 } from '../../../database';
-import { localApi, provideScopeTags } from '../../../store';
+import { localApi } from '../../../store';
 
 interface SelectedObjects {
   totals: SelectionTotals | null;
@@ -28,29 +26,16 @@ async function getSelectedObjects(
   };
 }
 
-export const {
-  useGetSelectedObjectsQuery,
-  useHasObjectsQuery,
-  useSearchObjectsQuery,
-} = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    getSelectedObjects: build.query<SelectedObjects, string[]>({
-      query: (ids) => (reader) => getSelectedObjects(reader, ids),
-      providesTags: ['geoObject'],
+export const { useGetSelectedObjectsQuery, useHasObjectsQuery } =
+  localApi.injectEndpoints({
+    endpoints: (build) => ({
+      getSelectedObjects: build.query<SelectedObjects, string[]>({
+        query: (ids) => (reader) => getSelectedObjects(reader, ids),
+        providesTags: ['geoObject'],
+      }),
+      hasObjects: build.query<boolean, string>({
+        query: (regionId) => (reader) => hasObjects(reader, regionId),
+        providesTags: ['geoObject'],
+      }),
     }),
-    hasObjects: build.query<boolean, string>({
-      query: (regionId) => (reader) => hasObjects(reader, regionId),
-      providesTags: ['geoObject'],
-    }),
-    searchObjects: build.query<
-      GeoObject[],
-      { scope: ObjectScope; text: string }
-    >({
-      query:
-        ({ scope, text }) =>
-        (reader) =>
-          searchObjects(reader, scope, text),
-      providesTags: provideScopeTags,
-    }),
-  }),
-});
+  });

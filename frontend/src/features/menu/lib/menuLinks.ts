@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
-import type { IconName } from '../../../components';
+import { DueWorkflowsBadge, type IconName } from '../../../components';
 
 interface MenuLink {
   /** The file name in app/(app)/(menu). */
@@ -14,6 +14,12 @@ interface MenuLink {
 export const MENU_LINKS: MenuLink[] = [
   { routeName: 'index', icon: 'map-outline', labelKey: 'links.map' },
   { routeName: 'table', icon: 'list-outline', labelKey: 'links.table' },
+  {
+    routeName: 'workflows',
+    icon: 'clipboard-outline',
+    labelKey: 'links.workflows',
+    Accessory: DueWorkflowsBadge,
+  },
   {
     routeName: 'settings',
     icon: 'settings-outline',

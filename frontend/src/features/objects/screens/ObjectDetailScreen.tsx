@@ -1,6 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AttributeCards, ObjectLoader, ObjectPage } from '../../../components';
+import {
+  AttributeCards,
+  ObjectLoader,
+  ObjectPage,
+  PlantingPlanCard,
+} from '../../../components';
 
 export function ObjectDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -10,6 +15,7 @@ export function ObjectDetailScreen(): ReactElement {
       {(object) => (
         <ObjectPage object={object}>
           <AttributeCards object={object} />
+          {object.type === 'stand' && <PlantingPlanCard stand={object} />}
         </ObjectPage>
       )}
     </ObjectLoader>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  NewWorkflowButton,
   Row,
   useAndroidBack,
   useObjectActions,
@@ -74,15 +75,19 @@ export function SelectionActions({
         />
         {deleteButton}
       </Row>
-      <Button
-        icon="map-outline"
-        label={t('selection.showOnMap')}
-        isDisabled={isDisabled}
-        onPress={() => {
-          onDone();
-          return showOnMap(ids);
-        }}
-      />
+      <Row>
+        <Button
+          variant="outline"
+          icon="map-outline"
+          label={t('selection.showOnMap')}
+          isDisabled={isDisabled}
+          onPress={() => {
+            onDone();
+            return showOnMap(ids);
+          }}
+        />
+        <NewWorkflowButton targetIds={ids} isDisabled={isDisabled} />
+      </Row>
     </>
   );
 }

@@ -2,13 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconTile, SheetHeader } from '../../../../components';
+import {
+  Button,
+  IconTile,
+  NewWorkflowButton,
+  Row,
+  SheetHeader,
+} from '../../../../components';
 import type { SelectionTotals } from '../../../../database';
 import { useFormat } from '../../../../locales';
 import { useStyles } from '../../../../theme';
 import type { MapSelection } from '../../hooks/useMapSelection';
+import { useStatusActions } from '../../hooks/useStatusActions';
 import { createStyles } from './Selection.styles';
-import { StatusActions } from './StatusActions';
 
 const MAX_NAMED_TYPE_COUNT = 2;
 
@@ -21,6 +27,7 @@ export function MultipleSelection({
   const format = useFormat();
   const styles = useStyles(createStyles);
   const { totals } = selection;
+  const { archiveAction, deleteAction } = useStatusActions(selection);
 
   function describeTotals({ areaHa, typeCounts }: SelectionTotals): string {
     const otherCount = typeCounts
@@ -59,13 +66,17 @@ export function MultipleSelection({
         onClose={selection.clear}
       />
       <View style={styles.actions}>
+        {totals && <NewWorkflowButton targetIds={selection.ids} />}
         <Button
           variant={totals ? 'outline' : 'filled'}
           icon="mci:select-all"
           label={t('selection.selectAll')}
           onPress={selection.selectAllInView}
         />
-        <StatusActions selection={selection} />
+        <Row>
+          <Button variant="outline" isDisabled={!totals} {...archiveAction} />
+          <Button variant="danger" isDisabled={!totals} {...deleteAction} />
+        </Row>
       </View>
     </>
   );

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import {
   Badge,
   Button,
-  FigureTile,
+  NewWorkflowButton,
   ObjectTile,
   OverflowMenu,
   Row,
@@ -20,14 +20,14 @@ import {
   usePermissionGuard,
   type SheetAction,
 } from '../../../../components';
-import { useFormat } from '../../../../locales';
 import { useRestrictions } from '../../../../store';
 import { useStyles } from '../../../../theme';
 import type { MapSelection } from '../../hooks/useMapSelection';
+import { useStatusActions } from '../../hooks/useStatusActions';
 import { CoveredObjects } from './CoveredObjects';
 import { GuidanceRow } from './GuidanceRow';
 import { createStyles } from './Selection.styles';
-import { StatusActions } from './StatusActions';
+import { SelectionFigures } from './SelectionFigures';
 
 const EDIT_LABEL_KEYS = {
   area: 'objects:action.editOutline',
@@ -47,10 +47,10 @@ export function SingleSelection({
   gpsPosition,
 }: SingleSelectionProps): ReactElement {
   const { t } = useTranslation(['map', 'objects']);
-  const format = useFormat();
   const styles = useStyles(createStyles);
   const router = useRouter();
   const checkPermission = usePermissionGuard();
+  const { archiveAction, deleteAction } = useStatusActions(selection);
   const { describe } = useObjectText();
   const isRestricted = useRestrictions([object.id])?.[object.id] !== undefined;
   const geometryKind = getGeometryKind(object.geometry);
@@ -69,6 +69,7 @@ export function SingleSelection({
       icon: 'mci:selection-drag',
       onPress: selection.startMultiple,
     },
+    archiveAction,
   ];
 
   return (
@@ -96,24 +97,7 @@ export function SingleSelection({
           )}
         </View>
       )}
-      {geometryKind !== 'point' && (
-        <Row minItemWidth={96}>
-          {geometryKind === 'area' && (
-            <FigureTile
-              label={t('objects:figure.area')}
-              value={format.area(object.areaHa, object.areaM2)}
-            />
-          )}
-          <FigureTile
-            label={t(
-              geometryKind === 'area'
-                ? 'objects:figure.perimeter'
-                : 'objects:figure.length',
-            )}
-            value={format.metres(object.perimeterM)}
-          />
-        </Row>
-      )}
+      <SelectionFigures object={object} />
       {gpsPosition && (
         <GuidanceRow position={gpsPosition} geometry={object.geometry} />
       )}
@@ -123,14 +107,20 @@ export function SingleSelection({
       />
       <View style={styles.actions}>
         <View style={styles.mainActions}>
-          <Button
-            label={t('selection.openDetails')}
-            onPress={() => router.push(`/objects/${object.id}`)}
+          <NewWorkflowButton
+            targetIds={[object.id]}
             style={styles.mainAction}
           />
           <OverflowMenu title={object.name} actions={moreActions} />
         </View>
-        <StatusActions selection={selection} />
+        <Row>
+          <Button
+            variant="outline"
+            label={t('selection.openDetails')}
+            onPress={() => router.push(`/objects/${object.id}`)}
+          />
+          <Button variant="danger" {...deleteAction} />
+        </Row>
       </View>
     </>
   );

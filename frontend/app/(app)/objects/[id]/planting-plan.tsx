@@ -1,0 +1,1 @@
+export { PlantingPlanScreen as default } from '../../../../src/features/planting/screens/PlantingPlanScreen';

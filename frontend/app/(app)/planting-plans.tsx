@@ -1,0 +1,1 @@
+export { PlantingPlansScreen as default } from '../../src/features/planting/screens/PlantingPlansScreen';

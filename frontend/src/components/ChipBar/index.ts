@@ -1,0 +1,1 @@
+export { ChipBar } from './ChipBar';

@@ -1,0 +1,3 @@
+export { PlantingPlanCard } from './PlantingPlanCard';
+export { PlantingPlanRow } from './PlantingPlanRow';
+export { usePlantingPlans } from './usePlantingPlans';
