@@ -94,7 +94,7 @@ test(
       path: '/planting-plans',
     });
     const { page, t } = device;
-    const standRow = page.getByRole('button', { name: /^Eichhalde 1 a/ });
+    const standRow = page.getByRole('button', { name: /^Eichhalde 5 a/ });
     await expect(standRow).toBeVisible();
     await capture(device, 'planting-plans');
 

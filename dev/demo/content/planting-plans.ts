@@ -8,7 +8,7 @@ type DemoPlan = Omit<
 >;
 
 const PLANS_BY_STAND_NAME: Record<string, DemoPlan[]> = {
-  'Eichhalde 1 a': [
+  'Eichhalde 5 a': [
     { species: 'SEI', share: 70, spacingRowM: 2, spacingPlantM: 1 },
     { species: 'WLI', share: 20, spacingRowM: 2, spacingPlantM: 1.5 },
     {
@@ -19,7 +19,7 @@ const PLANS_BY_STAND_NAME: Record<string, DemoPlan[]> = {
       spacingPlantM: 3,
     },
   ],
-  'Eichhalde 2 b': [
+  'Eichhalde 6 b': [
     {
       species: 'WTA',
       share: 60,

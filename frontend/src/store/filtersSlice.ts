@@ -39,10 +39,9 @@ export const filtersSlice = createSlice({
   },
   extraReducers: (builder) => {
     // Another company has other members.
-    builder.addCase(workspaceSelected, (state) => ({
-      ...state,
-      createdBy: [],
-    }));
+    builder.addCase(workspaceSelected, (state) => {
+      if (state.createdBy.length > 0) state.createdBy = [];
+    });
   },
   selectors: { selectObjectFilters: (state) => state },
 });
