@@ -1,6 +1,6 @@
-import type { GeoObject, ObjectAttributes } from '../documents';
+import type { GeoObjectOf, ObjectAttributes } from '../documents';
 
-export type Parcel = Extract<GeoObject, { type: 'parcel' }>;
+export type Parcel = GeoObjectOf<'parcel'>;
 
 export type ParcelIdentifier = Pick<
   ObjectAttributes<'parcel'>,

@@ -13,3 +13,4 @@ export * from './spatialGrid';
 export * from './storageError';
 export * from './tableQueries';
 export * from './workflowQueries';
+export * from './parcelQueries';

@@ -27,6 +27,10 @@ interface ObjectPageProps {
   children: ReactNode;
   /** A filled button beside Edit, shown while the object is active. The default is New workflow. */
   mainAction?: ReactNode;
+  /** Replaces Edit and `mainAction`, for a page that is itself a form. */
+  formActions?: ReactNode;
+  /** False when `children` state the area themselves. */
+  hasFigures?: boolean;
 }
 
 /** The frame of every object's detail page. */
@@ -34,6 +38,8 @@ export function ObjectPage({
   object,
   children,
   mainAction,
+  formActions,
+  hasFigures = true,
 }: ObjectPageProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -77,7 +83,7 @@ export function ObjectPage({
       title={object.name}
       subtitle={subtitle}
       actions={<ObjectMenu object={object} />}
-      footer={footer}
+      footer={(isActiveObject(object) && formActions) || footer}
     >
       <ObjectNotices object={object} />
       <MiniMap
@@ -88,11 +94,13 @@ export function ObjectPage({
             : () => showOnMap([object.id], object.regionId)
         }
       />
-      <ObjectFigures object={object} />
+      {hasFigures && <ObjectFigures object={object} />}
       {children}
       <WorkflowsCard
         object={object}
-        hasNewButton={mainAction !== undefined && isActiveObject(object)}
+        hasNewButton={
+          Boolean(mainAction ?? formActions) && isActiveObject(object)
+        }
       />
       <PhotosCard object={object} />
       <ParentCard object={object} />

@@ -21,6 +21,11 @@ export const MENU_LINKS: MenuLink[] = [
     Accessory: DueWorkflowsBadge,
   },
   {
+    routeName: 'parcel-search',
+    icon: 'search-outline',
+    labelKey: 'links.parcelSearch',
+  },
+  {
     routeName: 'settings',
     icon: 'settings-outline',
     labelKey: 'links.settings',

@@ -4,6 +4,7 @@ import {
   AttributeCards,
   ObjectLoader,
   ObjectPage,
+  ParcelPage,
   PlantingPlanCard,
 } from '../../../components';
 
@@ -12,12 +13,16 @@ export function ObjectDetailScreen(): ReactElement {
 
   return (
     <ObjectLoader objectId={id}>
-      {(object) => (
-        <ObjectPage object={object}>
-          <AttributeCards object={object} />
-          {object.type === 'stand' && <PlantingPlanCard stand={object} />}
-        </ObjectPage>
-      )}
+      {(object) =>
+        object.type === 'parcel' ? (
+          <ParcelPage parcel={object} />
+        ) : (
+          <ObjectPage object={object}>
+            <AttributeCards object={object} />
+            {object.type === 'stand' && <PlantingPlanCard stand={object} />}
+          </ObjectPage>
+        )
+      }
     </ObjectLoader>
   );
 }

@@ -1,0 +1,1 @@
+export { ParcelSearchScreen as default } from '../../../src/features/parcels/screens/ParcelSearchScreen';

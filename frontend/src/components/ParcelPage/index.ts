@@ -1,0 +1,1 @@
+export { ParcelPage } from './ParcelPage';

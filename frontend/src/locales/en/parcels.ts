@@ -1,0 +1,76 @@
+export const parcels = {
+  field: {
+    district: 'Cadastral district',
+    section: 'Section',
+    number: 'Parcel number',
+    measuredArea: 'Measured area',
+    officialArea: 'Official area',
+    notes: 'Notes',
+  },
+  cadastre: {
+    title: 'Cadastre',
+    incomplete: 'Add the district and number, so that parcel search finds it.',
+  },
+  owner: {
+    title: 'Owners',
+    empty: 'No owner recorded yet',
+    add: 'Add owner',
+    edit: 'Edit owner',
+    name: 'Name',
+    share: 'Share',
+    removed: '{{name}} removed',
+  },
+  landUse: {
+    title: 'Land use',
+    empty: 'No land uses yet. Add what this parcel is used for.',
+    unit: 'Unit',
+    add: 'Add land use',
+    addTitle: 'Add land use',
+    changeType: 'Change type',
+    amountOf: 'Amount of {{typeName}}',
+    actionsFor: 'Actions for {{typeName}}',
+    locked: '{{typeName}} is locked',
+    unsaved: 'Not saved yet',
+    unassigned: 'Not assigned',
+    discard: 'Discard changes',
+    saved: 'Land uses saved',
+  },
+  search: {
+    title: 'Parcel search',
+    districtPlaceholder: 'Name or code',
+    optional: 'Optional',
+    suggestions: 'Suggested districts',
+    districtRequired: 'Enter the district.',
+    numberRequired: 'Enter the number.',
+    hintTitle: 'Find exactly one parcel',
+    hintMessage:
+      'Enter district and number, or paste a 20-character parcel key into either field.',
+    notFoundTitle: 'No parcel found',
+    notFoundMessage:
+      'District and number must match in full: 12 does not find 12/4.',
+    emptyTitle: 'No parcels yet',
+    emptyMessage: 'Draw a parcel on the map, or import your cadastral data.',
+    openMap: 'Open the map',
+    foundIn: 'Found in {{regionName}}',
+    open: 'Open parcel',
+    showOnMap: 'Show on map',
+    duplicates:
+      '{{count}} parcels carry this same district, section and number.',
+    section: {
+      question: 'Which section?',
+      option: 'Section {{value}}',
+      none: 'Without a section',
+    },
+    districtCode: {
+      question: 'Which district?',
+      option: 'District code {{value}}',
+      none: 'Without a district code',
+    },
+    missingRegions_one:
+      '{{names}} is not on this device, so it is not searched.',
+    missingRegions_other:
+      '{{names}} are not on this device, so they are not searched.',
+    download: 'Download',
+    downloadQueued: 'The download runs whenever you are online',
+  },
+};
