@@ -10,6 +10,7 @@ import { seedLicence } from './content/licence';
 import { seedMarkers } from './content/markers';
 import { seedOtherAreas } from './content/other-areas';
 import { seedPlantingPlans } from './content/planting-plans';
+import { seedParcels } from './content/parcels';
 import { seedStands } from './content/stands';
 import { seedSubAreas } from './content/sub-areas';
 import { seedValuableTimber } from './content/valuable-timber';
@@ -24,6 +25,7 @@ const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedLicence,
   seedOtherAreas,
   seedSubAreas,
+  seedParcels,
   seedForestTracks,
   seedCalamities,
   seedHabitatTrees,

@@ -27,6 +27,7 @@ export * from './ObjectPage';
 export * from './ObjectRow';
 export * from './OptionList';
 export * from './OverlayProvider';
+export * from './ParcelPage';
 export * from './PdfExport';
 export * from './Photos';
 export * from './PlantingPlan';

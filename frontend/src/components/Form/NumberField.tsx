@@ -11,6 +11,8 @@ interface NumberFieldProps<
 > extends FieldProps<Values, Output> {
   unit?: string;
   placeholder?: string;
+  /** Marks the field for an error that concerns several fields and is shown elsewhere. */
+  isInvalid?: boolean;
   /** With `money`, the user types euros and the form holds integer cents. */
   kind?: 'decimal' | 'integer' | 'money';
 }
@@ -29,6 +31,7 @@ export function NumberField<Values extends FieldValues, Output>({
   kind = 'decimal',
   unit = kind === 'money' ? '€' : undefined,
   placeholder,
+  isInvalid = false,
   isDisabled = false,
   ...layoutProps
 }: NumberFieldProps<Values, Output>): ReactElement {
@@ -64,7 +67,7 @@ export function NumberField<Values extends FieldValues, Output>({
         }}
         onBlur={onBlur}
         editable={!isDisabled}
-        isInvalid={fieldState.invalid}
+        isInvalid={isInvalid || fieldState.invalid}
       />
     </Field>
   );

@@ -10,6 +10,7 @@ import { sync } from './sync';
 import { settings } from './settings';
 import { shell } from './shell';
 import { history } from './history';
+import { parcels } from './parcels';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { planting } from './planting';
@@ -30,6 +31,7 @@ export const de = {
   settings,
   shell,
   history,
+  parcels,
   pdf,
   photos,
   planting,
