@@ -63,8 +63,6 @@ export const workflows = {
     leaveOut_one: 'Objekt weglassen',
     leaveOut_other: 'Alle {{formattedCount}} eingeschränkten Objekte weglassen',
     limitedRole: 'Ihre Rolle kann den Status und die Notizen ändern.',
-    conflictMessage:
-      '{{author}} hat inzwischen dieselben Felder geändert. Speichern ersetzt diese Änderungen.',
   },
   detail: {
     showOnMap: 'Auf der Karte zeigen',

@@ -61,8 +61,6 @@ export const workflows = {
     leaveOut_one: 'Leave it out',
     leaveOut_other: 'Leave out all {{formattedCount}} restricted objects',
     limitedRole: 'Your role can change the status and the notes.',
-    conflictMessage:
-      '{{author}} changed the same fields while you were editing. Saving replaces those changes.',
   },
   detail: {
     showOnMap: 'Show on map',

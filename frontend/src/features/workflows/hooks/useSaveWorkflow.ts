@@ -1,18 +1,13 @@
 import { createWorkflowDrafts, type Workflow } from '@standbook/domain';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAuthorName, useConfirm } from '../../../components';
+import { useDocumentEdit } from '../../../components';
 import { toCountOptions, useFormat } from '../../../locales';
 import { useServices } from '../../../platform';
 import { useCommit } from '../../../store';
-import {
-  createFieldUpdate,
-  listChangedFields,
-  listConflictingFields,
-} from '../../../sync';
 import type { WorkflowFields } from '../lib/workflowForm';
+import { useMemberNames } from './useMemberNames';
 
 /** Calls `onSaved` before it navigates away. A failure shows a toast and stays. */
 export type SaveWorkflow = (
@@ -44,40 +39,46 @@ export function useCreateWorkflows(regionId: string): SaveWorkflow {
   };
 }
 
-/** Writes only the edited fields, so that a colleague's change to another field survives. */
 export function useUpdateWorkflow(current: Workflow): SaveWorkflow {
-  const { t } = useTranslation(['workflows', 'objects', 'common']);
+  const { t } = useTranslation(['workflows', 'terms']);
+  const format = useFormat();
   const router = useRouter();
-  const commit = useCommit();
-  const confirm = useConfirm();
-  const getAuthorName = useAuthorName(current.companyId);
-  const [original] = useState(current);
+  const { getAssigneeName } = useMemberNames();
 
-  async function confirmOverwrite(edited: Workflow): Promise<boolean> {
-    if (listConflictingFields(original, edited, current).length === 0)
-      return true;
-    return confirm({
-      title: t('objects:form.conflictTitle'),
-      message: t('form.conflictMessage', {
-        author: getAuthorName(current.updatedBy),
-      }),
-      confirmLabel: t('objects:form.conflictConfirm'),
-      cancelLabel: t('common:unsavedChanges.keepEditing'),
-    });
+  function describeField(
+    workflow: Workflow,
+    path: string,
+  ): { label: string; text: string } | null {
+    const fields: Record<string, { label: string; text: string }> = {
+      type: {
+        label: t('field.type'),
+        text: t(`terms:workflowType.${workflow.type}`),
+      },
+      status: {
+        label: t('field.status'),
+        text: t(`terms:workflowStatus.${workflow.status}`),
+      },
+      dueDate: {
+        label: t('field.dueDate'),
+        text: workflow.dueDate ? format.date(workflow.dueDate) : t('noDueDate'),
+      },
+      notes: { label: t('field.notes'), text: workflow.notes },
+      assigneeId: {
+        label: t('field.assignee'),
+        text: getAssigneeName(workflow.assigneeId),
+      },
+      objectIds: {
+        label: t('field.targets'),
+        text: format.number(workflow.objectIds.length),
+      },
+    };
+    return fields[path] ?? null;
   }
-
-  async function saveEdit(edited: Workflow): Promise<boolean> {
-    if (listChangedFields(original, edited).length === 0) return true;
-    if (!(await confirmOverwrite(edited))) return false;
-    const result = await commit([createFieldUpdate(original, edited)], {
-      successMessage: t('common:saved'),
-    });
-    return result.ok;
-  }
+  const { original, saveDocument } = useDocumentEdit(current, describeField);
 
   return async (fields, onSaved) => {
     const mode = fields.objectIds.length > 1 ? 'collective' : original.mode;
-    if (!(await saveEdit({ ...original, ...fields, mode }))) return;
+    if (!(await saveDocument({ ...original, ...fields, mode }))) return;
     onSaved();
     if (router.canGoBack()) router.back();
     else router.replace(`/workflows/${original.id}`);
