@@ -7,15 +7,17 @@ import {
 } from '../src/companies/companies.service';
 import type { Environment } from '../src/config/config';
 import type { AppContext } from '../src/context';
-import { addMember, type NewMember } from '../src/members/members.service';
+import { addMember, type NewMember } from './add-member';
 import { rotateEpoch } from '../src/sync/sync.repository';
 import { backUpCompany } from './company-backup';
+import { expireTokens } from './single-use-codes';
 import { startTestServer, type TestServer } from './test-server';
 
 type Command =
   | { name: 'start'; environment: Environment }
   | { name: 'addMember'; member: NewMember }
   | { name: 'updateLicence'; companyId: string; fields: LicenceFields }
+  | { name: 'expireTokens' }
   | { name: 'rotateEpoch' }
   | { name: 'backUpCompany'; companyId: string }
   | { name: 'restoreBackup' };
@@ -39,6 +41,8 @@ async function runCommand(command: Command): Promise<unknown> {
       return addMember(getContext(), command.member);
     case 'updateLicence':
       return updateLicence(getContext(), command.companyId, command.fields);
+    case 'expireTokens':
+      return expireTokens(getContext().database);
     case 'rotateEpoch':
       return rotateEpoch(getContext().database);
     case 'backUpCompany':

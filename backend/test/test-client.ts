@@ -57,6 +57,16 @@ export class TestClient {
     return request(url).post(path).auth(token, { type: 'bearer' });
   }
 
+  patch(path: string): Test {
+    const { url, token } = this.session;
+    return request(url).patch(path).auth(token, { type: 'bearer' });
+  }
+
+  delete(path: string): Test {
+    const { url, token } = this.session;
+    return request(url).delete(path).auth(token, { type: 'bearer' });
+  }
+
   async pull(
     scope: 'company' | 'region',
     cursor?: string,

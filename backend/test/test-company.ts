@@ -6,6 +6,7 @@ import {
   type DocumentOf,
   type DraftOf,
   type Entity,
+  type Member,
   type PermissionAction,
   type PermissionSubject,
   type RegisterRequest,
@@ -14,10 +15,8 @@ import { buildObjectDraft } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
 import request from 'supertest';
 import type { NewSessionDto } from '../src/auth/dto/session.dto';
-import { writeDocuments } from '../src/documents/apply-change-set';
-import { runCompanyTransaction } from '../src/documents/company-transaction';
 import { createDocumentReader } from '../src/documents/documents.repository';
-import { addMember } from '../src/members/members.service';
+import { addMember } from './add-member';
 import { TestClient } from './test-client';
 import type { TestServer } from './test-server';
 
@@ -156,22 +155,24 @@ export class TestCompany {
     return this.administrator.withSession({ token, userId });
   }
 
-  removeMember({ userId }: TestClient): Promise<unknown> {
-    return runCompanyTransaction(
-      this.server.context,
-      this.id,
-      async (transaction) => {
-        const members = await createDocumentReader(
-          transaction.executor,
-          this.id,
-        ).listByEntity('member');
-        return writeDocuments(
-          transaction,
-          members
-            .filter((member) => member.userId === userId)
-            .map((member) => ({ ...member, status: 'removed' })),
-        );
-      },
-    );
+  async listMembers(): Promise<Member[]> {
+    const reader = createDocumentReader(this.server.context.database, this.id);
+    return reader.listByEntity('member');
+  }
+
+  async getMember({ userId }: TestClient): Promise<Member> {
+    const members = await this.listMembers();
+    const member = members.find((candidate) => candidate.userId === userId);
+    if (!member) {
+      throw new Error(`The user ${userId} has no member document`);
+    }
+    return member;
+  }
+
+  async removeMember(client: TestClient): Promise<void> {
+    const { id } = await this.getMember(client);
+    await this.administrator
+      .delete(`/companies/${this.id}/members/${id}`)
+      .expect(204);
   }
 }

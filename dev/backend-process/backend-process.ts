@@ -15,6 +15,8 @@ interface Reply {
 export interface BackendProcess extends ControllableServer {
   /** Ends the process as a crash would, without cleaning up. */
   kill(): Promise<void>;
+  /** Lets every invitation code, reset code and signing link expire now. */
+  expireTokens(): Promise<void>;
   /** Copies the company's rows, replacing the previous backup. */
   backUpCompany(companyId: string): Promise<void>;
   /** Returns that company to the backup, and sets a new epoch. */
@@ -79,6 +81,7 @@ export async function startBackendProcess(
       addMember: (member) => sendCommand({ name: 'addMember', member }),
       updateLicence: (companyId, fields) =>
         sendCommand({ name: 'updateLicence', companyId, fields }),
+      expireTokens: () => sendCommand({ name: 'expireTokens' }),
       rotateEpoch: () => sendCommand({ name: 'rotateEpoch' }),
       backUpCompany: (companyId) =>
         sendCommand({ name: 'backUpCompany', companyId }),

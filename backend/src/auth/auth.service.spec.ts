@@ -5,7 +5,7 @@ import { setUpServer } from '../../test/suite-server';
 import type { TestClient } from '../../test/test-client';
 import { buildRegistration, TestCompany } from '../../test/test-company';
 import { sessions } from '../database/schema';
-import { addMember } from '../members/members.service';
+import { addMember } from '../../test/add-member';
 import { findUserByEmail } from './users.repository';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

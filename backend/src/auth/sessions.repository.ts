@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { sessions, users } from '../database/schema';
 import type { UserDto } from './dto/session.dto';
@@ -47,4 +47,19 @@ export async function deleteSession(
   id: string,
 ): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.id, id));
+}
+
+export async function deleteUserSessions(
+  executor: Executor,
+  userId: string,
+  { exceptId }: { exceptId?: string } = {},
+): Promise<void> {
+  await executor
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        exceptId ? ne(sessions.id, exceptId) : undefined,
+      ),
+    );
 }

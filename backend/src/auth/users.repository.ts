@@ -21,3 +21,27 @@ export async function insertUser(
 ): Promise<void> {
   await executor.insert(users).values(user);
 }
+
+export async function findUserById(
+  executor: Executor,
+  id: string,
+): Promise<UserRow | null> {
+  const [user] = await executor.select().from(users).where(eq(users.id, id));
+  return user ?? null;
+}
+
+export async function updateUser(
+  executor: Executor,
+  id: string,
+  fields: Partial<Pick<UserRow, 'name' | 'language' | 'passwordHash'>>,
+): Promise<void> {
+  await executor.update(users).set(fields).where(eq(users.id, id));
+}
+
+/** The foreign key deletes the user's sessions. */
+export async function deleteUser(
+  executor: Executor,
+  id: string,
+): Promise<void> {
+  await executor.delete(users).where(eq(users.id, id));
+}

@@ -116,6 +116,14 @@ export async function findDocument(
   return document ?? null;
 }
 
+/** Includes the dismissed conflicts. */
+export function listAllConflicts(
+  executor: Executor,
+  companyId: string,
+): Promise<DocumentOf<'conflict'>[]> {
+  return selectDocuments(executor, companyId, eq(documents.entity, 'conflict'));
+}
+
 function matchExisting(entity: Entity): SQL[] {
   return [eq(documents.entity, entity), eq(documents.deleted, false)];
 }

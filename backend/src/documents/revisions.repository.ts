@@ -61,3 +61,23 @@ export async function listRevisionDocuments(
     );
   return rows.map((row) => parseBody(row));
 }
+
+/** The one exception to immutable history, for erasing personal data. */
+export async function rewriteRevisions(
+  transaction: Transaction,
+  companyId: string,
+  documentId: string,
+  rewriteDocument: (document: AnyDocument) => AnyDocument,
+): Promise<void> {
+  const matchDocument = and(
+    eq(revisions.companyId, companyId),
+    eq(revisions.documentId, documentId),
+  );
+  const rows = await transaction.select().from(revisions).where(matchDocument);
+  for (const row of rows) {
+    await transaction
+      .update(revisions)
+      .set(serialiseBody(rewriteDocument(parseBody(row))))
+      .where(and(matchDocument, eq(revisions.sequence, row.sequence)));
+  }
+}

@@ -13,7 +13,12 @@ export interface MailContent {
   note?: string;
 }
 
-const LAYOUT_TEXTS: Record<Language, { linkHint: string; footer: string }> = {
+interface LayoutTexts {
+  linkHint: string;
+  footer: string;
+}
+
+const LAYOUT_TEXTS: Record<Language, LayoutTexts> = {
   en: {
     linkHint: 'If the button does not work, open this address:',
     footer: 'Sent by Standbook, the shared map and register of your forest.',
@@ -69,18 +74,20 @@ function renderFacts(facts: NonNullable<MailContent['facts']>): string {
 
 function renderAction(
   { label, url }: NonNullable<MailContent['action']>,
-  language: Language,
+  linkHint?: string,
 ): string {
   const button = `<a href="${escapeHtml(url)}" style="${STYLES.button}">${escapeHtml(label)}</a>`;
-  const hint = renderElement(
-    'p',
-    'note',
-    `${LAYOUT_TEXTS[language].linkHint}\n${url}`,
-  );
+  const hint = linkHint
+    ? renderElement('p', 'note', `${linkHint}\n${url}`)
+    : '';
   return `<p style="${STYLES.paragraph}">${button}</p>${hint}`;
 }
 
-function renderHtml(content: MailContent, language: Language): string {
+function renderHtml(
+  content: MailContent,
+  language: Language,
+  { linkHint, footer }: Partial<LayoutTexts>,
+): string {
   const { subject, heading, paragraphs, facts, code, action, note } = content;
   const blocks = [
     renderElement('h1', 'heading', heading),
@@ -89,7 +96,7 @@ function renderHtml(content: MailContent, language: Language): string {
     ),
     facts && renderFacts(facts),
     code && renderElement('p', 'code', code),
-    action && renderAction(action, language),
+    action && renderAction(action, linkHint),
     note && renderElement('p', 'note', note),
   ];
   return `<!doctype html>
@@ -103,7 +110,7 @@ function renderHtml(content: MailContent, language: Language): string {
 <div style="${STYLES.column}">
 ${renderElement('p', 'brand', 'Standbook')}
 <div style="${STYLES.card}">${blocks.filter(Boolean).join('\n')}</div>
-${renderElement('p', 'footer', LAYOUT_TEXTS[language].footer)}
+${footer ? renderElement('p', 'footer', footer) : ''}
 </div>
 </body>
 </html>`;
@@ -129,7 +136,12 @@ export function renderMail(
 ): { subject: string; html: string; text: string } {
   return {
     subject: content.subject,
-    html: renderHtml(content, language),
+    html: renderHtml(content, language, LAYOUT_TEXTS[language]),
     text: renderText(content, language),
   };
+}
+
+/** The same card as a web page, for the target of a mail's link. */
+export function renderPage(content: MailContent, language: Language): string {
+  return renderHtml(content, language, {});
 }

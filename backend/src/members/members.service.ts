@@ -1,57 +1,65 @@
-import { emailSchema, parseInput } from '@standbook/domain';
-import { randomUUID } from 'node:crypto';
-import { hashPassword } from '../auth/passwords';
-import { findUserByEmail } from '../auth/users.repository';
-import { createUser } from '../auth/users.service';
+import {
+  DomainError,
+  isAdministrator,
+  isEntity,
+  type Member,
+} from '@standbook/domain';
 import type { AppContext } from '../context';
 import { writeDocuments } from '../documents/apply-change-set';
-import { runCompanyTransaction } from '../documents/company-transaction';
-import { createDocumentReader } from '../documents/documents.repository';
+import {
+  runCompanyTransaction,
+  type CompanyTransaction,
+} from '../documents/company-transaction';
+import { findDocument } from '../documents/documents.repository';
+import { getCompanyAccess } from './memberships.service';
 
-export interface NewMember {
+export interface MemberKey {
   companyId: string;
-  email: string;
-  /** Unused if the e-mail address already has an account. */
-  password: string;
-  name: string;
-  roleId: string;
+  memberId: string;
 }
 
-/** Makes the owner of `member.email` an active member, reusing an earlier member document. */
-export async function addMember(
+/** Throws `NOT_A_MEMBER` or `PERMISSION_DENIED`. */
+export async function assertAdministrator(
+  { executor, companyId }: CompanyTransaction,
+  userId: string,
+): Promise<void> {
+  const { actor } = await getCompanyAccess(executor, userId, companyId);
+  if (!isAdministrator(actor.role)) {
+    throw new DomainError('PERMISSION_DENIED');
+  }
+}
+
+export async function getMember(
+  { executor, companyId }: CompanyTransaction,
+  memberId: string,
+): Promise<Member> {
+  const member = await findDocument(executor, companyId, memberId);
+  if (!isEntity(member, 'member')) {
+    throw new DomainError('NOT_FOUND', { memberId });
+  }
+  return member;
+}
+
+export function toRemovedMember(member: Member): Member {
+  return { ...member, status: 'removed', invitationExpiresAt: null };
+}
+
+/** An administrator may remove anybody, and every member themselves. */
+export function removeMember(
   context: AppContext,
-  member: NewMember,
-): Promise<{ userId: string; memberId: string }> {
-  const { companyId, name, roleId } = member;
-  const email = parseInput(emailSchema, member.email);
-  const passwordHash = await hashPassword(context.config, member.password);
+  userId: string,
+  { companyId, memberId }: MemberKey,
+): Promise<void> {
   return runCompanyTransaction(context, companyId, async (transaction) => {
-    const { executor } = transaction;
-    const user =
-      (await findUserByEmail(executor, email)) ??
-      (await createUser(executor, {
-        email,
-        name,
-        language: 'en',
-        passwordHash,
-      }));
-    const members = await createDocumentReader(
-      executor,
+    const { actor } = await getCompanyAccess(
+      transaction.executor,
+      userId,
       companyId,
-    ).listByEntity('member');
-    const id =
-      members.find((existing) => existing.email === email)?.id ?? randomUUID();
-    await writeDocuments(transaction, [
-      {
-        entity: 'member',
-        id,
-        userId: user.id,
-        email,
-        name: user.name,
-        roleId,
-        status: 'active',
-      },
-    ]);
-    return { userId: user.id, memberId: id };
+    );
+    const member = await getMember(transaction, memberId);
+    if (member.userId !== userId && !isAdministrator(actor.role)) {
+      throw new DomainError('PERMISSION_DENIED');
+    }
+    await writeDocuments(transaction, [toRemovedMember(member)], userId);
   });
 }

@@ -35,6 +35,17 @@ export async function listCompanyIds(
   return rows.map(({ companyId }) => companyId);
 }
 
+/** Includes the memberships that have ended. */
+export function listMemberships(
+  executor: Executor,
+  userId: string,
+): Promise<(typeof memberships.$inferSelect)[]> {
+  return executor
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+}
+
 export async function findCompanyAccess(
   executor: Executor,
   userId: string,

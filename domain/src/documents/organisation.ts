@@ -11,6 +11,7 @@ import {
   longTextSchema,
   nameSchema,
   shortTextSchema,
+  timestampSchema,
 } from './field-schemas';
 
 export const companySchema = z.object({
@@ -69,6 +70,8 @@ export const memberSchema = z.object({
   name: labelSchema.default(''),
   roleId: idSchema,
   status: z.enum(['invited', 'active', 'removed']),
+  /** Set while `status` is `invited`. */
+  invitationExpiresAt: timestampSchema.nullable().default(null),
 });
 
 export const licenceEventSchema = z.object({

@@ -30,6 +30,14 @@ export const ERROR_CATALOG = {
   OPERATION_NOT_EMPTY: [409, 'The operation still contains regions.'],
   LAST_REGION: [409, 'The company must keep one region.'],
   LAST_ADMINISTRATOR: [409, 'The company must keep one administrator.'],
+  ACCOUNT_IS_LAST_ADMINISTRATOR: [
+    409,
+    'The user is the last administrator of a company with other members.',
+  ],
+  ALREADY_A_MEMBER: [409, 'email belongs to an active member.'],
+  INVITATION_EMAIL_MISMATCH: [403, 'The invitation is for another email.'],
+  PASSWORD_INCORRECT: [403, 'The current password is incorrect.'],
+  CODE_MALFORMED: [400, 'code is not 12 letters or digits.'],
   ROLE_IN_USE: [409, 'The role is assigned to a member.'],
 
   LAND_USE_SUM_EXCEEDED: [422, 'The pct amounts sum to more than 100.'],

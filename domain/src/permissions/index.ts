@@ -1,3 +1,4 @@
 export * from './builtin-roles';
 export * from './permission-matrix';
 export * from './permissions';
+export * from './role-editing';

@@ -1,3 +1,4 @@
+export * from './account-requests';
 export * from './auth-requests';
 export * from './error-body';
 export * from './history-page';

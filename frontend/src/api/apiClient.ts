@@ -1,28 +1,34 @@
+import { createAccountApi, type AccountApi } from './accountApi';
 import { createAuthApi, type AuthApi } from './authApi';
 import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createSupportApi, type SupportApi } from './supportApi';
+import { createMembersApi, type MembersApi } from './membersApi';
 import { createSyncApi, type SyncApi } from './syncApi';
 
 export interface ApiClient {
+  account: AccountApi;
   auth: AuthApi;
   contracts: ContractsApi;
   documents: DocumentsApi;
   media: MediaApi;
   support: SupportApi;
+  members: MembersApi;
   sync: SyncApi;
 }
 
 export function createApiClient(options: HttpClientOptions): ApiClient {
   const http = createHttpClient(options);
   return {
+    account: createAccountApi(http),
     auth: createAuthApi(http),
     contracts: createContractsApi(http),
     documents: createDocumentsApi(http),
     media: createMediaApi(http),
     support: createSupportApi(http),
+    members: createMembersApi(http),
     sync: createSyncApi(http),
   };
 }

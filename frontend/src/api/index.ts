@@ -1,6 +1,8 @@
+export type * from './accountApi';
 export * from './apiClient';
 export * from './apiErrors';
 export type * from './authApi';
 export type * from './documentsApi';
 export type { HttpClientOptions } from './httpClient';
+export type * from './membersApi';
 export type * from './syncApi';

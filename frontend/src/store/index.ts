@@ -1,3 +1,4 @@
+export * from './accountThunks';
 export * from './createAppStore';
 export * from './documentApi';
 export * from './drawingSlice';
@@ -10,6 +11,7 @@ export * from './newWorkflowSlice';
 export * from './preferencesSlice';
 export * from './regionDownloadApi';
 export * from './restrictionApi';
+export * from './selectDraftCount';
 export * from './selectionSlice';
 export * from './sessionSlice';
 export * from './sessionThunks';

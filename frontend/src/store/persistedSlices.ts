@@ -1,6 +1,6 @@
 import type { SliceName } from './rootReducer';
 
-/** Saved for each user, and erased with that user's local data. */
+/** Saved for each user, and erased with that user's local data. See also `selectDraftCount`. */
 export const USER_SLICES: SliceName[] = [
   'drawing',
   'filters',

@@ -10,6 +10,7 @@ import type { AppThunk } from './createAppStore';
 import { localApi } from './localApi';
 import { slicesRestored } from './rootReducer';
 import { deleteSession, type SavedSession } from './savedSession';
+import { selectDraftCount } from './selectDraftCount';
 import {
   sessionEnded,
   type SessionEndReason,
@@ -108,9 +109,23 @@ async function eraseUserData(
   await stateStorage.deleteScope(user.userId);
 }
 
-/** Only a sign-out with no unsent work erases the user's local data. */
+async function shouldEraseData(
+  { database }: UserResources,
+  reason: SessionEndReason,
+  draftCount: number,
+): Promise<boolean> {
+  switch (reason) {
+    case 'accountDeleted':
+      return true;
+    case 'expired':
+      return false;
+    case 'signedOut':
+      return draftCount === 0 && !(await database.read(hasUnsentWork));
+  }
+}
+
 export function endSession(reason: SessionEndReason): AppThunk {
-  return async (dispatch, _getState, context) => {
+  return async (dispatch, getState, context) => {
     const { user } = context;
     if (!user) {
       return;
@@ -118,9 +133,10 @@ export function endSession(reason: SessionEndReason): AppThunk {
     await deleteSession(context);
     user.unsubscribe();
     context.user = null;
+    const draftCount = selectDraftCount(getState());
     dispatch(sessionEnded(reason));
     await user.syncClient.stop();
-    if (reason === 'signedOut' && !(await user.database.read(hasUnsentWork))) {
+    if (await shouldEraseData(user, reason, draftCount)) {
       await eraseUserData(context, user);
     } else {
       await closeUserResources(user);

@@ -7,34 +7,52 @@ export interface Session {
   name: string;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired';
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
+interface PendingLink {
+  pathname: string;
+  params: Record<string, string | string[]>;
+}
 
 interface SessionState {
   current: Session | null;
   /** True when the server ended the last session with a 401. */
   isExpired: boolean;
+  /** The deep link that was opened while signed out, to continue after sign-in. */
+  pendingLink: PendingLink | null;
 }
 
-const initialState: SessionState = { current: null, isExpired: false };
+const initialState: SessionState = {
+  current: null,
+  isExpired: false,
+  pendingLink: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionUpdated: (_state, { payload }: PayloadAction<Session>) => ({
+    sessionUpdated: (state, { payload }: PayloadAction<Session>) => ({
+      ...state,
       current: payload,
       isExpired: false,
     }),
     sessionEnded: (_state, { payload }: PayloadAction<SessionEndReason>) => ({
-      current: null,
+      ...initialState,
       isExpired: payload === 'expired',
     }),
+    pendingLinkSaved(state, { payload }: PayloadAction<PendingLink>) {
+      state.pendingLink = payload;
+    },
   },
   selectors: {
     selectSession: (state) => state.current,
     selectIsSessionExpired: (state) => state.isExpired,
+    selectPendingLink: (state) => state.pendingLink,
   },
 });
 
-export const { sessionEnded, sessionUpdated } = sessionSlice.actions;
-export const { selectIsSessionExpired, selectSession } = sessionSlice.selectors;
+export const { pendingLinkSaved, sessionEnded, sessionUpdated } =
+  sessionSlice.actions;
+export const { selectIsSessionExpired, selectPendingLink, selectSession } =
+  sessionSlice.selectors;

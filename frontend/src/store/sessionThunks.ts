@@ -59,7 +59,10 @@ export function closeStore(): AppThunk {
 }
 
 /** Accepts the response of any route that issues a token. */
-export function startSession({ token, user }: NewSession): AppThunk {
+export function startSession({
+  token,
+  user,
+}: Pick<NewSession, 'token' | 'user'>): AppThunk {
   const session = { userId: user.id, email: user.email, name: user.name };
   return enqueueTransition(async (dispatch, _getState, context) => {
     if (context.user?.userId !== user.id) {

@@ -1,5 +1,8 @@
 import { test as base, expect } from '@playwright/test';
-import { startBackendProcess } from '@standbook/dev/backend-process';
+import {
+  startBackendProcess,
+  type BackendProcess,
+} from '@standbook/dev/backend-process';
 import type { Credentials } from '@standbook/dev/company/account';
 import {
   createUniqueEmail,
@@ -7,7 +10,6 @@ import {
   type CompanyClient,
 } from '@standbook/dev/company/company-client';
 import { startInbox, type Inbox } from '@standbook/dev/inbox';
-import type { ControllableServer } from '@standbook/dev/network/controllable-server';
 import type { PreviewConfig } from '@standbook/dev/preview/previewWindow';
 import { createConsoleMonitor, type ConsoleMonitor } from './console-monitor';
 import { Device } from './device';
@@ -31,7 +33,7 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   inbox: Inbox;
-  backend: ControllableServer;
+  backend: BackendProcess;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

@@ -50,8 +50,16 @@ export async function checkAdministratorRemains({
   changes,
   resultingState,
 }: RuleContext): Promise<Violation | null> {
-  if (selectChanges(changes, 'member').length === 0) {
+  const memberChanges = selectChanges(changes, 'member');
+  if (memberChanges.length === 0) {
     return null;
+  }
+  // A company's only member may delete the account, which leaves it without any.
+  if (memberChanges.some(({ next }) => next.email === null)) {
+    const members = await resultingState.listByEntity('member');
+    if (members.every(({ status }) => status === 'removed')) {
+      return null;
+    }
   }
   const roles = await resultingState.listByEntity('role');
   const administrators = await resultingState.listByOwner(

@@ -13,6 +13,8 @@ interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   iconTint?: string;
+  /** Shown in the place of `icon`, such as an avatar. */
+  leading?: ReactNode;
   /** A figure at the end of the row. */
   value?: string;
   /** A badge or control at the end of the row; it is outside the pressable area. */
@@ -32,6 +34,7 @@ export function ListRow({
   subtitle,
   icon,
   iconTint,
+  leading,
   value,
   trailing,
   isLocked = false,
@@ -45,7 +48,7 @@ export function ListRow({
   const styles = useStyles(createStyles);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tint={iconTint} />}
+      {icon ? <IconTile icon={icon} tint={iconTint} /> : leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text

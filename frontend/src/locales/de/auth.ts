@@ -4,6 +4,8 @@ export const auth = {
   email: 'E-Mail',
   emailPlaceholder: 'name@example.com',
   password: 'Passwort',
+  passwordHint: 'Mindestens {{limit}} Zeichen.',
+  newPassword: 'Neues Passwort',
   signIn: {
     title: 'Anmelden',
     submit: 'Anmelden',
@@ -16,7 +18,6 @@ export const auth = {
     subtitle: 'Sie werden Administrator. Namen lassen sich später ändern.',
     accountSection: 'Ihr Konto',
     name: 'Ihr Name',
-    passwordHint: 'Mindestens {{limit}} Zeichen.',
     forestSection: 'Ihr Wald',
     companyName: 'Unternehmen',
     operationName: 'Erster Betrieb',
@@ -24,5 +25,41 @@ export const auth = {
     regionName: 'Erstes Revier',
     regionHint: 'Ein Teil des Betriebs mit eigener Karte.',
     submit: 'Unternehmen anlegen',
+  },
+  join: {
+    link: 'Ich habe einen Einladungscode',
+    title: 'Unternehmen beitreten',
+    subtitle: 'Geben Sie den Code aus Ihrer Einladungs-E-Mail ein.',
+    code: 'Einladungscode',
+    codeHint:
+      'Kein Code, oder ist er abgelaufen? Bitten Sie einen Administrator des Unternehmens um einen neuen.',
+    continue: 'Weiter',
+    companyTitle: '{{name}} beitreten',
+    role: 'Sie sind mit der Rolle „{{name}}“ eingeladen.',
+    isNew: 'Mit dieser Adresse melden Sie sich an',
+    hasAccount: 'Diese Adresse hat ein Konto',
+    choosePassword: 'Passwort wählen',
+    switchHint:
+      'Ihre anderen Unternehmen bleiben erhalten; Sie wechseln im Menü.',
+    otherAccount:
+      'Sie sind als {{email}} angemeldet. Melden Sie sich ab, um diese Einladung anzunehmen, oder bitten Sie um eine an jene Adresse.',
+    submit: 'Beitreten',
+    signInAndSubmit: 'Anmelden und beitreten',
+  },
+  forgotPassword: {
+    link: 'Vergessen?',
+    title: 'Passwort vergessen?',
+    subtitle: 'Wir senden Ihnen einen Code, mit dem Sie ein neues wählen.',
+    submit: 'Code senden',
+    enterCode: 'Ich habe schon einen Code',
+  },
+  resetPassword: {
+    title: 'Neues Passwort wählen',
+    subtitle: 'Ihre anderen Geräte werden abgemeldet.',
+    sentTo: 'Falls {{email}} ein Konto hat, ist ein Code dorthin unterwegs.',
+    code: 'Code aus der E-Mail',
+    submit: 'Speichern und anmelden',
+    requestCode: 'Neuen Code anfordern',
+    success: 'Ihr Passwort wurde geändert',
   },
 };

@@ -37,6 +37,13 @@ export const errors = {
   OPERATION_NOT_EMPTY: 'Nur ein Betrieb ohne Reviere kann entfernt werden.',
   LAST_REGION: 'Ein Unternehmen braucht mindestens ein Revier.',
   LAST_ADMINISTRATOR: 'Ein Unternehmen braucht mindestens einen Administrator.',
+  ACCOUNT_IS_LAST_ADMINISTRATOR:
+    'Sie sind der einzige Administrator von {{companyName}}. Machen Sie zuerst ein anderes Mitglied zum Administrator.',
+  ALREADY_A_MEMBER: 'Diese Adresse gehört schon zu einem Mitglied.',
+  INVITATION_EMAIL_MISMATCH:
+    'Diese Einladung gilt für eine andere E-Mail-Adresse.',
+  PASSWORD_INCORRECT: 'Das ist nicht Ihr aktuelles Passwort.',
+  CODE_MALFORMED: 'Geben Sie die 12 Buchstaben und Ziffern aus der E-Mail ein.',
   ROLE_IN_USE: 'Ein Mitglied hat diese Rolle noch.',
 
   LAND_USE_SUM_EXCEEDED:

@@ -1,10 +1,12 @@
 import { TERMS } from '@standbook/domain';
+import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
 import { drawing } from './drawing';
 import { errors } from './errors';
 import { menu } from './menu';
 import { map } from './map';
+import { members } from './members';
 import { objects } from './objects';
 import { sync } from './sync';
 import { settings } from './settings';
@@ -19,6 +21,7 @@ import { validation } from './validation';
 import { workflows } from './workflows';
 
 export const de = {
+  account,
   auth,
   common,
   drawing,
@@ -26,6 +29,7 @@ export const de = {
   terms: TERMS.de,
   menu,
   map,
+  members,
   objects,
   sync,
   settings,

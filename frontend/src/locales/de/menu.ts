@@ -70,6 +70,10 @@ export const menu = {
     title: 'Abmelden?',
     message:
       'Alles wurde gesendet. Ihre Daten werden von diesem Gerät entfernt und bei der nächsten Anmeldung neu geladen.',
+    drafts_one:
+      '{{count}} Entwurf ist unfertig. Er bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden.',
+    drafts_other:
+      '{{count}} Entwürfe sind unfertig. Sie bleiben auf diesem Gerät, bis Sie sich hier wieder anmelden.',
     unsent_one:
       '{{count}} Änderung wurde nicht gesendet. Sie bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden.',
     unsent_other:

@@ -4,6 +4,8 @@ export const auth = {
   email: 'E-mail',
   emailPlaceholder: 'name@example.com',
   password: 'Password',
+  passwordHint: 'At least {{limit}} characters.',
+  newPassword: 'New password',
   signIn: {
     title: 'Sign in',
     submit: 'Sign in',
@@ -16,7 +18,6 @@ export const auth = {
     subtitle: 'You become its administrator. Names can be changed later.',
     accountSection: 'Your account',
     name: 'Your name',
-    passwordHint: 'At least {{limit}} characters.',
     forestSection: 'Your forest',
     companyName: 'Company',
     operationName: 'First operation',
@@ -24,5 +25,41 @@ export const auth = {
     regionName: 'First region',
     regionHint: 'A range within it, with its own map.',
     submit: 'Create company',
+  },
+  join: {
+    link: 'I have an invitation code',
+    title: 'Join a company',
+    subtitle: 'Enter the code from your invitation e-mail.',
+    code: 'Invitation code',
+    codeHint:
+      'No code, or has it expired? Ask an administrator of the company to send you a new one.',
+    continue: 'Continue',
+    companyTitle: 'Join {{name}}',
+    role: 'You are invited with the role “{{name}}”.',
+    isNew: 'You will sign in with this address',
+    hasAccount: 'This address has an account',
+    choosePassword: 'Choose a password',
+    switchHint:
+      'You keep your other companies, and switch between them in the menu.',
+    otherAccount:
+      'You are signed in as {{email}}. Sign out to accept this invitation, or ask for one to that address.',
+    submit: 'Join company',
+    signInAndSubmit: 'Sign in and join',
+  },
+  forgotPassword: {
+    link: 'Forgot it?',
+    title: 'Forgot your password?',
+    subtitle: 'We e-mail you a code with which you choose a new one.',
+    submit: 'Send the code',
+    enterCode: 'I already have a code',
+  },
+  resetPassword: {
+    title: 'Choose a new password',
+    subtitle: 'Your other devices will be signed out.',
+    sentTo: 'If {{email}} has an account, a code is on its way there.',
+    code: 'Code from the e-mail',
+    submit: 'Save and sign in',
+    requestCode: 'Ask for a new code',
+    success: 'Your password has been changed',
   },
 };

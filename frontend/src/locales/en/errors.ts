@@ -35,6 +35,12 @@ export const errors = {
   OPERATION_NOT_EMPTY: 'Only an operation without regions can be removed.',
   LAST_REGION: 'A company needs at least one region.',
   LAST_ADMINISTRATOR: 'A company needs at least one administrator.',
+  ACCOUNT_IS_LAST_ADMINISTRATOR:
+    'You are the only administrator of {{companyName}}. Make another member an administrator first.',
+  ALREADY_A_MEMBER: 'This address already belongs to a member.',
+  INVITATION_EMAIL_MISMATCH: 'This invitation is for another e-mail address.',
+  PASSWORD_INCORRECT: 'This is not your current password.',
+  CODE_MALFORMED: 'Enter the 12 letters and digits from the e-mail.',
   ROLE_IN_USE: 'A member still has this role.',
 
   LAND_USE_SUM_EXCEEDED:

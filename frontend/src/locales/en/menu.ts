@@ -70,6 +70,10 @@ export const menu = {
     title: 'Sign out?',
     message:
       'Everything has been sent. Your data is removed from this device and downloads again when you sign in.',
+    drafts_one:
+      '{{count}} draft is unfinished. It stays on this device until you sign in here again.',
+    drafts_other:
+      '{{count}} drafts are unfinished. They stay on this device until you sign in here again.',
     unsent_one:
       '{{count}} change has not been sent. It stays on this device until you sign in here again.',
     unsent_other:

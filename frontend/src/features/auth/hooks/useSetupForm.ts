@@ -1,8 +1,12 @@
-import { DomainError, registerRequestSchema } from '@standbook/domain';
+import { registerRequestSchema } from '@standbook/domain';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useUnsavedChangesGuard, useZodForm } from '../../../components';
-import { useErrorMessage, useFormat } from '../../../locales';
+import {
+  useRequestSubmit,
+  useUnsavedChangesGuard,
+  useZodForm,
+} from '../../../components';
+import { useFormat } from '../../../locales';
 import { registerAccount, useAppDispatch } from '../../../store';
 
 const setupSchema = registerRequestSchema.omit({ language: true });
@@ -23,26 +27,16 @@ export function useSetupForm(): {
   submit: () => Promise<void>;
 } {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const { language } = useFormat();
   const form = useZodForm(setupSchema, EMPTY_VALUES);
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   useUnsavedChangesGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
 
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      await dispatch(registerAccount({ ...values, language }));
-    } catch (error) {
-      const isEmailTaken =
-        error instanceof DomainError &&
-        error.code === 'EMAIL_ALREADY_REGISTERED';
-      form.setError(
-        isEmailTaken ? 'email' : 'root',
-        { message: getErrorMessage(error) },
-        { shouldFocus: isEmailTaken },
-      );
-    }
-  });
+  const submit = useRequestSubmit(
+    form,
+    (values) => dispatch(registerAccount({ ...values, language })),
+    { EMAIL_ALREADY_REGISTERED: 'email' },
+  );
 
   return { form, submit };
 }

@@ -1,4 +1,3 @@
-import { MIN_PASSWORD_LENGTH } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -6,8 +5,8 @@ import {
   Button,
   Divider,
   EmailField,
-  Notice,
-  PasswordField,
+  NewPasswordField,
+  SubmitError,
   Text,
   TextField,
 } from '../../../components';
@@ -19,7 +18,6 @@ export function SetupScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { form, submit } = useSetupForm();
   const { control, formState } = form;
-  const submitError = formState.errors.root?.message;
 
   function getNextFieldProps(nextField: keyof SetupValues): TextInputProps {
     return {
@@ -53,12 +51,11 @@ export function SetupScreen(): ReactElement {
         placeholder={t('emailPlaceholder')}
         {...getNextFieldProps('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label={t('password')}
-        hint={t('setup.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
+
         {...getNextFieldProps('companyName')}
       />
       <Divider />
@@ -86,7 +83,7 @@ export function SetupScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
-      {submitError ? <Notice tone="danger" message={submitError} /> : null}
+      <SubmitError control={control} />
       <Button
         label={t('setup.submit')}
         isLoading={formState.isSubmitting}

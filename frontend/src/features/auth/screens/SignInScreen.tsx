@@ -1,16 +1,19 @@
 import { loginRequestSchema } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmailField,
+  ForgotPasswordLink,
   Notice,
   PasswordField,
+  SubmitError,
   Text,
+  useRequestSubmit,
   useZodForm,
 } from '../../../components';
-import { useErrorMessage } from '../../../locales';
 import {
   selectIsSessionExpired,
   signIn,
@@ -22,23 +25,15 @@ import { BrandHeader } from '../components/BrandHeader/BrandHeader';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const getErrorMessage = useErrorMessage();
   const router = useRouter();
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
-  const { control, handleSubmit, setError, setFocus, formState } = useZodForm(
-    loginRequestSchema,
-    { email: '', password: '' },
+  const form = useZodForm(loginRequestSchema, { email: '', password: '' });
+  const { control, setFocus, formState } = form;
+  const email = useWatch({ control, name: 'email' });
+  const submit = useRequestSubmit(form, (credentials) =>
+    dispatch(signIn(credentials)),
   );
-  const submitError = formState.errors.root?.message;
-
-  const submit = handleSubmit(async (credentials) => {
-    try {
-      await dispatch(signIn(credentials));
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
 
   return (
     <AuthLayout header={<BrandHeader />}>
@@ -61,10 +56,11 @@ export function SignInScreen(): ReactElement {
         control={control}
         name="password"
         label={t('password')}
+        labelAccessory={<ForgotPasswordLink email={email} />}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
-      {submitError ? <Notice tone="danger" message={submitError} /> : null}
+      <SubmitError control={control} />
       <Button
         label={t('signIn.submit')}
         isLoading={formState.isSubmitting}
@@ -74,6 +70,11 @@ export function SignInScreen(): ReactElement {
         variant="outline"
         label={t('signIn.setUp')}
         onPress={() => router.push('/setup')}
+      />
+      <Button
+        variant="text"
+        label={t('join.link')}
+        onPress={() => router.push('/join')}
       />
     </AuthLayout>
   );

@@ -1,14 +1,15 @@
-import { Redirect, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
 import { selectSession, useAppSelector } from '../../../store';
+import { SignInRedirect } from '../components/SignInRedirect';
 import { WorkspaceGate } from '../components/WorkspaceGate/WorkspaceGate';
 import { useRejectionToast } from '../hooks/useRejectionToast';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
 import { ScreenErrorBoundary } from './ErrorScreen';
 
-/** A removed member has no workspace, and exports unsent work on this screen. */
-const UNGATED_ROUTE_NAME = 'sync';
+/** A removed member has no workspace, but can export unsent work and delete the account. */
+const UNGATED_ROUTE_NAMES = ['sync', 'settings/account/delete'];
 
 function SessionStack(): ReactElement {
   useSyncLifecycle();
@@ -18,7 +19,7 @@ function SessionStack(): ReactElement {
     <Stack
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) =>
-        route.name === UNGATED_ROUTE_NAME ? (
+        UNGATED_ROUTE_NAMES.includes(route.name) ? (
           children
         ) : (
           <WorkspaceGate>{children}</WorkspaceGate>
@@ -31,9 +32,11 @@ function SessionStack(): ReactElement {
 
 export function SignedInLayout(): ReactElement {
   const session = useAppSelector(selectSession);
+  // Otherwise a session has just ended, and its last screen is not the next user's.
+  const [isOpenedSignedOut] = useState(!session);
 
   if (!session) {
-    return <Redirect href="/sign-in" />;
+    return <SignInRedirect shouldResumeLink={isOpenedSignedOut} />;
   }
   return <SessionStack key={session.userId} />;
 }

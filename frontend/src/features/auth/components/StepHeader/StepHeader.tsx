@@ -11,7 +11,7 @@ interface StepHeaderProps {
   subtitle: string;
 }
 
-/** The header of a screen that is opened from sign-in and leads back to it. */
+/** The header of a screen on the brand page. One that a link opened has no history. */
 export function StepHeader({ title, subtitle }: StepHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -22,7 +22,9 @@ export function StepHeader({ title, subtitle }: StepHeaderProps): ReactElement {
       <IconButton
         icon="chevron-back"
         label={t('back')}
-        onPress={() => router.dismissTo('/sign-in')}
+        onPress={() =>
+          router.canGoBack() ? router.back() : router.replace('/')
+        }
       />
       <View style={styles.texts}>
         <Text variant="title" color="onBrand" role="heading">

@@ -9,13 +9,5 @@ export const createStyles = defineStyles((theme) => ({
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.surface,
   },
-  avatar: {
-    width: 46,
-    height: 46,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: theme.radii.input,
-    backgroundColor: theme.colors.surfaceInset,
-  },
   texts: { flex: 1 },
 }));

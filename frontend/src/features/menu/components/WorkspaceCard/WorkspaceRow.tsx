@@ -2,9 +2,13 @@ import type { Company, Operation, Region } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Text, Touchable } from '../../../../components';
+import {
+  IconButton,
+  Text,
+  Touchable,
+  useAdministratorGuard,
+} from '../../../../components';
 import { useStyles } from '../../../../theme';
-import { useAdministratorGuard } from '../../hooks/useAdministratorGuard';
 import { RenameForm } from './RenameForm';
 import { createStyles } from './WorkspaceCard.styles';
 

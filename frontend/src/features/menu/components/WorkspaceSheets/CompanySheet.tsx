@@ -1,8 +1,9 @@
 import type { Company } from '@standbook/domain';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Sheet, Text } from '../../../../components';
+import { Button, Sheet, Text } from '../../../../components';
 import { useWorkspace } from '../../../../store';
 import type { WorkspaceSheetProps } from './sheetProps';
 import { WorkspaceOption } from './WorkspaceOption';
@@ -12,11 +13,29 @@ export function CompanySheet({
   onClose,
   onSelect,
 }: WorkspaceSheetProps & { company: Company }): ReactElement {
-  const { t } = useTranslation('menu');
+  const { t } = useTranslation(['menu', 'auth']);
+  const router = useRouter();
   const { organisation } = useWorkspace();
 
+  function openJoinScreen(): void {
+    onClose();
+    router.push('/join');
+  }
+
   return (
-    <Sheet isOpen onClose={onClose} title={t('company.switch')}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('company.switch')}
+      footer={
+        <Button
+          variant="outline"
+          icon="mail-open-outline"
+          label={t('auth:join.link')}
+          onPress={openJoinScreen}
+        />
+      }
+    >
       <View>
         {organisation.companies.map(({ id, name }) => (
           <WorkspaceOption

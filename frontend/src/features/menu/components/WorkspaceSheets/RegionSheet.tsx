@@ -7,9 +7,9 @@ import {
   Sheet,
   type IconName,
   type SheetAction,
+  useAdministratorGuard,
 } from '../../../../components';
 import { useWorkspace } from '../../../../store';
-import { useAdministratorGuard } from '../../hooks/useAdministratorGuard';
 import {
   useRegionDownloads,
   type DownloadState,

@@ -41,7 +41,7 @@ function getCause(status: SyncStatus): Cause {
 }
 
 export function MissingWorkspace(): ReactElement {
-  const { t } = useTranslation(['shell', 'common']);
+  const { t } = useTranslation(['shell', 'common', 'auth', 'account']);
   const dispatch = useAppDispatch();
   const syncClient = useSyncClient();
   const { reportError } = useServices().crashReporter;
@@ -51,8 +51,16 @@ export function MissingWorkspace(): ReactElement {
 
   const actions = (
     <>
+      {cause === 'noCompany' && (
+        <Button
+          label={t('auth:join.link')}
+          icon="mail-open-outline"
+          onPress={() => router.push('/join')}
+        />
+      )}
       {cause !== 'loading' && (
         <Button
+          variant={cause === 'noCompany' ? 'outline' : 'filled'}
           label={t('common:retry')}
           icon="refresh"
           onPress={() => syncClient.syncNow()}
@@ -70,6 +78,13 @@ export function MissingWorkspace(): ReactElement {
         variant="text"
         onPress={() => dispatch(signOut()).catch(reportError)}
       />
+      {cause === 'noCompany' && (
+        <Button
+          label={t('account:deletion.title')}
+          variant="text"
+          onPress={() => router.push('/settings/account/delete')}
+        />
+      )}
     </>
   );
 

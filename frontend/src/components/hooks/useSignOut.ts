@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useRunAction } from '../../../components';
 import {
+  selectDraftCount,
   selectSyncStatus,
   signOut,
   useAppDispatch,
   useAppSelector,
-} from '../../../store';
+} from '../../store';
+import { useConfirm } from '../ConfirmDialog';
+import { useRunAction } from './useRunAction';
 
 /** Returns a function that says how much work is unsent and signs out once confirmed. */
 export function useSignOut(): () => Promise<void> {
@@ -14,15 +16,17 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const { pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
+  const draftCount = useAppSelector(selectDraftCount);
   const unsentCount = pendingCount + rejectedCount;
 
   return async () => {
+    const warnings = [
+      unsentCount > 0 && t('signOut.unsent', { count: unsentCount }),
+      draftCount > 0 && t('signOut.drafts', { count: draftCount }),
+    ].filter(Boolean);
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message:
-        unsentCount > 0
-          ? t('signOut.unsent', { count: unsentCount })
-          : t('signOut.message'),
+      message: warnings.length > 0 ? warnings.join(' ') : t('signOut.message'),
       confirmLabel: t('signOut.action'),
     });
     if (isConfirmed) await runAction(() => dispatch(signOut()));

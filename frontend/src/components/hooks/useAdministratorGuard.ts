@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components';
-import { usePermissions } from '../../../store';
+import { usePermissions } from '../../store';
+import { showToast } from '../Toast';
 
 /** Returns a function that runs `action` for an administrator and shows the denial to others. */
 export function useAdministratorGuard(): (action: () => unknown) => void {

@@ -1,0 +1,36 @@
+import type { UpdateProfileRequest } from '@standbook/domain';
+import type { UserDto } from '../auth/dto/session.dto';
+import { updateUser } from '../auth/users.repository';
+import type { AppContext } from '../context';
+import { writeDocuments } from '../documents/apply-change-set';
+import { runCompanyTransaction } from '../documents/company-transaction';
+import { getMember } from '../members/members.service';
+import { listMemberships } from '../members/memberships.repository';
+
+async function renameMembers(
+  context: AppContext,
+  userId: string,
+  name: string,
+): Promise<void> {
+  const memberships = await listMemberships(context.database, userId);
+  const activeMemberships = memberships.filter(({ isActive }) => isActive);
+  for (const { companyId, memberId } of activeMemberships) {
+    await runCompanyTransaction(context, companyId, async (transaction) => {
+      const member = await getMember(transaction, memberId);
+      await writeDocuments(transaction, [{ ...member, name }], userId);
+    });
+  }
+}
+
+export async function updateProfile(
+  context: AppContext,
+  user: UserDto,
+  request: UpdateProfileRequest,
+): Promise<UserDto> {
+  const { name = user.name, language = user.language } = request;
+  await updateUser(context.database, user.id, { name, language });
+  if (request.name !== undefined) {
+    await renameMembers(context, user.id, name);
+  }
+  return { ...user, name, language };
+}

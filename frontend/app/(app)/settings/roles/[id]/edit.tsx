@@ -1,0 +1,1 @@
+export { EditRoleScreen as default } from '../../../../../src/features/members/screens/EditRoleScreen';

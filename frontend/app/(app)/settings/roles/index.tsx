@@ -1,0 +1,1 @@
+export { RolesScreen as default } from '../../../../src/features/members/screens/RolesScreen';

@@ -1,0 +1,33 @@
+import {
+  useFocusEffect,
+  useGlobalSearchParams,
+  usePathname,
+  useRouter,
+} from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { pendingLinkSaved, useAppDispatch } from '../../../store';
+
+/** With `shouldResumeLink`, the current route opens again after sign-in. */
+export function SignInRedirect({
+  shouldResumeLink,
+}: {
+  shouldResumeLink: boolean;
+}): null {
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  const [link] = useState({ pathname, params });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (shouldResumeLink && link.pathname !== '/') {
+        dispatch(pendingLinkSaved(link));
+      }
+      // Returns to a sign-in screen that is already open instead of adding one.
+      router.dismissTo('/sign-in');
+    }, [dispatch, link, router, shouldResumeLink]),
+  );
+  return null;
+}
