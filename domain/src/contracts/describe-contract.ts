@@ -1,4 +1,9 @@
-import type { ContractContent, ContractParty } from '../documents';
+import type {
+  ContractContent,
+  ContractParty,
+  StumpageContent,
+  UsageContent,
+} from '../documents';
 import { createFormatter, type Formatter } from '../formatting';
 import { TERMS, type Terms } from '../labels';
 import type { Language } from '../vocabulary';
@@ -14,9 +19,6 @@ import {
   type MoneyTotals,
 } from './contract-totals';
 import { CONTRACT_WORDING, type ContractWording } from './contract-wording';
-
-type StumpageContent = Extract<ContractContent, { kind: 'stumpage' }>;
-type UsageContent = Extract<ContractContent, { kind: 'usage' }>;
 
 interface Locale {
   wording: ContractWording;
@@ -242,13 +244,16 @@ function describePayment(
 }
 
 export function getPartyRoles(
-  kind: ContractContent['kind'],
+  contract: ContractContent,
   language: Language,
 ): ContractDescription['partyRoles'] {
   const { seller, buyer, lessor, lessee } = CONTRACT_WORDING[language];
-  return kind === 'stumpage'
-    ? { seller, buyer }
-    : { seller: lessor, buyer: lessee };
+  if (contract.kind === 'stumpage') {
+    return { seller, buyer };
+  }
+  return contract.companyRole === 'lessor'
+    ? { seller: lessor, buyer: lessee }
+    : { seller: lessee, buyer: lessor };
 }
 
 export function getContractTitle(
@@ -271,7 +276,7 @@ export function describeContract(
   };
   const { wording, format } = locale;
   const { parties, subject } = contract;
-  const partyRoles = getPartyRoles(contract.kind, language);
+  const partyRoles = getPartyRoles(contract, language);
   const sections = [
     createSection({
       key: 'parties',

@@ -1,4 +1,5 @@
 export type * from './contract-description';
+export * from './contract-drafts';
 export * from './contract-status';
 export * from './contract-totals';
 export * from './contract-wording';

@@ -29,7 +29,6 @@ export const CONTRACT_PARENT_TYPES = ['stand', 'subArea', 'parcel'] as const;
 
 const hectaresSchema = z.number().min(0).multipleOf(0.01);
 
-/** In a usage contract, the seller is the lessor and the buyer is the lessee. */
 export const contractPartySchema = z.object({
   name: nameSchema,
   address: shortTextSchema.default(''),
@@ -82,6 +81,7 @@ const subjectSchema = z.object({
 const commonTermsShape = {
   /** Of the PDF, the mails and the signing page. */
   language: z.enum(LANGUAGES).default('en'),
+  /** `seller` is the company and `buyer` the external signer, in usage contracts too. */
   parties: z.object({
     seller: contractPartySchema,
     buyer: contractPartySchema,
@@ -116,6 +116,7 @@ export const usageTermsSchema = z
   .object({
     ...commonTermsShape,
     usageKind: z.enum(USAGE_KINDS),
+    companyRole: z.enum(['lessor', 'lessee']).default('lessor'),
     startDate: dateSchema,
     /** Null for an open-ended term. */
     endDate: dateSchema.nullable().default(null),
@@ -164,4 +165,6 @@ export type ContractSubject = z.output<typeof subjectSchema>;
 export type ContractSignature = z.output<typeof signatureSchema>;
 export type DrawnSignature = z.output<typeof drawnSignatureSchema>;
 export type StumpageTerms = z.output<typeof stumpageTermsSchema>;
+export type StumpageContent = Extract<ContractContent, { kind: 'stumpage' }>;
+export type UsageContent = Extract<ContractContent, { kind: 'usage' }>;
 export type UsageTerms = z.output<typeof usageTermsSchema>;

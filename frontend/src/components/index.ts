@@ -7,6 +7,7 @@ export * from './Chip';
 export * from './ChipBar';
 export * from './ChipGroup';
 export * from './ConfirmDialog';
+export * from './Contracts';
 export * from './Divider';
 export * from './FieldChanges';
 export * from './FigureTile';

@@ -1,4 +1,5 @@
 export * from './childObjectQueries';
+export * from './contractQueries';
 export * from './documentQueries';
 export * from './documentWrites';
 export * from './localDatabase';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales';
 import { useWorkspace } from '../../store';
 import { Button } from '../Button';
+import { ContractsCard } from '../Contracts';
 import { useObjectActions } from '../hooks/useObjectActions';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { useShowOnMap } from '../hooks/useShowOnMap';
@@ -102,6 +103,7 @@ export function ObjectPage({
           Boolean(mainAction ?? formActions) && isActiveObject(object)
         }
       />
+      <ContractsCard object={object} />
       <PhotosCard object={object} />
       <ParentCard object={object} />
       <ChildrenCard object={object} />

@@ -2,6 +2,7 @@ import { TERMS } from '@standbook/domain';
 import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
+import { contracts } from './contracts';
 import { drawing } from './drawing';
 import { errors } from './errors';
 import { menu } from './menu';
@@ -24,6 +25,7 @@ export const de = {
   account,
   auth,
   common,
+  contracts,
   drawing,
   errors,
   terms: TERMS.de,

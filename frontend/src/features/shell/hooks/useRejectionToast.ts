@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,9 @@ import { useServices } from '../../../platform';
 import { useDatabase, useSyncClient } from '../../../store';
 import { listRejectedItems } from '../../../sync';
 
+/** An external signer holds the device there, and the toast would lead into the company's data. */
+const SIGNER_PATH = /^\/contracts\/[^/]+\/sign$/;
+
 /** Says why, whenever the server rejects a change. */
 export function useRejectionToast(): void {
   const { t } = useTranslation('shell');
@@ -15,8 +18,11 @@ export function useRejectionToast(): void {
   const { crashReporter } = useServices();
   const database = useDatabase();
   const syncClient = useSyncClient();
+  const isSignerPresent = SIGNER_PATH.test(usePathname());
 
   useEffect(() => {
+    if (isSignerPresent) return;
+
     async function showLatestRejection(): Promise<void> {
       const item = (await database.read(listRejectedItems)).at(-1);
       if (item) {
@@ -38,5 +44,12 @@ export function useRejectionToast(): void {
       }
       previousCount = rejectedCount;
     });
-  }, [crashReporter, database, getErrorMessage, syncClient, t]);
+  }, [
+    crashReporter,
+    database,
+    getErrorMessage,
+    isSignerPresent,
+    syncClient,
+    t,
+  ]);
 }

@@ -1,3 +1,4 @@
+import { isContractLocked, isEntity } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, useAuthorName } from '../../../components';
@@ -5,6 +6,7 @@ import { useFormat } from '../../../locales';
 import type { ConflictEntry } from '../lib/syncOverviewApi';
 import { ComparisonSheet } from './ComparisonSheet/ComparisonSheet';
 import { DocumentRow } from './DocumentRow';
+import { LockedContractConflict } from './LockedContractConflict';
 
 export function ConflictCard({
   entry,
@@ -27,20 +29,28 @@ export function ConflictCard({
           }),
         ]}
       />
-      <Notice
-        tone="info"
-        message={
-          current
-            ? t('conflict.reason', { name: getAuthorName(current.updatedBy) })
-            : t('conflict.notOnDevice')
-        }
-      />
-      <Button
-        variant="outline"
-        icon="git-compare-outline"
-        label={t('conflict.compare')}
-        onPress={() => setIsComparing(true)}
-      />
+      {isEntity(current, 'contract') && isContractLocked(current) ? (
+        <LockedContractConflict conflict={conflict} contract={current} />
+      ) : (
+        <>
+          <Notice
+            tone="info"
+            message={
+              current
+                ? t('conflict.reason', {
+                    name: getAuthorName(current.updatedBy),
+                  })
+                : t('conflict.notOnDevice')
+            }
+          />
+          <Button
+            variant="outline"
+            icon="git-compare-outline"
+            label={t('conflict.compare')}
+            onPress={() => setIsComparing(true)}
+          />
+        </>
+      )}
       {isComparing && (
         <ComparisonSheet entry={entry} onClose={() => setIsComparing(false)} />
       )}

@@ -26,6 +26,8 @@ export function getDocumentTitle(
       return t(`terms:species.${content.species}`);
     case 'priceListItem':
       return content.assortment;
+    case 'contract':
+      return content.parties.buyer.name;
     case 'wmsLayer':
       return content.layerName;
     default:

@@ -1,4 +1,8 @@
-import type { DocumentContent } from '@standbook/domain';
+import {
+  describeContract,
+  type ContractContent,
+  type DocumentContent,
+} from '@standbook/domain';
 import type { Formatter } from '../../../locales';
 import type { sync } from '../../../locales/en/sync';
 import type { SyncTranslator } from './describeDocument';
@@ -78,12 +82,51 @@ function getFieldTexts(
         style: content.style,
         opacity: format.percent(content.opacity),
       };
+    case 'contract':
+      return { status: t(`terms:contractStatus.${content.status}`) };
     case 'geoObject':
       // The name, geometry and attributes are compared by useFieldChanges.
       return { archived: t(content.archived ? 'common:yes' : 'common:no') };
     default:
       return 'name' in content ? { name: content.name } : {};
   }
+}
+
+function getSectionTexts(
+  contract: ContractContent,
+  { language }: Formatter,
+): Map<string, string> {
+  return new Map(
+    describeContract(contract, language).sections.map(
+      ({ heading, table, facts, paragraphs }) => [
+        heading,
+        [
+          ...(table?.rows ?? []).map((cells) => cells.join(' · ')),
+          ...facts.map(({ label, value }) => `${label}: ${value}`),
+          ...paragraphs,
+        ].join('\n'),
+      ],
+    ),
+  );
+}
+
+function listContractDifferences(
+  before: DocumentContent,
+  after: DocumentContent,
+  t: SyncTranslator,
+  format: Formatter,
+): FieldDifference[] {
+  if (before.entity !== 'contract' || after.entity !== 'contract') return [];
+  const beforeTexts = getSectionTexts(before, format);
+  const afterTexts = getSectionTexts(after, format);
+
+  return [...new Set([...beforeTexts.keys(), ...afterTexts.keys()])]
+    .map((label) => ({
+      label,
+      before: beforeTexts.get(label) ?? t('conflict.emptyValue'),
+      after: afterTexts.get(label) ?? t('conflict.emptyValue'),
+    }))
+    .filter((difference) => difference.before !== difference.after);
 }
 
 /** Lists the readable fields in which two versions of one document differ. */
@@ -106,5 +149,6 @@ export function listFieldDifferences(
       label: t(`field.${name}`),
       before: beforeTexts[name] || t('conflict.emptyValue'),
       after: afterTexts[name] || t('conflict.emptyValue'),
-    }));
+    }))
+    .concat(listContractDifferences(before, after, t, format));
 }

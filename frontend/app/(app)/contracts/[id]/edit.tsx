@@ -1,0 +1,1 @@
+export { EditContractScreen as default } from '../../../../src/features/contracts/screens/EditContractScreen';

@@ -1,0 +1,1 @@
+export { PaperSignatureScreen as default } from '../../../../src/features/contracts/screens/PaperSignatureScreen';

@@ -1,0 +1,1 @@
+export { SellerSignatureScreen as default } from '../../../../src/features/contracts/screens/SellerSignatureScreen';

@@ -1,0 +1,1 @@
+export { SignContractScreen as default } from '../../../../src/features/contracts/screens/SignContractScreen';

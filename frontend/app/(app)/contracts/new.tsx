@@ -1,0 +1,1 @@
+export { NewContractScreen as default } from '../../../src/features/contracts/screens/NewContractScreen';

@@ -1,0 +1,2 @@
+export { ContractsCard } from './ContractsCard';
+export { LandUseContractLink } from './LandUseContractLink';

@@ -1,0 +1,71 @@
+import {
+  isContractLocked,
+  isSentOrSigned,
+  listSignatureMethods,
+  type Contract,
+} from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  IconButton,
+  OverflowMenu,
+  type SheetAction,
+} from '../../../components';
+import type { LifecycleActions } from '../hooks/useLifecycleActions';
+import { useTierAccess } from '../hooks/useTierAccess';
+
+interface ContractMenuProps {
+  contract: Contract;
+  actions: LifecycleActions;
+}
+
+export function ContractMenu({
+  contract,
+  actions,
+}: ContractMenuProps): ReactElement {
+  const { t } = useTranslation(['contracts', 'common']);
+  const router = useRouter();
+  const isEditable =
+    useTierAccess(contract.kind) && !isContractLocked(contract);
+  const menuActions: (SheetAction | false)[] = [
+    {
+      label: t(`action.openOwner.${contract.kind}`),
+      icon: 'map-outline',
+      onPress: () => router.navigate(`/objects/${contract.ownerObjectId}`),
+    },
+    isEditable &&
+      listSignatureMethods(contract).includes('paper') && {
+        label: t('action.paper'),
+        icon: 'scan-outline',
+        onPress: () => router.push(`/contracts/${contract.id}/paper`),
+      },
+    isSentOrSigned(contract) && {
+      label: t('action.void'),
+      icon: 'ban-outline',
+      isDestructive: true,
+      onPress: actions.voidContract,
+    },
+    contract.status === 'draft' && {
+      label: t('action.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: actions.deleteDraft,
+    },
+  ];
+
+  return (
+    <>
+      {isEditable && (
+        <IconButton
+          icon="create-outline"
+          label={t('common:edit')}
+          onPress={actions.edit}
+        />
+      )}
+      <OverflowMenu
+        actions={menuActions.filter((action) => action !== false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, useRunAction } from '../../../components';
+import { useApiClient } from '../../../store';
+
+export function RequestProButton({
+  companyId,
+}: {
+  companyId: string;
+}): ReactElement {
+  const { t } = useTranslation('contracts');
+  const api = useApiClient();
+  const runAction = useRunAction();
+  const [status, setStatus] = useState<'idle' | 'sending' | 'sent'>('idle');
+
+  async function requestPro(): Promise<void> {
+    setStatus('sending');
+    const isSent = await runAction(
+      () => api.support.requestPro(companyId),
+      t('upgrade.requestSent'),
+    );
+    setStatus(isSent ? 'sent' : 'idle');
+  }
+
+  return (
+    <Button
+      icon={status === 'sent' ? 'checkmark' : 'mail-outline'}
+      label={t(status === 'sent' ? 'upgrade.requested' : 'upgrade.request')}
+      isLoading={status === 'sending'}
+      isDisabled={status === 'sent'}
+      onPress={requestPro}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  refreshSubject,
+  resetToUnsignedDraft,
+  type Contract,
+} from '@standbook/domain';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  useConfirm,
+  usePermissionGuard,
+  useRunAction,
+} from '../../../components';
+import { createDocumentReader } from '../../../database';
+import { useServices } from '../../../platform';
+import { useCommit, useDatabase } from '../../../store';
+import type { DocumentEdit } from '../../../sync';
+import { replaceRevision } from '../lib/contractEdits';
+import { useAddContract } from './useAddContract';
+
+export interface LifecycleActions {
+  edit: () => void;
+  voidContract: () => Promise<void>;
+  voidAndRedraft: () => Promise<void>;
+  /** Starts a new draft with the terms of a void contract. */
+  redraft: () => Promise<void>;
+  deleteDraft: () => Promise<void>;
+}
+
+export function useLifecycleActions(contract: Contract): LifecycleActions {
+  const { t } = useTranslation(['contracts', 'common']);
+  const router = useRouter();
+  const { crypto } = useServices();
+  const database = useDatabase();
+  const commit = useCommit();
+  const confirm = useConfirm();
+  const checkPermission = usePermissionGuard();
+  const runAction = useRunAction();
+  const addContract = useAddContract();
+  const name = contract.parties.buyer.name;
+  const voidEdit = replaceRevision(contract, { ...contract, status: 'void' });
+
+  function confirmVoiding(confirmLabel: string): Promise<boolean> {
+    const message = t(
+      contract.status === 'sent' ? 'void.sentMessage' : 'void.signedMessage',
+    );
+    return confirm({
+      title: t('void.title', { name }),
+      message,
+      confirmLabel,
+      isDestructive: true,
+    });
+  }
+
+  async function addSuccessor(otherEdits: DocumentEdit[]): Promise<void> {
+    await runAction(async () => {
+      const refreshed = await database.read((reader) =>
+        refreshSubject(
+          createDocumentReader(reader, contract.companyId),
+          contract,
+        ),
+      );
+      const draft = {
+        ...resetToUnsignedDraft(refreshed),
+        id: crypto.createUuid(),
+      };
+      if (await addContract(draft, t('void.redrafted'), otherEdits))
+        router.replace(`/contracts/${draft.id}`);
+    });
+  }
+
+  return {
+    edit() {
+      if (checkPermission(['contract'], 'u'))
+        router.push(`/contracts/${contract.id}/edit`);
+    },
+    async voidContract() {
+      if (
+        checkPermission(['contract'], 'u') &&
+        (await confirmVoiding(t('action.void')))
+      )
+        await commit([voidEdit], { successMessage: t('void.done') });
+    },
+    async voidAndRedraft() {
+      const isAllowed =
+        checkPermission(['contract'], 'u') &&
+        checkPermission(['contract'], 'c');
+      if (isAllowed && (await confirmVoiding(t('action.voidAndRedraft'))))
+        await addSuccessor([voidEdit]);
+    },
+    async redraft() {
+      if (checkPermission(['contract'], 'c')) await addSuccessor([]);
+    },
+    async deleteDraft() {
+      if (!checkPermission(['contract'], 'd')) return;
+      const isConfirmed = await confirm({
+        title: t('delete.title', { name }),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      const result = await commit(
+        [replaceRevision(contract, { ...contract, deleted: true })],
+        {
+          successMessage: t('delete.done'),
+          canUndo: true,
+        },
+      );
+      if (result.ok) router.dismissTo(`/objects/${contract.ownerObjectId}`);
+    },
+  };
+}
