@@ -1,0 +1,221 @@
+import { createHash } from 'node:crypto';
+import {
+  addFellingSite,
+  addLandUse,
+  drawSignature,
+  expectContractStatus,
+  fillBuyer,
+  fillSignature,
+  saveDraft,
+} from './support/contracts';
+import { getButton } from './support/controls';
+import { expect, test, type Device } from './support/fixtures';
+import { confirmDialog } from './support/objects';
+import { readPdfText } from './support/pdf';
+
+async function createDraft(
+  device: Device,
+  siteId: string,
+  email = '',
+): Promise<void> {
+  await device.openPath(`/objects/${siteId}`);
+  await getButton(device, 'New stumpage contract').click();
+  await fillBuyer(device, 'Valley Sawmill', email);
+  await saveDraft(device);
+}
+
+async function openSignaturePad(device: Device): Promise<void> {
+  await getButton(device, 'Sign on device').click();
+  await confirmDialog(device, 'Continue without it');
+  await getButton(device, 'Continue to sign').click();
+}
+
+async function finishSigning(device: Device): Promise<void> {
+  await fillSignature(device, 'Vera Valley');
+  await getButton(device, 'Sign contract').click();
+  await getButton(device, 'Done').click();
+  await expectContractStatus(device, 'signed');
+}
+
+async function exportPdf(device: Device): Promise<Uint8Array> {
+  const { bytes } = await device.receiveFile(() =>
+    getButton(device, 'Export PDF').click(),
+  );
+  return bytes;
+}
+
+test('acceptance 10: a stumpage contract signed on the device is locked, and its PDF lists the parent objects', async ({
+  company,
+  openDevice,
+}) => {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator);
+  await createDraft(device, site.id);
+  await getButton(device, 'Sign as Seller').click();
+  await drawSignature(device);
+  await getButton(device, 'Save signature').click();
+
+  await getButton(device, 'Sign on device').click();
+  await getButton(device, 'Continue to sign').click();
+  await finishSigning(device);
+
+  await expect(device.page.getByText('Hash verified')).toBeVisible();
+  await expect(getButton(device, 'Edit')).toHaveCount(0);
+  const text = await readPdfText(await exportPdf(device));
+  const parentObjects = /Parent objects(.*)Price list/.exec(text)?.[1];
+  expect(parentObjects).toMatch(
+    /Company 3\.32 ha .*Operation 3\.32 ha .*Region 3\.32 ha/,
+  );
+  expect(parentObjects).toContain('Stand 33 a Stand 1.66 ha');
+  expect(parentObjects).toContain('Stand 33 b Stand 1.66 ha');
+  expect(parentObjects).toContain('Eichgrund 12/4 Parcel 3.32 ha');
+  expect(parentObjects).not.toContain('Stand 34');
+  expect(text).toContain('Vera Valley');
+  expect(text).not.toMatch(/draft/i);
+
+  await device.waitUntilSynced();
+  const [contract] = await company.pullDocuments('contract');
+  expect(contract).toMatchObject({
+    status: 'signed',
+    signature: { method: 'device' },
+  });
+  await device.openPath(`/contracts/${contract?.id}/edit`);
+  await expect(
+    device.page.getByText('This contract is read-only'),
+  ).toBeVisible();
+});
+
+test('signs offline once the pad has a signature, and the PDF stays the same after prices change', async ({
+  company,
+  openDevice,
+}) => {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator);
+  await createDraft(device, site.id);
+  await device.goOffline();
+  await openSignaturePad(device);
+
+  await getButton(device, 'Sign contract').click();
+  await expect(device.page.getByText('Please sign in the box.')).toBeVisible();
+  await finishSigning(device);
+  const offlinePdf = await exportPdf(device);
+  const prices = await company.pullDocuments('priceListItem');
+  await company.push(prices.map((price) => ({ ...price, pricePerM3: 1 })));
+  await device.goOnline();
+  await device.waitUntilSynced();
+
+  const [contract] = await company.pullDocuments('contract');
+  const colleague = await openDevice(await company.addMember('forester'), {
+    path: `/contracts/${contract?.id}`,
+  });
+  await expect(colleague.page.getByText('Hash verified')).toBeVisible();
+  const [expectedHash, actualHash] = [
+    offlinePdf,
+    await exportPdf(colleague),
+  ].map((pdf) => createHash('sha256').update(pdf).digest('hex'));
+  expect(actualHash).toBe(expectedHash);
+});
+
+test('sending offline needs a connection and keeps the draft', async ({
+  company,
+  openDevice,
+}) => {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator);
+  await createDraft(device, site.id, 'buyer@sawmill.example');
+  await device.goOffline();
+
+  await getButton(device, 'Send for signature').click();
+  await confirmDialog(device, 'Send');
+
+  await expect(device.page.getByText('Needs a connection')).toBeVisible();
+  await expectContractStatus(device, 'draft');
+  expect(await readPdfText(await exportPdf(device))).toContain(
+    'Stumpage contract (draft)',
+  );
+});
+
+test('voids a signed contract and starts a new draft with its terms', async ({
+  company,
+  openDevice,
+}) => {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator);
+  await createDraft(device, site.id);
+  await openSignaturePad(device);
+  await finishSigning(device);
+
+  await getButton(device, 'Void and create new draft').click();
+  await confirmDialog(device, 'Void and create new draft');
+
+  await expectContractStatus(device, 'draft');
+  await expect
+    .poll(async () =>
+      (await company.pullDocuments('contract'))
+        .map(({ status, parties }) => `${parties.buyer.name}: ${status}`)
+        .sort(),
+    )
+    .toEqual(['Valley Sawmill: draft', 'Valley Sawmill: void']);
+});
+
+test('records a free company’s hunting lease on paper, with a scan', async ({
+  company,
+  openDevice,
+}) => {
+  const landUse = await addLandUse(company);
+  const device = await openDevice(company.administrator, {
+    path: `/contracts/new?landUseId=${landUse.id}`,
+  });
+  const { page } = device;
+  await page.getByText('Hunting lease', { exact: true }).click();
+  await fillBuyer(device, 'Hanna Jäger');
+  await page.getByLabel('Net rent').fill('450');
+  await saveDraft(device);
+  await expect(getButton(device, 'Sign on device')).toHaveCount(0);
+
+  await getButton(device, 'Sign on paper').click();
+  const { bytes } = await device.receiveFile(() =>
+    getButton(device, 'Export PDF to print').click(),
+  );
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(device, 'Choose file').click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'lease.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(bytes),
+  });
+  await expect(page.getByText('lease.pdf')).toBeVisible();
+  await getButton(device, 'Record as signed').click();
+
+  await expectContractStatus(device, 'signed');
+  expect(await readPdfText(bytes)).toMatch(
+    /Eichgrund, section 3, no\. 12\/4 .*1\.66 ha/,
+  );
+  await expect
+    .poll(() => company.pullDocuments('contract'))
+    .toMatchObject([{ signature: { method: 'paper' } }]);
+});
+
+test('shows a free company the upgrade notice, which requests Pro', async ({
+  company,
+  openDevice,
+}) => {
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator, {
+    path: `/objects/${site.id}`,
+  });
+
+  await getButton(device, 'New stumpage contract').click();
+  await getButton(device, 'Request Pro').click();
+
+  await expect(
+    device.page.getByText('Stumpage contracts need Pro'),
+  ).toBeVisible();
+  await expect(getButton(device, 'Pro requested')).toBeVisible();
+});
