@@ -1,15 +1,15 @@
 import { ACCOUNT_ROUTES } from './account/account.routes';
 import { APP_LINK_ROUTES } from './app-links/app-links.routes';
 import { AUTH_ROUTES } from './auth/auth.routes';
-import { CONTRACT_ROUTES } from './contracts/contracts.routes';
 import { PASSWORD_ROUTES } from './auth/password.routes';
+import { CONTRACT_ROUTES } from './contracts/contracts.routes';
 import { DOCUMENT_ROUTES } from './documents/documents.routes';
 import { HEALTH_ROUTES } from './health/health.routes';
 import type { Route } from './http/route';
 import { INVITATION_ROUTES } from './invitations/invitations.routes';
 import { MEDIA_ROUTES } from './media/media.routes';
-import { SUPPORT_ROUTES } from './support/support.routes';
 import { MEMBER_ROUTES } from './members/members.routes';
+import { SUPPORT_ROUTES } from './support/support.routes';
 import { SYNC_ROUTES } from './sync/sync.routes';
 
 /** Every route of the API. Both Express and the OpenAPI file are built from it. */
@@ -22,8 +22,8 @@ export const ROUTES: Route[] = [
   ...HEALTH_ROUTES,
   ...INVITATION_ROUTES,
   ...MEDIA_ROUTES,
-  ...SUPPORT_ROUTES,
   ...MEMBER_ROUTES,
   ...PASSWORD_ROUTES,
+  ...SUPPORT_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -11,6 +11,7 @@ import { seedMarkers } from './content/markers';
 import { seedOtherAreas } from './content/other-areas';
 import { seedPlantingPlans } from './content/planting-plans';
 import { seedParcels } from './content/parcels';
+import { seedRoles } from './content/roles';
 import { seedStands } from './content/stands';
 import { seedSubAreas } from './content/sub-areas';
 import { seedValuableTimber } from './content/valuable-timber';
@@ -21,6 +22,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from './demo-logins';
 /** In order: a step may refer to what earlier steps added. */
 const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedCompanyDetails,
+  seedRoles,
   seedStands,
   seedLicence,
   seedOtherAreas,

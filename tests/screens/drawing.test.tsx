@@ -5,7 +5,13 @@ import {
 } from '@standbook/frontend/src/features/drawing/lib/sketchFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, setUpApp } from './support';
+import {
+  fillField,
+  openPath,
+  pressButton,
+  setUpApp,
+  submitSignIn,
+} from './support';
 import type { TestDevice } from './support/TestDevice';
 
 const app = setUpApp();
@@ -97,6 +103,22 @@ describe('drawing', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
       'Beech slope',
     );
+  });
+
+  it('keeps an unfinished outline through a sign-out', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    tapMap(device, [0, 0], [100, 0], [100, 100], [0, 100]);
+    await device.restart();
+    await pressButton('Open menu');
+    await pressButton('Sign out');
+    await screen.findByText(/^1 draft is unfinished/);
+    await pressButton('Sign out');
+
+    await submitSignIn(app.company.administrator);
+    await screen.findByLabelText('Map of North range');
+    openPath('/draw?type=stand');
+
+    await waitForArea('1.00 ha');
   });
 
   it('keeps the screen awake only during a walk', async () => {

@@ -9,6 +9,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   confirmSignOut,
+  openPath,
   pressButton,
   renameRegion,
   setUpApp,
@@ -89,6 +90,21 @@ describe('signing out', () => {
     await screen.findByLabelText('Map of North range');
     await waitForSyncStatus('synced');
     await expectRegionNameOnServer('North range');
+  });
+});
+
+describe('a link that is opened while signed out', () => {
+  it('continues after sign-in', async () => {
+    const [stand] = await app.company.addObjects([{ name: '12 a' }]);
+    app.createDevice().launch();
+    await screen.findByLabelText('Password');
+    openPath(`/objects/${stand.id}`);
+
+    await submitSignIn(app.company.administrator);
+
+    expect(
+      await screen.findByRole('heading', { name: '12 a' }),
+    ).toBeOnTheScreen();
   });
 });
 

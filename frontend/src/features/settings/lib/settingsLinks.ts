@@ -19,6 +19,24 @@ interface SettingsLink {
 
 export const SETTINGS_LINKS: SettingsLink[] = [
   {
+    section: 'personal',
+    key: 'account',
+    icon: 'person-outline',
+    href: '/settings/account',
+  },
+  {
+    section: 'team',
+    key: 'members',
+    icon: 'people-outline',
+    href: '/settings/members',
+  },
+  {
+    section: 'team',
+    key: 'roles',
+    icon: 'shield-checkmark-outline',
+    href: '/settings/roles',
+  },
+  {
     section: 'company',
     key: 'address',
     icon: 'business-outline',

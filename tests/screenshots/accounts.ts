@@ -1,0 +1,163 @@
+import { createUniqueEmail } from '@standbook/dev/company/company-client';
+import { fillTextbox, inviteFieldWorker } from '../e2e/support/accounts';
+import { getButton } from '../e2e/support/controls';
+import { confirmDialog } from '../e2e/support/objects';
+import { expect, test } from './support/fixtures';
+
+test('join', async ({ company, inbox, openDevice, capture }) => {
+  const code = await inviteFieldWorker(company, inbox, createUniqueEmail());
+  const device = await openDevice();
+  const { page, t } = device;
+  await capture(device, 'sign-in');
+  await getButton(device, t('auth:join.link')).click();
+  await fillTextbox(device, t('auth:join.code'), 'ABCD-EFGH');
+  await getButton(device, t('auth:join.continue')).click();
+  await expect(page.getByText(t('errors:CODE_MALFORMED'))).toBeVisible();
+  await capture(device, 'join-code');
+
+  await fillTextbox(device, t('auth:join.code'), code);
+  await getButton(device, t('auth:join.continue')).click();
+  await expect(getButton(device, t('auth:join.submit'))).toBeVisible();
+  await capture(device, 'join-new-user');
+});
+
+test('join with an account', async ({
+  company,
+  demo,
+  inbox,
+  openDevice,
+  capture,
+}) => {
+  const { forester } = demo.accounts;
+  const code = await inviteFieldWorker(company, inbox, forester.email);
+  const device = await openDevice(company.administrator, {
+    path: `/join?code=${code}`,
+  });
+  const { t } = device;
+  const signOutButton = getButton(device, t('menu:signOut.action'));
+  await expect(signOutButton).toBeVisible();
+  await capture(device, 'join-other-account');
+
+  await signOutButton.click();
+  await confirmDialog(device, t('menu:signOut.action'));
+  await expect(getButton(device, t('auth:join.signInAndSubmit'))).toBeVisible();
+  await capture(device, 'join-existing-user');
+});
+
+test('forgotten password', async ({ openDevice, capture }) => {
+  const device = await openDevice();
+  const { page, t } = device;
+  await fillTextbox(device, t('auth:email'), 'anna.brandt@example.com');
+  await page.getByRole('link', { name: t('auth:forgotPassword.link') }).click();
+  const sendButton = getButton(device, t('auth:forgotPassword.submit'));
+  await expect(sendButton).toBeVisible();
+  await capture(device, 'forgot-password');
+
+  await sendButton.click();
+  await expect(getButton(device, t('auth:resetPassword.submit'))).toBeVisible();
+  await capture(device, 'reset-password');
+});
+
+test('account', { tag: '@main' }, async ({ company, openDevice, capture }) => {
+  const device = await openDevice(company.administrator, {
+    path: '/settings/account',
+  });
+  const { page, t } = device;
+  await expect(getButton(device, t('account:password.title'))).toBeVisible();
+  await capture(device, 'account');
+
+  await getButton(device, t('account:password.title')).click();
+  await expect(
+    page.getByText(t('account:password.otherDevices')),
+  ).toBeVisible();
+  await capture(device, 'change-password');
+
+  await getButton(device, t('back')).click();
+  await getButton(device, t('account:deletion.title')).click();
+  await expect(
+    page.getByText(t('account:deletion.consequences')),
+  ).toBeVisible();
+  await capture(device, 'delete-account');
+
+  await getButton(device, t('back')).click();
+  await page.getByRole('button', { name: t('account:name.title') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(device, 'change-name');
+});
+
+test('leaving', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(await company.addMember('forester'), {
+    path: '/settings/members',
+  });
+  const { page, t } = device;
+  await expect(page.getByText(t('members:readOnly'))).toBeVisible();
+  await capture(device, 'members-read-only');
+
+  await page.getByRole('button', { name: /^Jonas Keller/ }).click();
+  await getButton(device, t('account:leave.action')).click();
+  await confirmDialog(device, t('account:leave.action'));
+  await expect(getButton(device, t('auth:join.link'))).toBeVisible();
+  await capture(device, 'no-company');
+});
+
+test(
+  'members',
+  { tag: '@main' },
+  async ({ company, inbox, openDevice, capture }) => {
+    const device = await openDevice(company.administrator, {
+      path: '/settings/members',
+    });
+    const { page, t } = device;
+    await expect(page.getByText(t('members:empty.title'))).toBeVisible();
+    await capture(device, 'members-alone');
+
+    const email = createUniqueEmail();
+    await company.addMember('forester');
+    await company.addMember('contractor', { name: 'Tomasz Wolski' });
+    await inviteFieldWorker(company, inbox, email);
+    await expect(page.getByText(email)).toBeVisible();
+    await device.goOffline();
+    await expect(page.getByText(t('members:offline'))).toBeVisible();
+    await capture(device, 'members-offline');
+
+    const sheets = {
+      invite: t('members:invitation.create'),
+      member: 'Jonas Keller',
+      invitation: email,
+    };
+    for (const [captureName, name] of Object.entries(sheets)) {
+      await page.getByRole('button', { name }).click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await capture(device, captureName);
+      await getButton(device, t('close')).click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    }
+  },
+);
+
+test('roles', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
+  const device = await openDevice(demo.accounts.administrator, {
+    path: '/settings/roles',
+  });
+  const { page, t } = device;
+  const customRole = page.getByRole('button', { name: /^Hunting tenant/ });
+  await expect(customRole).toBeVisible();
+  await capture(device, 'roles');
+
+  await page
+    .getByRole('button', {
+      name: new RegExp(`^${t('terms:builtinRole.fieldWorker')}`),
+    })
+    .click();
+  await expect(page.getByText(t('members:role.builtinHint'))).toBeVisible();
+  await capture(device, 'role-built-in');
+
+  await getButton(device, t('back')).click();
+  await customRole.click();
+  await expect(getButton(device, t('edit'))).toBeVisible();
+  await capture(device, 'role-custom');
+
+  await getButton(device, t('edit')).click();
+  await expect(getButton(device, t('save'))).toBeVisible();
+  await capture(device, 'role-edit');
+});
