@@ -3,6 +3,7 @@ import {
   useGlobalSearchParams,
   usePathname,
   useRouter,
+  useSegments,
 } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -18,7 +19,14 @@ export function SignInRedirect({
   const router = useRouter();
   const pathname = usePathname();
   const params = useGlobalSearchParams();
-  const [link] = useState({ pathname, params });
+  const segments: string[] = useSegments();
+  const queryEntries = Object.entries(params).filter(
+    ([name]) => !segments.includes(`[${name}]`),
+  );
+  const [link] = useState({
+    pathname,
+    params: Object.fromEntries(queryEntries),
+  });
 
   useFocusEffect(
     useCallback(() => {
