@@ -5,6 +5,7 @@ export * from './contracts';
 export * from './documents';
 export * from './errors';
 export * from './escape-html';
+export * from './felling-sites';
 export * from './formatting';
 export * from './geometry';
 export * from './imports';

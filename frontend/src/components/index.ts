@@ -9,6 +9,7 @@ export * from './ChipGroup';
 export * from './ConfirmDialog';
 export * from './Contracts';
 export * from './Divider';
+export * from './FellingSite';
 export * from './FieldChanges';
 export * from './FigureTile';
 export * from './Filters';

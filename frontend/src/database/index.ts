@@ -15,3 +15,4 @@ export * from './storageError';
 export * from './tableQueries';
 export * from './workflowQueries';
 export * from './parcelQueries';
+export * from './fellingSiteQueries';

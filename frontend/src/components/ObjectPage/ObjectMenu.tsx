@@ -7,6 +7,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverflowMenu, type SheetAction } from '../ActionSheet';
+import { useFellingSiteAction } from '../FellingSite';
 import { useObjectActions } from '../hooks/useObjectActions';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { RenameSheet } from './RenameSheet';
@@ -22,6 +23,7 @@ export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
   const router = useRouter();
   const checkPermission = usePermissionGuard();
   const { archiveObjects, deleteObjects } = useObjectActions();
+  const fellingSiteAction = useFellingSiteAction([object.id]);
   const [isRenaming, setIsRenaming] = useState(false);
   const { labelKey, icon } = GEOMETRY_ACTIONS[getGeometryKind(object.geometry)];
 
@@ -70,6 +72,7 @@ export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
       <OverflowMenu
         title={object.name}
         actions={[
+          ...(fellingSiteAction ? [fellingSiteAction] : []),
           ...(isActiveObject(object) ? editActions : []),
           historyAction,
           ...(object.deleted ? [] : [deleteAction]),

@@ -5,6 +5,7 @@ import { common } from './common';
 import { contracts } from './contracts';
 import { drawing } from './drawing';
 import { errors } from './errors';
+import { fellingSites } from './fellingSites';
 import { menu } from './menu';
 import { map } from './map';
 import { members } from './members';
@@ -28,6 +29,7 @@ export const de = {
   contracts,
   drawing,
   errors,
+  fellingSites,
   terms: TERMS.de,
   menu,
   map,

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   AttributeCards,
+  FellingSiteCards,
   ObjectLoader,
   ObjectPage,
   ParcelPage,
@@ -18,7 +19,11 @@ export function ObjectDetailScreen(): ReactElement {
           <ParcelPage parcel={object} />
         ) : (
           <ObjectPage object={object}>
-            <AttributeCards object={object} />
+            {object.type === 'fellingSite' ? (
+              <FellingSiteCards site={object} />
+            ) : (
+              <AttributeCards object={object} />
+            )}
             {object.type === 'stand' && <PlantingPlanCard stand={object} />}
           </ObjectPage>
         )

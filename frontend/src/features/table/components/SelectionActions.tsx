@@ -5,6 +5,7 @@ import {
   NewWorkflowButton,
   Row,
   useAndroidBack,
+  useFellingSiteAction,
   useObjectActions,
   useShowOnMap,
 } from '../../../components';
@@ -26,6 +27,7 @@ export function SelectionActions({
   const { t } = useTranslation(['table', 'common', 'objects']);
   const actions = useObjectActions();
   const showOnMap = useShowOnMap();
+  const fellingSiteAction = useFellingSiteAction(ids);
   const [runningAction, setRunningAction] = useState<BulkAction | null>(null);
   const isDisabled = ids.length === 0 || runningAction !== null;
   useAndroidBack(onDone);
@@ -64,6 +66,7 @@ export function SelectionActions({
   }
   return (
     <>
+      {fellingSiteAction && <Button variant="outline" {...fellingSiteAction} />}
       <Row>
         <Button
           variant="outline"

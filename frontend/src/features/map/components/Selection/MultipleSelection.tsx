@@ -8,6 +8,7 @@ import {
   NewWorkflowButton,
   Row,
   SheetHeader,
+  useFellingSiteAction,
 } from '../../../../components';
 import type { SelectionTotals } from '../../../../database';
 import { useFormat } from '../../../../locales';
@@ -28,6 +29,7 @@ export function MultipleSelection({
   const styles = useStyles(createStyles);
   const { totals } = selection;
   const { archiveAction, deleteAction } = useStatusActions(selection);
+  const fellingSiteAction = useFellingSiteAction(selection.ids);
 
   function describeTotals({ areaHa, typeCounts }: SelectionTotals): string {
     const otherCount = typeCounts
@@ -67,6 +69,9 @@ export function MultipleSelection({
       />
       <View style={styles.actions}>
         {totals && <NewWorkflowButton targetIds={selection.ids} />}
+        {fellingSiteAction && (
+          <Button variant="outline" {...fellingSiteAction} />
+        )}
         <Button
           variant={totals ? 'outline' : 'filled'}
           icon="mci:select-all"

@@ -16,6 +16,7 @@ import {
   OverflowMenu,
   Row,
   SheetHeader,
+  useFellingSiteAction,
   useObjectText,
   usePermissionGuard,
   type SheetAction,
@@ -51,11 +52,13 @@ export function SingleSelection({
   const router = useRouter();
   const checkPermission = usePermissionGuard();
   const { archiveAction, deleteAction } = useStatusActions(selection);
+  const fellingSiteAction = useFellingSiteAction([object.id]);
   const { describe } = useObjectText();
   const isRestricted = useRestrictions([object.id])?.[object.id] !== undefined;
   const geometryKind = getGeometryKind(object.geometry);
 
   const moreActions: SheetAction[] = [
+    ...(fellingSiteAction ? [fellingSiteAction] : []),
     {
       label: t(EDIT_LABEL_KEYS[geometryKind]),
       icon: 'mci:vector-polyline-edit',

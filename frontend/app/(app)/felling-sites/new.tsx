@@ -1,0 +1,1 @@
+export { NewFellingSiteScreen as default } from '../../../src/features/fellingSites/screens/NewFellingSiteScreen';

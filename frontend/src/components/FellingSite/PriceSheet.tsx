@@ -1,0 +1,68 @@
+import { priceListItemSchema, type PriceListItem } from '@standbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NumberField, TextField, useZodForm } from '../Form';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { RowSheetFooter } from './RowSheetFooter';
+import { useRowEditor, type RowSheetProps } from './useRowEditor';
+
+const priceFormSchema = priceListItemSchema.pick({
+  assortment: true,
+  pricePerM3: true,
+  estimatedVolumeM3: true,
+});
+
+export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
+  const { site, row, onClose } = props;
+  const { t } = useTranslation('fellingSites');
+  const { rowKeys, saveRow, deleteRow } = useRowEditor(props);
+  const { control, handleSubmit, formState } = useZodForm(
+    priceFormSchema,
+    row ?? { assortment: '', estimatedVolumeM3: null },
+  );
+  const submit = handleSubmit((values) =>
+    saveRow({ entity: 'priceListItem', ...rowKeys, ...values }),
+  );
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t(row ? 'prices.edit' : 'prices.add')}
+      subtitle={site.name}
+      hasUnsavedChanges={formState.isDirty}
+      footer={
+        <RowSheetFooter
+          isSaving={formState.isSubmitting}
+          onSave={submit}
+          onDelete={row && (() => deleteRow(row.assortment))}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="assortment"
+        label={t('prices.assortment')}
+        placeholder={t('prices.assortmentExample')}
+        autoFocus={!row}
+      />
+      <Row>
+        <NumberField
+          control={control}
+          name="pricePerM3"
+          kind="money"
+          unit="€/m³"
+          label={t('prices.price')}
+        />
+        <NumberField
+          control={control}
+          name="estimatedVolumeM3"
+          unit="m³"
+          label={t('prices.volume')}
+          placeholder={t('prices.optional')}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { FellingSiteCards } from './FellingSiteCards';
+export { useFindSitePlanQuery } from './fellingSiteApi';
+export { useFellingSiteAction } from './useFellingSiteAction';
