@@ -9,6 +9,7 @@ import type { Route } from './http/route';
 import { INVITATION_ROUTES } from './invitations/invitations.routes';
 import { MEDIA_ROUTES } from './media/media.routes';
 import { MEMBER_ROUTES } from './members/members.routes';
+import { REPORT_ROUTES } from './reports/reports.routes';
 import { SUPPORT_ROUTES } from './support/support.routes';
 import { SYNC_ROUTES } from './sync/sync.routes';
 
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   ...MEDIA_ROUTES,
   ...MEMBER_ROUTES,
   ...PASSWORD_ROUTES,
+  ...REPORT_ROUTES,
   ...SUPPORT_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -27,6 +27,7 @@ const environmentSchema = z.object({
   MEDIA_DIRECTORY: z.string().default('storage/media'),
   JOB_POLL_INTERVAL_MS: integerSchema(10, 60_000, 1000),
   LICENCE_NOTICE_DELAY_MS: integerSchema(0, 3_600_000, 30_000),
+  REPORT_ATTACHMENT_LIMIT_BYTES: integerSchema(0, 100_000_000, 7_000_000),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -49,6 +50,7 @@ const configSchema = environmentSchema.transform((values) => ({
   mediaDirectory: path.resolve(PACKAGE_DIRECTORY, values.MEDIA_DIRECTORY),
   jobPollIntervalMs: values.JOB_POLL_INTERVAL_MS,
   licenceNoticeDelayMs: values.LICENCE_NOTICE_DELAY_MS,
+  reportAttachmentLimitBytes: values.REPORT_ATTACHMENT_LIMIT_BYTES,
   logLevel: values.LOG_LEVEL,
 }));
 

@@ -1,6 +1,13 @@
 import { issueResetCodeJob } from '../auth/password.service';
 import { sendMailJob } from '../mail/mail.service';
+import { deleteReportJob } from '../reports/report-delivery';
+import { buildReportJob } from '../reports/reports.service';
 import type { Job } from './job';
 
 /** Every kind of job that the worker runs. */
-export const JOBS: Job[] = [issueResetCodeJob, sendMailJob];
+export const JOBS: Job[] = [
+  buildReportJob,
+  deleteReportJob,
+  issueResetCodeJob,
+  sendMailJob,
+];

@@ -1,4 +1,4 @@
-import type { GeoObject } from '../documents';
+import type { ListedObject } from '../documents';
 import { isActiveObject } from './containment';
 
 export function toHundredths(value: number): number {
@@ -11,6 +11,6 @@ export function sumDecimals(values: readonly number[]): number {
 }
 
 /** Returns what `object` adds to the company's active forest area. */
-export function getActiveForestHa(object: GeoObject): number {
+export function getActiveForestHa(object: ListedObject): number {
   return object.activeForest && isActiveObject(object) ? object.areaHa : 0;
 }

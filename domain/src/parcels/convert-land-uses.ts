@@ -30,6 +30,14 @@ export function getLandUseHa(
   return toHundredths(convertAmount(landUse, 'ha', parcel)) / 100;
 }
 
+/** Returns the row's share of the parcel, rounded to 0.01 %. */
+export function getLandUsePercentage(
+  landUse: LandUseAmount,
+  parcel: ParcelArea,
+): number {
+  return toHundredths(convertAmount(landUse, 'pct', parcel)) / 100;
+}
+
 /**
  * Converts every row to `unit`. The largest row absorbs the rounding
  * difference, so that a fully assigned parcel stays fully assigned.

@@ -6,5 +6,6 @@ export * from './media-requests';
 export * from './media-rules';
 export * from './paging';
 export * from './pull-page';
+export * from './report-request';
 export * from './support-request';
 export * from './sync-requests';

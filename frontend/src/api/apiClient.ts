@@ -4,6 +4,7 @@ import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createMediaApi, type MediaApi } from './mediaApi';
+import { createReportsApi, type ReportsApi } from './reportsApi';
 import { createSupportApi, type SupportApi } from './supportApi';
 import { createMembersApi, type MembersApi } from './membersApi';
 import { createSyncApi, type SyncApi } from './syncApi';
@@ -14,6 +15,7 @@ export interface ApiClient {
   contracts: ContractsApi;
   documents: DocumentsApi;
   media: MediaApi;
+  reports: ReportsApi;
   support: SupportApi;
   members: MembersApi;
   sync: SyncApi;
@@ -27,6 +29,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     contracts: createContractsApi(http),
     documents: createDocumentsApi(http),
     media: createMediaApi(http),
+    reports: createReportsApi(http),
     support: createSupportApi(http),
     members: createMembersApi(http),
     sync: createSyncApi(http),

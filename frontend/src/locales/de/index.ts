@@ -18,6 +18,7 @@ import { parcels } from './parcels';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { planting } from './planting';
+import { reports } from './reports';
 import { table } from './table';
 import { validation } from './validation';
 import { workflows } from './workflows';
@@ -43,6 +44,7 @@ export const de = {
   pdf,
   photos,
   planting,
+  reports,
   table,
   validation,
   workflows,

@@ -26,6 +26,11 @@ export const MENU_LINKS: MenuLink[] = [
     labelKey: 'links.parcelSearch',
   },
   {
+    routeName: 'reports',
+    icon: 'document-text-outline',
+    labelKey: 'links.reports',
+  },
+  {
     routeName: 'settings',
     icon: 'settings-outline',
     labelKey: 'links.settings',

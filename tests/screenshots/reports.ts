@@ -1,0 +1,20 @@
+import { getButton } from '../e2e/support/controls';
+import { expect, test } from './support/fixtures';
+
+test('reports', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
+  const device = await openDevice(demo.accounts.forester, { path: '/reports' });
+  const { page, t } = device;
+  await expect(getButton(device, t('reports:excel.request'))).toBeVisible();
+  await capture(device, 'ready');
+
+  await getButton(device, t('reports:excel.request')).click();
+  await expect(page.getByText(t('reports:excel.requested'))).toBeVisible();
+  await capture(device, 'requested');
+
+  await page
+    .getByRole('radio', { name: t('reports:excel.scope.company') })
+    .click();
+  await device.goOffline();
+  await expect(page.getByText(t('reports:excel.offlineMessage'))).toBeVisible();
+  await capture(device, 'offline');
+});
