@@ -42,6 +42,13 @@ CREATE TABLE `documents` (
 	CONSTRAINT `documents_company_id_id_pk` PRIMARY KEY(`company_id`,`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `invoiced_areas` (
+	`company_id` char(36) NOT NULL,
+	`object_id` char(36) NOT NULL,
+	`hundredths` bigint NOT NULL,
+	CONSTRAINT `invoiced_areas_company_id_object_id_pk` PRIMARY KEY(`company_id`,`object_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` bigint AUTO_INCREMENT NOT NULL,
 	`kind` varchar(64) NOT NULL,

@@ -5,7 +5,7 @@ import { PACKAGE_DIRECTORY } from '../src/paths';
 // The bundle holds src/ and domain/. Dependencies load from node_modules.
 buildSync({
   absWorkingDir: PACKAGE_DIRECTORY,
-  entryPoints: ['src/main.ts', 'src/geodata/geodata-worker.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/geodata/geodata-worker.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -5,13 +5,17 @@ import type { AppContext } from './context';
 import { closeDatabase, openDatabase } from './database/database';
 import { KeyedMutex } from './database/keyed-mutex';
 import type { WriteListener } from './documents/company-transaction';
+import { scheduleLicenceNotice } from './licence/licence-notices.service';
 import { updateMemberships } from './members/memberships.service';
 import { ChangeNotifier } from './sync/change-notifier';
 
 const SMTP_TIMEOUT_MS = 30_000;
 
 /** Work that follows a write. Each runs in the write's transaction, in this order. */
-const WRITE_LISTENERS: WriteListener[] = [updateMemberships];
+const WRITE_LISTENERS: WriteListener[] = [
+  scheduleLicenceNotice,
+  updateMemberships,
+];
 
 export function createContext(config: Config, logger: Logger): AppContext {
   const database = openDatabase(config);

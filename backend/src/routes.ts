@@ -7,6 +7,7 @@ import { DOCUMENT_ROUTES } from './documents/documents.routes';
 import { HEALTH_ROUTES } from './health/health.routes';
 import type { Route } from './http/route';
 import { INVITATION_ROUTES } from './invitations/invitations.routes';
+import { LICENCE_ROUTES } from './licence/licence.routes';
 import { MEDIA_ROUTES } from './media/media.routes';
 import { MEMBER_ROUTES } from './members/members.routes';
 import { REPORT_ROUTES } from './reports/reports.routes';
@@ -22,6 +23,7 @@ export const ROUTES: Route[] = [
   ...DOCUMENT_ROUTES,
   ...HEALTH_ROUTES,
   ...INVITATION_ROUTES,
+  ...LICENCE_ROUTES,
   ...MEDIA_ROUTES,
   ...MEMBER_ROUTES,
   ...PASSWORD_ROUTES,

@@ -8,6 +8,7 @@ import {
   changeSetResults,
   companyCounters,
   documents,
+  invoicedAreas,
   media,
   memberships,
   revisions,
@@ -21,6 +22,7 @@ const COMPANY_TABLES = [
   documents,
   revisions,
   changeSetResults,
+  invoicedAreas,
   media,
 ];
 

@@ -8,6 +8,10 @@ import {
 import type { Environment } from '../src/config/config';
 import type { AppContext } from '../src/context';
 import { addMember, type NewMember } from './add-member';
+import {
+  recordInvoice,
+  type InvoiceDates,
+} from '../src/licence/invoices.service';
 import { rotateEpoch } from '../src/sync/sync.repository';
 import { backUpCompany } from './company-backup';
 import { expireTokens } from './single-use-codes';
@@ -18,6 +22,7 @@ type Command =
   | { name: 'addMember'; member: NewMember }
   | { name: 'updateLicence'; companyId: string; fields: LicenceFields }
   | { name: 'expireTokens' }
+  | { name: 'recordInvoice'; companyId: string; dates: InvoiceDates }
   | { name: 'rotateEpoch' }
   | { name: 'backUpCompany'; companyId: string }
   | { name: 'restoreBackup' };
@@ -43,6 +48,8 @@ async function runCommand(command: Command): Promise<unknown> {
       return updateLicence(getContext(), command.companyId, command.fields);
     case 'expireTokens':
       return expireTokens(getContext().database);
+    case 'recordInvoice':
+      return recordInvoice(getContext(), command.companyId, command.dates);
     case 'rotateEpoch':
       return rotateEpoch(getContext().database);
     case 'backUpCompany':

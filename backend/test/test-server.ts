@@ -19,6 +19,7 @@ const TEST_ENVIRONMENT: Environment = {
   CORS_ORIGINS: '*',
   DATABASE_POOL_SIZE: '8',
   JOB_POLL_INTERVAL_MS: '100',
+  LICENCE_NOTICE_DELAY_MS: '0',
   LOG_LEVEL: 'error',
   MAIL_FROM: 'Standbook <no-reply@standbook.example>',
   OPERATOR_EMAIL: 'operator@standbook.example',

@@ -82,6 +82,8 @@ export async function startBackendProcess(
       updateLicence: (companyId, fields) =>
         sendCommand({ name: 'updateLicence', companyId, fields }),
       expireTokens: () => sendCommand({ name: 'expireTokens' }),
+      recordInvoice: (companyId, dates) =>
+        sendCommand({ name: 'recordInvoice', companyId, dates }),
       rotateEpoch: () => sendCommand({ name: 'rotateEpoch' }),
       backUpCompany: (companyId) =>
         sendCommand({ name: 'backUpCompany', companyId }),

@@ -12,6 +12,7 @@ import {
   type RegionClient,
 } from './region-client';
 import type {
+  InvoiceDates,
   LicenceFields,
   ControllableServer,
 } from '../network/controllable-server';
@@ -32,6 +33,7 @@ export interface CompanyClient extends RegionClient {
     details?: MemberDetails,
   ): Promise<Account>;
   setBilling(fields: LicenceFields): Promise<void>;
+  recordInvoice(dates: InvoiceDates): Promise<void>;
 }
 
 export function createUniqueEmail(): string {
@@ -77,6 +79,7 @@ export async function registerCompany(
     addMember,
     push: (drafts, author = administrator) => pushDrafts(author, drafts),
     addRegion: (name) => addRegion(administrator, name),
+    recordInvoice: (dates) => server.recordInvoice(companyId, dates),
     setBilling: (fields) => server.updateLicence(companyId, fields),
   };
 }

@@ -70,6 +70,8 @@ export async function startFakeServer({
     addMember: (member) => database.addMember(member),
     updateLicence: (companyId, fields) =>
       database.updateLicence(companyId, fields),
+    recordInvoice: (companyId, dates) =>
+      database.recordInvoice(companyId, dates),
     rotateEpoch: async () => database.rotateEpoch(),
   };
 }

@@ -6,6 +6,8 @@ import {
   DomainError,
   isEntity,
   planWrite,
+  getActiveForestHa,
+  sumDecimals,
   type Actor,
   type AnyDocument,
   type DocumentDraft,
@@ -114,6 +116,13 @@ export class MemoryCompany {
           .filter(({ rev }) => revs.includes(rev))
           .map(({ document }) => document),
     };
+  }
+
+  sumActiveArea(): number {
+    const objects = this.listDocuments().filter((document) =>
+      isEntity(document, 'geoObject'),
+    );
+    return sumDecimals(objects.map(getActiveForestHa));
   }
 
   private listDocuments(): AnyDocument[] {

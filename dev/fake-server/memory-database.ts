@@ -11,7 +11,11 @@ import {
 import type { Request } from 'express';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { LicenceFields, NewMember } from '../network/controllable-server';
+import type {
+  InvoiceDates,
+  LicenceFields,
+  NewMember,
+} from '../network/controllable-server';
 import { MemoryCompany } from './memory-company';
 
 export interface Account {
@@ -112,6 +116,11 @@ export class MemoryDatabase {
     if (isEntity(document, 'company')) {
       await company.writeDocuments([{ ...document, ...fields }]);
     }
+  }
+
+  recordInvoice(companyId: string, dates: InvoiceDates): Promise<void> {
+    const lastInvoiceActiveHa = this.getCompany(companyId).sumActiveArea();
+    return this.updateLicence(companyId, { ...dates, lastInvoiceActiveHa });
   }
 
   rotateEpoch(): void {

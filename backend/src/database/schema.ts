@@ -153,6 +153,17 @@ export const changeSetResults = mysqlTable(
   (table) => [primaryKey({ columns: [table.companyId, table.changeSetId] })],
 );
 
+/** Each object's share of its company's last invoice. An object without a row had none. */
+export const invoicedAreas = mysqlTable(
+  'invoiced_areas',
+  {
+    companyId: char(UUID).notNull(),
+    objectId: char(UUID).notNull(),
+    hundredths: bigint(SAFE_INTEGER).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.objectId] })],
+);
+
 export const media = mysqlTable(
   'media',
   {

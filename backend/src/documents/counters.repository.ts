@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../database/database';
+import type { Executor, Transaction } from '../database/database';
 import { companyCounters } from '../database/schema';
 
 export async function insertCounter(
@@ -7,6 +7,13 @@ export async function insertCounter(
   companyId: string,
 ): Promise<void> {
   await transaction.insert(companyCounters).values({ companyId, sequence: 0 });
+}
+
+export async function listAllCompanyIds(executor: Executor): Promise<string[]> {
+  const rows = await executor
+    .select({ companyId: companyCounters.companyId })
+    .from(companyCounters);
+  return rows.map(({ companyId }) => companyId);
 }
 
 /** Returns false if the company does not exist. */

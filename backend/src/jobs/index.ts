@@ -1,4 +1,5 @@
 import { issueResetCodeJob } from '../auth/password.service';
+import { licenceNoticeJob } from '../licence/licence-notices.service';
 import { sendMailJob } from '../mail/mail.service';
 import { deleteReportJob } from '../reports/report-delivery';
 import { buildReportJob } from '../reports/reports.service';
@@ -9,5 +10,6 @@ export const JOBS: Job[] = [
   buildReportJob,
   deleteReportJob,
   issueResetCodeJob,
+  licenceNoticeJob,
   sendMailJob,
 ];

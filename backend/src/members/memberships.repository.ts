@@ -1,4 +1,5 @@
 import type {
+  Language,
   Member,
   MemberActor,
   Role,
@@ -11,6 +12,7 @@ import {
   databaseEpoch,
   documents,
   memberships,
+  users,
 } from '../database/schema';
 import { parseBody } from '../documents/documents.repository';
 
@@ -44,6 +46,24 @@ export function listMemberships(
     .select()
     .from(memberships)
     .where(eq(memberships.userId, userId));
+}
+
+export function listActiveUsers(
+  executor: Executor,
+  companyId: string,
+  roleIds: string[],
+): Promise<{ email: string; language: Language }[]> {
+  return executor
+    .selectDistinct({ email: users.email, language: users.language })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.companyId, companyId),
+        eq(memberships.isActive, true),
+        inArray(memberships.roleId, roleIds),
+      ),
+    );
 }
 
 export async function findCompanyAccess(

@@ -1,6 +1,9 @@
 import type { Company } from '../documents';
 import { sumDecimals } from '../objects';
 
+/** The object types that can count as active forest area. */
+export const ACTIVE_AREA_TYPES = ['stand', 'otherArea'] as const;
+
 export interface LicenceFigures {
   activeHa: number;
   /** `activeHa` minus the invoiced area. Null before the first invoice. */

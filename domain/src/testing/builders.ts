@@ -47,6 +47,28 @@ export function buildSquare({
   };
 }
 
+const METRES_PER_DEGREE_EAST = 74_625.4;
+const METRES_PER_DEGREE_NORTH = 111_190.3;
+
+/** A strip along 48° N that is 100 m tall and measures `areaHa` on the ellipsoid. */
+export function buildStrip(areaHa: number, west = 11): AreaGeometry {
+  const east = west + (areaHa * 100) / METRES_PER_DEGREE_EAST;
+  const south = 48 - 50 / METRES_PER_DEGREE_NORTH;
+  const north = 48 + 50 / METRES_PER_DEGREE_NORTH;
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ],
+  };
+}
+
 /** The default lies in the centre of the default square. */
 export function buildPoint(
   longitude = 11.0005,

@@ -3,6 +3,7 @@ import { createAuthApi, type AuthApi } from './authApi';
 import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
+import { createLicenceApi, type LicenceApi } from './licenceApi';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createReportsApi, type ReportsApi } from './reportsApi';
 import { createSupportApi, type SupportApi } from './supportApi';
@@ -14,6 +15,7 @@ export interface ApiClient {
   auth: AuthApi;
   contracts: ContractsApi;
   documents: DocumentsApi;
+  licence: LicenceApi;
   media: MediaApi;
   reports: ReportsApi;
   support: SupportApi;
@@ -28,6 +30,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     auth: createAuthApi(http),
     contracts: createContractsApi(http),
     documents: createDocumentsApi(http),
+    licence: createLicenceApi(http),
     media: createMediaApi(http),
     reports: createReportsApi(http),
     support: createSupportApi(http),

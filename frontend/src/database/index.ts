@@ -2,6 +2,7 @@ export * from './childObjectQueries';
 export * from './contractQueries';
 export * from './documentQueries';
 export * from './documentWrites';
+export * from './licenceQueries';
 export * from './localDatabase';
 export * from './mapContent';
 export * from './mapQueries';

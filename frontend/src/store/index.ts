@@ -4,6 +4,7 @@ export * from './documentApi';
 export * from './drawingSlice';
 export * from './filtersSlice';
 export * from './hooks';
+export * from './licenceThunks';
 export * from './localApi';
 export * from './mapApi';
 export * from './mapSlice';

@@ -4,6 +4,7 @@ import {
   attachments,
   changeSets,
   companies,
+  deleteLicenceSnapshot,
   revisions,
   scopes,
   type DatabaseReader,
@@ -125,6 +126,7 @@ export async function removeCompany(
     for (const scope of companyScopes) {
       await deleteScope(transaction, scope);
     }
+    await deleteLicenceSnapshot(transaction, companyId);
     await transaction
       .update(companies)
       .set({ isMember: false })

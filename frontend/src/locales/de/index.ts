@@ -6,6 +6,7 @@ import { contracts } from './contracts';
 import { drawing } from './drawing';
 import { errors } from './errors';
 import { fellingSites } from './fellingSites';
+import { licence } from './licence';
 import { menu } from './menu';
 import { map } from './map';
 import { members } from './members';
@@ -32,6 +33,7 @@ export const de = {
   errors,
   fellingSites,
   terms: TERMS.de,
+  licence,
   menu,
   map,
   members,

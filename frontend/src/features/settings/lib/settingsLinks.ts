@@ -54,4 +54,10 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     icon: 'document-text-outline',
     href: '/settings/terms',
   },
+  {
+    section: 'company',
+    key: 'licence',
+    icon: 'ribbon-outline',
+    href: '/settings/licence',
+  },
 ];

@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
 import { selectSession, useAppSelector } from '../../../store';
 import { SignInRedirect } from '../components/SignInRedirect';
+import { LicenceRefresher } from '../components/LicenceRefresher/LicenceRefresher';
 import { WorkspaceGate } from '../components/WorkspaceGate/WorkspaceGate';
 import { useRejectionToast } from '../hooks/useRejectionToast';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
@@ -38,5 +39,10 @@ export function SignedInLayout(): ReactElement {
   if (!session) {
     return <SignInRedirect shouldResumeLink={isOpenedSignedOut} />;
   }
-  return <SessionStack key={session.userId} />;
+  return (
+    <Fragment key={session.userId}>
+      <SessionStack />
+      <LicenceRefresher />
+    </Fragment>
+  );
 }

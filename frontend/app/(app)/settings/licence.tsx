@@ -1,0 +1,1 @@
+export { LicenceScreen as default } from '../../../src/features/licence/screens/LicenceScreen';
