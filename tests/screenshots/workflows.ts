@@ -2,7 +2,12 @@ import { writeFile } from 'node:fs/promises';
 import { getButton } from '../e2e/support/controls';
 import { closeSheet } from '../e2e/support/map';
 import { chooseMenuAction, getObjectRow } from '../e2e/support/objects';
-import { addStandGrid, exportPdf, getRadio } from '../e2e/support/workflows';
+import {
+  addStandGrid,
+  addWorkflow,
+  exportPdf,
+  getRadio,
+} from '../e2e/support/workflows';
 import { expect, test } from './support/fixtures';
 
 test(
@@ -66,6 +71,34 @@ test(
   },
 );
 
+test('PDF export progress', async ({ company, openDevice, capture }) => {
+  const workflowId = await addWorkflow(
+    company,
+    await addStandGrid(company, ['12 a']),
+  );
+  const device = await openDevice(company.administrator, {
+    path: `/workflows/${workflowId}`,
+  });
+  await device.page.evaluate(() => {
+    window.fakeDevices.printer.printToPdf = () => new Promise(() => undefined);
+  });
+  await getButton(device, device.t('pdf:export')).click();
+  await expect(device.page.getByRole('progressbar')).toHaveAttribute(
+    'aria-valuenow',
+    '80',
+  );
+  await capture(device, 'export-progress');
+  await getButton(device, device.t('cancel')).click();
+
+  await chooseMenuAction(device, device.t('workflows:detail.showOnMap'));
+  await expect(
+    device.page.getByText(
+      device.t('workflows:openCount', { formattedCount: '1' }),
+    ),
+  ).toBeVisible();
+  await capture(device, 'open-workflows-on-map');
+});
+
 test('empty workflow list and editor', async ({
   company,
   openDevice,
@@ -114,7 +147,7 @@ test(
       .getByRole('textbox', { name: t('planting:field.share') })
       .fill('80');
     await getButton(device, t('save')).click();
-    await expect(page.getByText(/110/)).toBeVisible();
+    await expect(page.getByText(/110\s%/)).toBeVisible();
     await capture(device, 'planting-species');
   },
 );

@@ -37,7 +37,7 @@ h1, h2, h3, th, strong, tfoot { font-weight: 700; }
 h1 { font-size: 21pt; line-height: 1.2; }
 h2 { margin-bottom: 6pt; font-size: 11.5pt; color: ${colors.primary}; break-after: avoid; }
 section { margin-top: 16pt; }
-p + p, table + p { margin-top: 5pt; }
+p + p, table + p, .columns + p { margin-top: 5pt; }
 tr, figure, .unbroken, .callout, .signatures { break-inside: avoid; page-break-inside: avoid; }
 .letterhead { display: flex; justify-content: space-between; gap: 24pt; margin-bottom: 16pt; padding-bottom: 9pt; border-bottom: 1.5pt solid ${colors.primary}; }
 .letterhead strong { font-size: 13pt; color: ${colors.primary}; }
@@ -64,7 +64,7 @@ figcaption { display: flex; justify-content: space-between; align-items: baselin
 figcaption h2 { white-space: nowrap; }
 figcaption span { font-size: 8pt; text-align: right; }
 .tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt; }
-figure > svg { display: block; width: 100%; }
+figure > svg { display: block; width: calc(100% - 1pt); border: 0.75pt solid ${colors.ink}; }
 .corners { display: flex; justify-content: space-between; font-size: 7pt; color: ${colors.textMuted}; }
 .legend { display: flex; flex-wrap: wrap; gap: 2pt 12pt; margin-top: 4pt; font-size: 8pt; }
 .legend span { display: flex; align-items: center; gap: 4pt; }

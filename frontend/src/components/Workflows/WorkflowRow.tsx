@@ -42,6 +42,7 @@ export function WorkflowRow({
     visibleTargets.areaHa > 0 && format.hectares(visibleTargets.areaHa);
 
   function describeDueDate(dueDate: string): string {
+    if (dueDate === getToday()) return t('dueToday');
     const date = dayjs().isSame(dueDate, 'year')
       ? format.shortDate(dueDate)
       : format.date(dueDate);

@@ -9,6 +9,7 @@ export const workflows = {
   openCount: '{{formattedCount}} offen',
   dueCount: '{{formattedCount}} fällig',
   due: 'Fällig {{date}}',
+  dueToday: 'Heute fällig',
   overdue: 'Überfällig seit {{date}}',
   showMore: 'Mehr anzeigen',
   tooManyTargets:
@@ -92,7 +93,7 @@ export const workflows = {
     rescueTitle: 'Im Notfall 112 anrufen',
     nearestRescuePoint: 'Nächster Rettungspunkt',
     backupRescuePoint: 'Ausweich-Rettungspunkt',
-    rescueDistance: '{{distance}} Luftlinie von der Mitte des Arbeitsbereichs',
+    rescueDistance: '{{distance}} Luftlinie ab Mitte des Arbeitsbereichs',
     confirmRescuePoint:
       'Prüfen Sie Rettungspunkt und Anfahrt vor Arbeitsbeginn.',
     noRescuePoint:

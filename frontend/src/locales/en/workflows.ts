@@ -9,6 +9,7 @@ export const workflows = {
   openCount: '{{formattedCount}} open',
   dueCount: '{{formattedCount}} due',
   due: 'Due {{date}}',
+  dueToday: 'Due today',
   overdue: 'Overdue since {{date}}',
   showMore: 'Show more',
   tooManyTargets: 'A workflow takes at most {{maximum}} objects. Select fewer.',
@@ -89,8 +90,7 @@ export const workflows = {
     rescueTitle: 'In an emergency call 112',
     nearestRescuePoint: 'Nearest rescue point',
     backupRescuePoint: 'Alternative rescue point',
-    rescueDistance:
-      '{{distance}} in a straight line from the centre of the work area',
+    rescueDistance: '{{distance}} in a straight line from the site’s centre',
     confirmRescuePoint:
       'Confirm the rescue point and the way to it before work starts.',
     noRescuePoint:

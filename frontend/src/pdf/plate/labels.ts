@@ -13,6 +13,7 @@ import polylabel from 'polylabel';
 
 import { lightMapColors } from '../../theme/mapColors';
 import { html, type Html } from '../html';
+import { getMarginaliaBoxes } from './marginalia';
 
 const CHARACTER_WIDTH_RATIO = 0.6;
 const POINT_LABEL_OFFSET = 18;
@@ -46,13 +47,13 @@ function shortenText(text: string): string {
     : text;
 }
 
-/** Omits a label that would leave the plate or cover an earlier one. */
+/** Omits a label that would leave the plate or collide with the marginalia or an earlier label. */
 export function renderLabels(
   labels: PlateLabel[],
   projection: Projection,
   size: MapSize,
 ): Html[] {
-  const occupiedBoxes: Bounds[] = [];
+  const occupiedBoxes = getMarginaliaBoxes(size);
   return labels.flatMap(({ geometry, isTarget, ...label }) => {
     const text = shortenText(label.text);
     const fontSize = isTarget ? 12 : 9;

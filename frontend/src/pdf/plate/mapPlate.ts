@@ -7,14 +7,15 @@ import {
   mergeBounds,
   simplifyGeometry,
   toSvgPath,
+  type Geometry,
   type GeoObject,
   type MapSize,
   type MapViewport,
+  type ObjectType,
   type Projection,
 } from '@standbook/domain';
 
 import { listObjectsInBounds } from '../../database';
-import { lightColors } from '../../theme/colors';
 import { html, type Html } from '../html';
 import type { PdfContext, PlateBackground } from '../pdfContext';
 import { renderLabels, type PlateLabel } from './labels';
@@ -27,6 +28,7 @@ import {
 import {
   getPrintStyle,
   isRescuePoint,
+  renderFrame,
   renderPointSymbol,
   renderShape,
   renderTarget,
@@ -35,6 +37,8 @@ import {
 /** In CSS pixels: the printable width of A4, and a height that fits twice on a page. */
 const PLATE_SIZE: MapSize = { width: 680, height: 380 };
 const MAX_NEIGHBOR_COUNT = 1500;
+/** A PDF goes to contractors and buyers, so these appear only as targets. */
+const CONFIDENTIAL_TYPES: ObjectType[] = ['huntingFacility', 'valuableTimber'];
 
 interface MapPlate {
   heading: string;
@@ -48,6 +52,8 @@ interface MapPlate {
   getTargetText?: (target: GeoObject) => string;
   /** In view as well, without a highlight. */
   landmarks?: GeoObject[];
+  /** Labelled outlines of the detail plates. They replace the texts on the targets. */
+  frames?: { text: string; geometry: Geometry }[];
   /** Shown beside the heading. */
   note?: string;
   height?: number;
@@ -110,14 +116,16 @@ function listLabels(
     ...neighbors.filter(isRescuePoint),
     ...neighbors.filter(({ type }) => type === 'stand'),
   ];
-  return [
-    ...targets.map((target) => ({
+  const targetLabels =
+    plate.frames ??
+    targets.map((target) => ({
       text: plate.getTargetText?.(target) ?? target.name,
       geometry: target.geometry,
-      isTarget: true,
-    })),
-    ...namedNeighbors.map(({ name, geometry }) => ({
-      text: name,
+    }));
+  return [
+    ...targetLabels.map((label) => ({ ...label, isTarget: true })),
+    ...namedNeighbors.map(({ name, attrs, geometry }) => ({
+      text: ('standCode' in attrs && attrs.standCode) || name,
       geometry,
       isTarget: false,
     })),
@@ -130,11 +138,14 @@ async function loadNeighbors(
   { bounds }: MapViewport,
 ): Promise<GeoObject[]> {
   const regionId = targets[0]?.regionId ?? scope.regionId;
+  const types = scope.types.filter(
+    (type) => !CONFIDENTIAL_TYPES.includes(type),
+  );
   const knownIds = new Set([...targets, ...landmarks].map(({ id }) => id));
   const candidates = await database.read((reader) =>
     listObjectsInBounds(
       reader,
-      { ...scope, regionId },
+      { ...scope, regionId, types },
       bounds,
       MAX_NEIGHBOR_COUNT,
     ),
@@ -196,16 +207,10 @@ export async function renderMapPlate(
     >
       ${background && renderBackground(background, size)}
       ${renderObjects(targets, neighbors, projection)}
+      ${plate.frames?.map(({ geometry }) => renderFrame(toSvgPath(geometry, projection)))}
       ${renderLabels(listLabels(plate, targets, neighbors), projection, size)}
       ${renderScaleBar(context.format, viewport.metersPerPoint, size)}
       ${renderNorthArrow(context.i18n.t('pdf:compass.north'), size)}
-      <rect
-        width="100%"
-        height="100%"
-        fill="none"
-        stroke="${lightColors.ink}"
-        stroke-width="1.5"
-      />
     </svg>
     ${renderCorners(south)}
     ${renderLegend(context, plate.targetLabel, [...neighbors, ...pointTargets])}

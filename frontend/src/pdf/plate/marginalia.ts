@@ -1,6 +1,7 @@
 import {
   getGeometryKind,
   getScaleBarSize,
+  type Bounds,
   type GeoObject,
   type MapSize,
   type Position,
@@ -30,6 +31,14 @@ export function formatPosition(
   const northing = `${format.degrees(Math.abs(latitude))} ${t(latitude < 0 ? 'south' : 'north')}`;
   const easting = `${format.degrees(Math.abs(longitude))} ${t(longitude < 0 ? 'west' : 'east')}`;
   return `${northing}, ${easting}`;
+}
+
+/** The boxes that the scale bar and the north arrow may cover. */
+export function getMarginaliaBoxes({ width, height }: MapSize): Bounds[] {
+  return [
+    [0, height - 40, MAX_SCALE_BAR_WIDTH + 28, height],
+    [width - 40, 0, width, 54],
+  ];
 }
 
 export function renderScaleBar(

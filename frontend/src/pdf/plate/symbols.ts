@@ -98,3 +98,12 @@ export function renderTarget(target: GeoObject, projection: Projection): Html {
   );
   return html`${ring}${renderPointSymbol(target, [x, y])}`;
 }
+
+export function renderFrame(path: string): Html {
+  return html`<path
+    d="${path}"
+    fill="none"
+    stroke="${colors.info}"
+    stroke-width="2.5"
+  />`;
+}

@@ -23,7 +23,7 @@ interface TypeFieldProps {
   control: Control<WorkflowFormValues, unknown, WorkflowFields>;
   isRestricted: boolean;
   /** The stored type, which stays valid while the targets are unchanged. */
-  keptType?: WorkflowType;
+  keptType: WorkflowType | null;
 }
 
 export function TypeField({

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  ChipBar,
   ChipGroup,
   KeyValueRow,
   Notice,
@@ -88,7 +89,7 @@ export function WorkflowDetail({
         />
       )}
       <TargetsMap objectIds={workflow.objectIds} onPress={showTargets} />
-      <Card label={t('field.status')}>
+      <ChipBar>
         <ChipGroup
           accessibilityLabel={t('field.status')}
           options={WORKFLOW_STATUSES.map((value) => ({
@@ -100,7 +101,7 @@ export function WorkflowDetail({
             if (status !== workflow.status) void changeStatus(workflow, status);
           }}
         />
-      </Card>
+      </ChipBar>
       {workflow.notes.trim() !== '' && (
         <Card label={t('field.notes')}>
           <Text selectable>{workflow.notes}</Text>

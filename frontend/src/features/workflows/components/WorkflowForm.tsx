@@ -57,7 +57,7 @@ export function WorkflowForm({
   const restrictions = useRestrictions(canPlan ? objectIds : null) ?? {};
   const workflowCount =
     mode === 'individual' ? Math.max(objectIds.length, 1) : 1;
-  const keptType = formState.dirtyFields.objectIds ? null : initialValues.type;
+  const hasInitialTargets = objectIds.join() === initialValues.objectIds.join();
 
   const submit = handleSubmit(
     (fields) => onSave(fields, allowLeaving),
@@ -102,7 +102,7 @@ export function WorkflowForm({
         <TypeField
           control={control}
           isRestricted={Object.keys(restrictions).length > 0}
-          keptType={keptType ?? undefined}
+          keptType={hasInitialTargets ? initialValues.type : null}
         />
       )}
       {isNew && objectIds.length > 1 && (

@@ -1,11 +1,9 @@
-import type { GeoObject, Workflow } from '@standbook/domain';
+import type { Workflow } from '@standbook/domain';
 
 import { getToday, toCountOptions } from '../../../../locales';
 import {
-  formatPosition,
   renderDocument,
   renderFacts,
-  renderMapPlate,
   renderParagraph,
   renderSection,
   renderSignatureLines,
@@ -13,62 +11,13 @@ import {
   type PdfContext,
 } from '../../../../pdf';
 import { loadWorkSite, type WorkSite } from './loadWorkSite';
+import { renderPlates } from './plates';
 import {
   renderProtectedTable,
   renderRescueCallout,
   renderTargetTable,
 } from './sections';
 import { rankRescuePoints } from './siteQueries';
-
-const OVERVIEW_MAX_ZOOM = 15;
-/** A rescue point further away would shrink the work area to a dot on the overview. */
-const MAX_LANDMARK_DISTANCE_M = 3000;
-
-async function renderPlates(
-  context: PdfContext,
-  site: WorkSite,
-): Promise<Html[]> {
-  const t = context.i18n.getFixedT(null, 'workflows', 'order');
-  const targets = site.targets.objects;
-  const numbersById = new Map(
-    targets.map(({ id }, index) => [id, String(index + 1)]),
-  );
-  const targetStyle = {
-    targetLabel: t('workArea'),
-    getTargetText: ({ id, name }: GeoObject): string =>
-      (targets.length > 1 && numbersById.get(id)) || name,
-  };
-  const landmarks = rankRescuePoints(site.rescueMarkers, targets)
-    .slice(0, 1)
-    .filter(({ distanceM }) => distanceM <= MAX_LANDMARK_DISTANCE_M)
-    .map(({ marker }) => marker);
-  const plates = [
-    await renderMapPlate(context, {
-      ...targetStyle,
-      heading: t('overviewPlate'),
-      targets,
-      landmarks,
-      maxZoom: OVERVIEW_MAX_ZOOM,
-    }),
-  ];
-
-  for (const [index, group] of site.plateGroups.entries()) {
-    context.reportProgress((index + 1) / (site.plateGroups.length + 1));
-    const [rescuePoint] = rankRescuePoints(site.rescueMarkers, group);
-    plates.push(
-      await renderMapPlate(context, {
-        ...targetStyle,
-        heading: t('detailPlate', { number: index + 1 }),
-        note:
-          rescuePoint &&
-          `${t('nearestRescuePoint')}: ${rescuePoint.marker.name} (${formatPosition(context, rescuePoint.position)})`,
-        targets,
-        focus: group,
-      }),
-    );
-  }
-  return plates;
-}
 
 function renderWorkflowFacts(
   { i18n, format }: PdfContext,

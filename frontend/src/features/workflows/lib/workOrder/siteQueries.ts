@@ -33,7 +33,7 @@ export interface RescuePoint {
   distanceM: number;
 }
 
-function getCommonBounds(objects: GeoObject[]): Bounds {
+export function getCommonBounds(objects: GeoObject[]): Bounds {
   return objects.map(({ bounds }) => bounds).reduce(mergeBounds);
 }
 
