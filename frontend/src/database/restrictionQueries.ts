@@ -1,8 +1,11 @@
 import {
   containsGeometry,
+  doBoundsIntersect,
   findRestrictingArea,
   getBounds,
   isAreaGeometry,
+  mergeBounds,
+  type Bounds,
   type GeoObject,
 } from '@standbook/domain';
 import { and, eq, or } from 'drizzle-orm';
@@ -13,7 +16,7 @@ import { documents } from './schema';
 import { matchObjectsInBounds } from './spatialGrid';
 
 /** Keeps one statement below SQLite's limits on parameters and expression depth. */
-const OBJECTS_PER_QUERY = 50;
+const MAX_SEARCH_AREA_COUNT = 50;
 
 const IS_ACTIVE = and(IS_NOT_DELETED, eq(documents.archived, false));
 
@@ -26,32 +29,45 @@ const IS_RESTRICTING_AREA = and(
 /** The restricting area by object id. An unrestricted object has no entry. */
 export type Restrictions = Record<string, Pick<GeoObject, 'id' | 'name'>>;
 
-/** Searches around each object, because their common bounds may span the region. */
-function listNearbyRestrictingAreas(
-  reader: DatabaseReader,
-  objects: readonly GeoObject[],
-): Promise<GeoObject[]> {
-  const conditions = objects.map(({ regionId, bounds }) =>
-    matchObjectsInBounds(regionId, bounds, { filter: IS_RESTRICTING_AREA }),
-  );
-  return selectDocuments<GeoObject>(reader, or(...conditions));
+type SearchArea = Pick<GeoObject, 'regionId' | 'bounds'>;
+
+/**
+ * Few objects are searched one by one, because their common bounds may span the
+ * region. For many, one search for each region is faster.
+ */
+function listSearchAreas(objects: readonly GeoObject[]): readonly SearchArea[] {
+  if (objects.length <= MAX_SEARCH_AREA_COUNT) return objects;
+  const boundsByRegionId = new Map<string, Bounds>();
+  for (const { regionId, bounds } of objects) {
+    boundsByRegionId.set(
+      regionId,
+      mergeBounds(boundsByRegionId.get(regionId) ?? bounds, bounds),
+    );
+  }
+  return [...boundsByRegionId].map(([regionId, bounds]) => ({
+    regionId,
+    bounds,
+  }));
 }
 
 export async function findRestrictions(
   reader: DatabaseReader,
   objects: readonly GeoObject[],
 ): Promise<Restrictions> {
+  if (objects.length === 0) return {};
+  const conditions = listSearchAreas(objects).map(({ regionId, bounds }) =>
+    matchObjectsInBounds(regionId, bounds, { filter: IS_RESTRICTING_AREA }),
+  );
+  const areas = await selectDocuments<GeoObject>(reader, or(...conditions));
   const restrictions: Restrictions = {};
-  for (let start = 0; start < objects.length; start += OBJECTS_PER_QUERY) {
-    const batch = objects.slice(start, start + OBJECTS_PER_QUERY);
-    const areas = await listNearbyRestrictingAreas(reader, batch);
-    for (const object of batch) {
-      const candidates = areas.filter(
-        ({ regionId }) => regionId === object.regionId,
-      );
-      const area = findRestrictingArea(object, candidates);
-      if (area) restrictions[object.id] = { id: area.id, name: area.name };
-    }
+  for (const object of objects) {
+    const candidates = areas.filter(
+      ({ regionId, bounds }) =>
+        doBoundsIntersect(bounds, object.bounds) &&
+        regionId === object.regionId,
+    );
+    const area = findRestrictingArea(object, candidates);
+    if (area) restrictions[object.id] = { id: area.id, name: area.name };
   }
   return restrictions;
 }
