@@ -45,6 +45,7 @@ it('lets a field worker edit the notes but not the type', async () => {
   await app.openDevice(await app.company.addMember('fieldWorker'), {
     path: await addWorkflow(),
   });
+  await pressButton('More actions');
   await pressButton('Edit');
 
   await fillField('Notes', 'Two trees left');

@@ -52,7 +52,7 @@ describe('findRestrictions', () => {
     ).toEqual({});
   });
 
-  it('covers more objects than one query takes', async () => {
+  it('covers more objects than are searched one by one', async () => {
     const markers = Array.from({ length: 120 }, () =>
       buildObject({ type: 'marker' }),
     );

@@ -3,7 +3,7 @@ export const planting = {
   listTitle: 'Pflanzpläne',
   open: 'Pflanzplan öffnen',
   create: 'Pflanzung planen',
-  addSpecies: 'Baumart hinzufügen',
+  addSpecies: 'Neue Baumart',
   removed: '{{species}} entfernt',
   plantCount_one: '{{formattedCount}} Pflanze',
   plantCount_other: '{{formattedCount}} Pflanzen',

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  IconButton,
   OverflowMenu,
   useConfirm,
   usePermissionGuard,
@@ -59,28 +58,26 @@ export function WorkflowMenu({
   }
 
   return (
-    <>
-      <IconButton
-        icon="create-outline"
-        label={t('common:edit')}
-        onPress={openEditor}
-      />
-      <OverflowMenu
-        title={type}
-        actions={[
-          {
-            label: t('detail.showOnMap'),
-            icon: 'map-outline',
-            onPress: onShowOnMap,
-          },
-          {
-            label: t('common:delete'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            onPress: deleteWorkflow,
-          },
-        ]}
-      />
-    </>
+    <OverflowMenu
+      title={type}
+      actions={[
+        {
+          label: t('common:edit'),
+          icon: 'create-outline',
+          onPress: openEditor,
+        },
+        {
+          label: t('detail.showOnMap'),
+          icon: 'map-outline',
+          onPress: onShowOnMap,
+        },
+        {
+          label: t('common:delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: deleteWorkflow,
+        },
+      ]}
+    />
   );
 }
