@@ -14,6 +14,7 @@ ENV NODE_ENV=production HOST=0.0.0.0 MEDIA_DIRECTORY=/data/media
 WORKDIR /app
 COPY --from=build /repository/backend/node_modules node_modules
 COPY --from=build /repository/backend/migrations migrations
+COPY --from=build /repository/backend/public public
 COPY --from=build /repository/backend/dist dist
 RUN mkdir -p /data/media && chown node /data/media
 USER node

@@ -2,6 +2,7 @@ import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
 import type { Config } from './config/config';
 import type { AppContext } from './context';
+import { followContractChanges } from './contracts/contract-listener';
 import { closeDatabase, openDatabase } from './database/database';
 import { KeyedMutex } from './database/keyed-mutex';
 import type { WriteListener } from './documents/company-transaction';
@@ -15,6 +16,7 @@ const SMTP_TIMEOUT_MS = 30_000;
 const WRITE_LISTENERS: WriteListener[] = [
   scheduleLicenceNotice,
   updateMemberships,
+  followContractChanges,
 ];
 
 export function createContext(config: Config, logger: Logger): AppContext {

@@ -12,6 +12,7 @@ import { MEDIA_ROUTES } from './media/media.routes';
 import { MEMBER_ROUTES } from './members/members.routes';
 import { REPORT_ROUTES } from './reports/reports.routes';
 import { SUPPORT_ROUTES } from './support/support.routes';
+import { SIGNING_ROUTES } from './signing/signing.routes';
 import { SYNC_ROUTES } from './sync/sync.routes';
 
 /** Every route of the API. Both Express and the OpenAPI file are built from it. */
@@ -29,5 +30,6 @@ export const ROUTES: Route[] = [
   ...PASSWORD_ROUTES,
   ...REPORT_ROUTES,
   ...SUPPORT_ROUTES,
+  ...SIGNING_ROUTES,
   ...SYNC_ROUTES,
 ];

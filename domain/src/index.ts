@@ -8,6 +8,7 @@ export * from './escape-html';
 export * from './felling-sites';
 export * from './formatting';
 export * from './geometry';
+export * from './html';
 export * from './imports';
 export * from './labels';
 export * from './licence';

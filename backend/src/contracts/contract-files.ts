@@ -1,4 +1,8 @@
-import { DomainError, type Contract } from '@standbook/domain';
+import {
+  DomainError,
+  type Contract,
+  type ContractSignature,
+} from '@standbook/domain';
 import { readFile } from 'node:fs/promises';
 import type { Config } from '../config/config';
 import type { Executor } from '../database/database';
@@ -10,6 +14,13 @@ export const PDF_CONTENT_TYPE = 'application/pdf';
 export interface ContractFile {
   contentType: string;
   bytes: Buffer;
+}
+
+export interface SignedFiles {
+  signature: ContractSignature;
+  pdfBytes: Buffer;
+  /** The drawn signature, or the scan. */
+  image: ContractFile;
 }
 
 /** A file that was uploaded for another document counts as missing. */
@@ -25,7 +36,7 @@ async function getContractMedia(
   return media;
 }
 
-export async function readContractFile(
+async function readContractFile(
   config: Config,
   executor: Executor,
   contract: Contract,
@@ -55,4 +66,25 @@ export async function readFrozenPdf(
     });
   }
   return bytes;
+}
+
+export async function readSignedFiles(
+  config: Config,
+  executor: Executor,
+  contract: Contract,
+): Promise<SignedFiles> {
+  const { id, signature } = contract;
+  if (!signature) {
+    throw new DomainError('CONTRACT_STATE_INVALID', { documentId: id });
+  }
+  return {
+    signature,
+    pdfBytes: await readFrozenPdf(config, executor, contract),
+    image: await readContractFile(
+      config,
+      executor,
+      contract,
+      signature.imageAttachment,
+    ),
+  };
 }

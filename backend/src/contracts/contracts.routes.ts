@@ -1,7 +1,12 @@
-import { sendContractRequestSchema } from '@standbook/domain';
+import { idSchema, sendContractRequestSchema } from '@standbook/domain';
+import { z } from 'zod';
 import { idParamsDto } from '../http/common.dto';
 import { defineRoute } from '../http/route';
+import { checkContractPermission } from './contract-access';
+import { getContract } from './contracts.repository';
+import { PDF_RESPONSE, writeContractPdf } from './pdf-response';
 import { sendContract } from './send-contract.service';
+import { createSignedCopy } from './signed-copy.service';
 
 export const CONTRACT_ROUTES = [
   defineRoute(
@@ -32,5 +37,38 @@ export const CONTRACT_ROUTES = [
         ...body,
         contractId: params.id,
       }),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/contracts/{id}/signed-copy',
+      operationId: 'downloadSignedCopy',
+      summary: 'Get the frozen pages with the signature record',
+      params: idParamsDto,
+      query: z.object({ companyId: idSchema }),
+      response: PDF_RESPONSE,
+      errors: [
+        'NOT_A_MEMBER',
+        'PERMISSION_DENIED',
+        'NOT_FOUND',
+        'CONTRACT_STATE_INVALID',
+      ],
+    },
+    async ({ context, session, params, query: { companyId } }) => {
+      const { database } = context;
+      await checkContractPermission(
+        database,
+        { userId: session.user.id, companyId },
+        'r',
+      );
+      const contract = await getContract(database, {
+        companyId,
+        contractId: params.id,
+      });
+      return writeContractPdf(
+        contract,
+        await createSignedCopy(context, contract),
+      );
+    },
   ),
 ];

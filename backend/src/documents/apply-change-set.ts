@@ -8,6 +8,7 @@ import {
   type WritePlan,
 } from '@standbook/domain';
 import { randomUUID } from 'node:crypto';
+import { verifySignatures } from '../contracts/verify-signatures';
 import {
   insertChangeSetResult,
   listChangeSetResults,
@@ -72,6 +73,7 @@ export async function applyChangeSet(
     now: new Date().toISOString(),
     createId: randomUUID,
   });
+  await verifySignatures(transaction, plan.revisions);
   await storePlan(transaction, plan);
   for (const listener of context.writeListeners) {
     await listener(transaction, plan.appliedChanges, actor);

@@ -11,6 +11,7 @@ import { constants as zlibConstants } from 'node:zlib';
 import onHeaders from 'on-headers';
 import swaggerUi from 'swagger-ui-express';
 import type { AppContext } from '../context';
+import { createSigningAssetRouter } from '../signing/signing-assets';
 import { createErrorHandler } from './error-handler';
 import { createOpenApiDocument } from './openapi';
 import { createRequestLogger } from './request-logger';
@@ -59,6 +60,7 @@ export function createApp(context: AppContext, routes: Route[]): Express {
     )
     .use(compression({ level: zlibConstants.Z_BEST_SPEED }))
     .use(createRouter(context, routes))
+    .use(createSigningAssetRouter())
     .use(createDocsRouter(routes))
     .use(() => {
       throw new DomainError('NOT_FOUND');

@@ -1,5 +1,6 @@
 import { issueResetCodeJob } from '../auth/password.service';
 import { licenceNoticeJob } from '../licence/licence-notices.service';
+import { mailSignedCopyJob } from '../contracts/signed-copy.service';
 import { sendMailJob } from '../mail/mail.service';
 import { deleteReportJob } from '../reports/report-delivery';
 import { buildReportJob } from '../reports/reports.service';
@@ -12,4 +13,5 @@ export const JOBS: Job[] = [
   issueResetCodeJob,
   licenceNoticeJob,
   sendMailJob,
+  mailSignedCopyJob,
 ];

@@ -1,4 +1,4 @@
-export { html, type Html, type HtmlValue } from './html';
+export { html, type Html, type HtmlValue } from '@standbook/domain';
 export * from './layout';
 export type * from './pdfContext';
 export { renderMapPlate } from './plate/mapPlate';

@@ -1,4 +1,4 @@
-import { html, type Html, type HtmlValue } from './html';
+import { html, type Html, type HtmlValue } from '@standbook/domain';
 import type { PdfContext } from './pdfContext';
 import { createStylesheet } from './stylesheet';
 

@@ -1,4 +1,6 @@
 import {
+  html,
+  type Html,
   doBoundsIntersect,
   getPaths,
   getPolygons,
@@ -12,7 +14,6 @@ import {
 import polylabel from 'polylabel';
 
 import { lightMapColors } from '../../theme/mapColors';
-import { html, type Html } from '../html';
 import { getMarginaliaBoxes } from './marginalia';
 
 const CHARACTER_WIDTH_RATIO = 0.6;

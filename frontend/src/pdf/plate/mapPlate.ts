@@ -1,4 +1,6 @@
 import {
+  html,
+  type Html,
   createProjection,
   doBoundsIntersect,
   fitCamera,
@@ -16,7 +18,6 @@ import {
 } from '@standbook/domain';
 
 import { listObjectsInBounds } from '../../database';
-import { html, type Html } from '../html';
 import type { PdfContext, PlateBackground } from '../pdfContext';
 import { renderLabels, type PlateLabel } from './labels';
 import {

@@ -1,4 +1,6 @@
 import {
+  html,
+  type Html,
   getGeometryKind,
   getScaleBarSize,
   type Bounds,
@@ -9,7 +11,6 @@ import {
 
 import type { Formatter } from '../../locales';
 import { lightColors } from '../../theme/colors';
-import { html, type Html } from '../html';
 import type { PdfContext } from '../pdfContext';
 import {
   isRescuePoint,

@@ -1,4 +1,6 @@
 import {
+  html,
+  type Html,
   isAreaGeometry,
   toSvgPath,
   type GeoObject,
@@ -9,7 +11,6 @@ import {
 import { getShapeStyle } from '../../components/mapStyle/objectStyle';
 import { applyOpacity } from '../../theme/colors';
 import { lightTheme } from '../../theme/themes';
-import { html, type Html } from '../html';
 
 const { map: mapColors, objectColors, colors } = lightTheme;
 const NEIGHBOR_FILL_OPACITY = 0.2;

@@ -1,4 +1,4 @@
-import { escapeHtml } from '@standbook/domain';
+import { escapeHtml } from './escape-html';
 
 /** Markup whose interpolated text is already escaped. */
 export interface Html {
