@@ -3,6 +3,7 @@ import type { ControllableServer } from '../network/controllable-server';
 import { seedBoundaryStones } from './content/boundary-stones';
 import { seedCalamities } from './content/calamities';
 import { seedCompanyDetails } from './content/company-details';
+import { seedFellingSites } from './content/felling-sites';
 import { seedForestTracks } from './content/forest-tracks';
 import { seedHabitatTrees } from './content/habitat-trees';
 import { seedHuntingFacilities } from './content/hunting-facilities';
@@ -30,6 +31,7 @@ const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedParcels,
   seedForestTracks,
   seedCalamities,
+  seedFellingSites,
   seedHabitatTrees,
   seedValuableTimber,
   seedBoundaryStones,
