@@ -42,6 +42,25 @@ CREATE TABLE `documents` (
 	CONSTRAINT `documents_company_id_id_pk` PRIMARY KEY(`company_id`,`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `import_batches` (
+	`import_id` char(36) NOT NULL,
+	`batch_index` int NOT NULL,
+	`writes` mediumtext NOT NULL,
+	CONSTRAINT `import_batches_import_id_batch_index_pk` PRIMARY KEY(`import_id`,`batch_index`)
+);
+--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` char(36) NOT NULL,
+	`company_id` char(36) NOT NULL,
+	`region_id` char(36) NOT NULL,
+	`user_id` char(36) NOT NULL,
+	`status` varchar(8) NOT NULL,
+	`layer_signature` char(64),
+	`state` mediumtext NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `imports_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `invoiced_areas` (
 	`company_id` char(36) NOT NULL,
 	`object_id` char(36) NOT NULL,
@@ -121,10 +140,12 @@ CREATE TABLE `users` (
 	CONSTRAINT `users_email_unique` UNIQUE(`email`)
 );
 --> statement-breakpoint
+ALTER TABLE `import_batches` ADD CONSTRAINT `import_batches_import_id_imports_id_fk` FOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `documents_by_sequence` ON `documents` (`company_id`,`region_id`,`sequence`,`subject`,`recipient_id`,`size_bytes`);--> statement-breakpoint
 CREATE INDEX `documents_by_owner` ON `documents` (`company_id`,`owner_id`,`entity`);--> statement-breakpoint
 CREATE INDEX `documents_by_entity` ON `documents` (`company_id`,`entity`,`region_id`,`subject`,`west`,`east`,`south`,`north`,`active_forest_hundredths`);--> statement-breakpoint
+CREATE INDEX `imports_by_company` ON `imports` (`company_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `jobs_by_run_at` ON `jobs` (`run_at`);--> statement-breakpoint
 CREATE INDEX `media_by_document` ON `media` (`company_id`,`document_id`);--> statement-breakpoint
 CREATE INDEX `memberships_by_user` ON `memberships` (`user_id`,`company_id`);--> statement-breakpoint

@@ -6,6 +6,7 @@ import { CONTRACT_ROUTES } from './contracts/contracts.routes';
 import { DOCUMENT_ROUTES } from './documents/documents.routes';
 import { HEALTH_ROUTES } from './health/health.routes';
 import type { Route } from './http/route';
+import { IMPORT_ROUTES } from './imports/imports.routes';
 import { INVITATION_ROUTES } from './invitations/invitations.routes';
 import { LICENCE_ROUTES } from './licence/licence.routes';
 import { MEDIA_ROUTES } from './media/media.routes';
@@ -23,6 +24,7 @@ export const ROUTES: Route[] = [
   ...CONTRACT_ROUTES,
   ...DOCUMENT_ROUTES,
   ...HEALTH_ROUTES,
+  ...IMPORT_ROUTES,
   ...INVITATION_ROUTES,
   ...LICENCE_ROUTES,
   ...MEDIA_ROUTES,

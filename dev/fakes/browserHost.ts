@@ -9,27 +9,28 @@ import { fromByteArray } from 'base64-js';
 
 import type { DeviceHost } from './deviceHost';
 
-function chooseDocument(
-  mimeTypes: string[] = [],
-): Promise<PickedDocument | null> {
-  return new Promise((resolve) => {
+const chooseDocuments: DeviceHost['chooseDocuments'] = ({
+  mimeTypes = [],
+  isMultiple = false,
+}) =>
+  new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
     input.accept = mimeTypes.join(',');
-    input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.item(0) ?? null;
-      resolve(
-        file && {
-          name: file.name,
-          sizeBytes: file.size,
-          uri: URL.createObjectURL(file),
-          uploadPart: file,
-        },
-      );
-    };
+    input.multiple = isMultiple;
+    input.oncancel = () => resolve([]);
+    input.onchange = () =>
+      resolve(Array.from(input.files ?? [], toPickedDocument));
     input.click();
   });
+
+function toPickedDocument(file: File): PickedDocument {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    uri: URL.createObjectURL(file),
+    uploadPart: file,
+  };
 }
 
 function downloadFile({ name, mimeType, bytes }: ExportFile): void {
@@ -67,7 +68,7 @@ async function renderPdf(html: string): Promise<Uint8Array> {
 }
 
 export const browserHost: DeviceHost = {
-  chooseDocument,
+  chooseDocuments,
   chooseImages: () => nativeImagePicker.pickImages('library'),
   downloadFile,
   loadFonts: () => printFonts,

@@ -53,7 +53,7 @@ export function createFakeDevices(
   return {
     connectivity,
     crashReporter: createFakeCrashReporter(),
-    documentPicker: createFakeDocumentPicker(host.chooseDocument),
+    documentPicker: createFakeDocumentPicker(host.chooseDocuments),
     haptics: createFakeHaptics(),
     imagePicker: createFakeImagePicker(host.chooseImages),
     keepAwake: createFakeKeepAwake(),

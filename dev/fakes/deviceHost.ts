@@ -7,7 +7,10 @@ import type {
 
 /** What the stand-ins need from their environment: a browser or Jest. */
 export interface DeviceHost {
-  chooseDocument: (mimeTypes?: string[]) => Promise<PickedDocument | null>;
+  chooseDocuments: (options: {
+    mimeTypes?: string[];
+    isMultiple?: boolean;
+  }) => Promise<PickedDocument[]>;
   chooseImages: () => Promise<ImagePickResult>;
   downloadFile: (file: ExportFile) => void;
   loadFonts: () => Promise<PrintFonts>;

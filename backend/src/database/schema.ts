@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@standbook/domain';
+import { IMPORT_STATUSES, LANGUAGES } from '@standbook/domain';
 import type { Entity, ErrorCode, PermissionSubject } from '@standbook/domain';
 import {
   bigint,
@@ -212,4 +212,35 @@ export const singleUseTokens = mysqlTable(
   (table) => [
     index('single_use_tokens_by_subject').on(table.subjectId, table.purpose),
   ],
+);
+
+/** One upload of geodata, from its first reading to its undo. */
+export const imports = mysqlTable(
+  'imports',
+  {
+    id: char(UUID).primaryKey(),
+    companyId: char(UUID).notNull(),
+    regionId: char(UUID).notNull(),
+    userId: char(UUID).notNull(),
+    status: varchar({ length: 8, enum: IMPORT_STATUSES }).notNull(),
+    /** Equal for layers with the same columns, which share a remembered mapping. */
+    layerSignature: char(SHA256),
+    /** An `ImportState` as JSON. */
+    state: mediumtext().notNull(),
+    createdAt: datetime(INSTANT).notNull(),
+  },
+  (table) => [index('imports_by_company').on(table.companyId, table.createdAt)],
+);
+
+/** The revisions that one transaction of an import wrote, so that it can be undone. */
+export const importBatches = mysqlTable(
+  'import_batches',
+  {
+    importId: char(UUID)
+      .notNull()
+      .references(() => imports.id, { onDelete: 'cascade' }),
+    batchIndex: int().notNull(),
+    writes: mediumtext().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.importId, table.batchIndex] })],
 );

@@ -1,8 +1,9 @@
 import type { ErrorCode, ErrorDetails } from '@standbook/domain';
 import { convertFiles } from './convert-files';
+import { readLayers } from './read-layers';
 
 /** What the worker can run. Inputs and results must survive JSON; bulk data goes through files. */
-export const GEODATA_TASKS = { convertFiles };
+export const GEODATA_TASKS = { convertFiles, readLayers };
 
 export type TaskName = keyof typeof GEODATA_TASKS;
 export type TaskInput<Name extends TaskName> = Parameters<

@@ -11,7 +11,7 @@ export type GdalApi = Awaited<ReturnType<typeof initGdalJs>>;
 export async function loadGdal(outputDirectory: string): Promise<GdalApi> {
   const gdal = await initGdalJs({
     dest: outputDirectory,
-    env: { GDAL_SKIP: SKIPPED_DRIVERS, SHAPE_RESTORE_SHX: 'YES' },
+    env: { GDAL_SKIP: SKIPPED_DRIVERS },
   });
   const unexpectedDrivers = Object.keys({
     ...gdal.drivers.raster,

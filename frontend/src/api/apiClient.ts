@@ -4,6 +4,7 @@ import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createLicenceApi, type LicenceApi } from './licenceApi';
+import { createImportsApi, type ImportsApi } from './importsApi';
 import { createMediaApi, type MediaApi } from './mediaApi';
 import { createReportsApi, type ReportsApi } from './reportsApi';
 import { createSupportApi, type SupportApi } from './supportApi';
@@ -16,6 +17,7 @@ export interface ApiClient {
   contracts: ContractsApi;
   documents: DocumentsApi;
   licence: LicenceApi;
+  imports: ImportsApi;
   media: MediaApi;
   reports: ReportsApi;
   support: SupportApi;
@@ -31,6 +33,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     contracts: createContractsApi(http),
     documents: createDocumentsApi(http),
     licence: createLicenceApi(http),
+    imports: createImportsApi(http),
     media: createMediaApi(http),
     reports: createReportsApi(http),
     support: createSupportApi(http),

@@ -5,4 +5,5 @@ export type * from './authApi';
 export type * from './documentsApi';
 export type { HttpClientOptions } from './httpClient';
 export type * from './membersApi';
+export type * from './importsApi';
 export type * from './syncApi';

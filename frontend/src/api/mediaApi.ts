@@ -10,7 +10,7 @@ export type MediaUpload = Omit<ApiSchemas['MediaUpload'], 'file'> & {
 };
 
 /** React Native's FormData takes a file reference where others take a Blob. */
-interface MultipartForm {
+export interface MultipartForm {
   append(name: string, value: string | UploadPart): void;
 }
 

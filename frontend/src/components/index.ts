@@ -57,6 +57,7 @@ export * from './Workflows';
 export { useAdministratorGuard } from './hooks/useAdministratorGuard';
 export { useAndroidBack } from './hooks/useAndroidBack';
 export { useAuthorName } from './hooks/useAuthorName';
+export { useConfirmDiscard } from './hooks/useConfirmDiscard';
 export { useDebouncedValue } from './hooks/useDebouncedValue';
 export { useDocumentEdit } from './hooks/useDocumentEdit';
 export { useNameList } from './hooks/useNameList';

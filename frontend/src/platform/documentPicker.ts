@@ -13,4 +13,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Accepts any type unless `mimeTypes` is given. Null means cancelled. */
   pickDocument(mimeTypes?: string[]): Promise<PickedDocument | null>;
+  /** Accepts any type, because geodata formats have none registered. Empty means cancelled. */
+  pickDocuments(): Promise<PickedDocument[]>;
 }

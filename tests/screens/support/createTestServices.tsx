@@ -24,7 +24,7 @@ const PNG_SIGNATURE = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
 
 // Nothing renders here, so outputs are only recognisable as their file type.
 const headlessHost: DeviceHost = {
-  chooseDocument: async () => null,
+  chooseDocuments: async () => [],
   chooseImages: async () => ({ status: 'cancelled' }),
   downloadFile: () => {},
   loadFonts: async () => ({ medium: 'data:,', bold: 'data:,' }),

@@ -14,6 +14,7 @@ import { objects } from './objects';
 import { sync } from './sync';
 import { settings } from './settings';
 import { shell } from './shell';
+import { imports } from './imports';
 import { history } from './history';
 import { parcels } from './parcels';
 import { pdf } from './pdf';
@@ -42,6 +43,7 @@ export const en = {
   settings,
   shell,
   history,
+  imports,
   parcels,
   pdf,
   photos,

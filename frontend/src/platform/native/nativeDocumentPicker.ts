@@ -1,6 +1,23 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import {
+  getDocumentAsync,
+  type DocumentPickerAsset,
+} from 'expo-document-picker';
 
-import type { DocumentPicker } from '../documentPicker';
+import type { DocumentPicker, PickedDocument } from '../documentPicker';
+
+function toPickedDocument({
+  name,
+  size,
+  uri,
+  mimeType,
+}: DocumentPickerAsset): PickedDocument {
+  return {
+    name,
+    sizeBytes: size ?? null,
+    uri,
+    uploadPart: { uri, name, type: mimeType ?? 'application/octet-stream' },
+  };
+}
 
 export const nativeDocumentPicker: DocumentPicker = {
   async pickDocument(mimeTypes) {
@@ -9,15 +26,14 @@ export const nativeDocumentPicker: DocumentPicker = {
       copyToCacheDirectory: true,
     });
     const asset = result.assets?.[0];
-    if (!asset) {
-      return null;
-    }
-    const { name, size, uri, mimeType } = asset;
-    return {
-      name,
-      sizeBytes: size ?? null,
-      uri,
-      uploadPart: { uri, name, type: mimeType ?? 'application/octet-stream' },
-    };
+    return asset ? toPickedDocument(asset) : null;
+  },
+  async pickDocuments() {
+    const result = await getDocumentAsync({
+      type: '*/*',
+      multiple: true,
+      copyToCacheDirectory: true,
+    });
+    return result.assets?.map(toPickedDocument) ?? [];
   },
 };

@@ -1,9 +1,10 @@
 import type { Region } from '@standbook/domain';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconTile, Text } from '../../../components';
+import { Button, IconTile, Text } from '../../../components';
 import { getObjectIcon, useStyles, useTheme } from '../../../theme';
 import { useHasObjectsQuery } from '../hooks/mapScreenApi';
 import { useRegionDownload } from '../hooks/useRegionDownload';
@@ -14,7 +15,8 @@ export function EmptyRegionPrompt({
 }: {
   region: Region;
 }): ReactElement | null {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'imports']);
+  const router = useRouter();
   const { objectIconColors } = useTheme();
   const styles = useStyles(createStyles);
   const download = useRegionDownload(region);
@@ -31,6 +33,12 @@ export function EmptyRegionPrompt({
       <Text variant="subheading" align="center">
         {t('empty.prompt')}
       </Text>
+      <Button
+        variant="outline"
+        icon="download-outline"
+        label={t('imports:open')}
+        onPress={() => router.push('/imports/new')}
+      />
     </View>
   );
 }

@@ -23,7 +23,7 @@ export const createStyles = defineStyles((theme) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   buttons: {
     width: theme.sizes.mapControl,

@@ -60,4 +60,10 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     icon: 'ribbon-outline',
     href: '/settings/licence',
   },
+  {
+    section: 'data',
+    key: 'import',
+    icon: 'download-outline',
+    href: '/imports/new',
+  },
 ];

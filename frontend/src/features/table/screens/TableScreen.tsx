@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +27,8 @@ import { createStyles } from './TableScreen.styles';
 const SEARCH_DELAY_MS = 200;
 
 export function TableScreen(): ReactElement {
-  const { t } = useTranslation('table');
+  const { t } = useTranslation(['table', 'imports']);
+  const router = useRouter();
   const format = useFormat();
   const styles = useStyles(createStyles);
   const { region } = useWorkspace();
@@ -86,7 +88,16 @@ export function TableScreen(): ReactElement {
         title: t('title'),
         subtitle: <SyncBanner prefix={region?.name} />,
         leading: 'menu' as const,
-        actions: <SortButton sort={sort} onChange={setSort} />,
+        actions: (
+          <>
+            <IconButton
+              icon="download-outline"
+              label={t('imports:open')}
+              onPress={() => router.push('/imports/new')}
+            />
+            <SortButton sort={sort} onChange={setSort} />
+          </>
+        ),
       };
 
   return (

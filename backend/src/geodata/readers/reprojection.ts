@@ -1,0 +1,142 @@
+import { DomainError, type Position } from '@standbook/domain';
+import { loadGdal } from '../load-gdal';
+import { COMMON_SYSTEMS, WGS_84_CODE } from './coordinate-systems';
+import {
+  QuestionError,
+  type CrsSuggestion,
+  type RawFeature,
+  type ReadContext,
+  type SourceFile,
+} from './raw-layer';
+
+const BATCH_POSITION_COUNT = 100_000;
+/** About a millimetre. */
+export const REPROJECTED_DECIMAL_COUNT = 8;
+
+export function createCrsMismatchError({ name }: SourceFile): DomainError {
+  return new DomainError('IMPORT_CRS_MISMATCH', { fileName: name });
+}
+
+async function transformPositions(
+  positions: number[][],
+  epsgCode: number,
+  { scratchDirectory }: ReadContext,
+): Promise<number[][]> {
+  if (epsgCode === WGS_84_CODE) return positions;
+  const gdal = await loadGdal(scratchDirectory);
+  const results = await gdal.gdaltransform(positions, [
+    ...['-s_srs', `EPSG:${epsgCode}`, '-t_srs', `EPSG:${WGS_84_CODE}`],
+    '-output_xy',
+  ]);
+  return results.map((position) =>
+    position.map((value) => Number(value.toFixed(REPROJECTED_DECIMAL_COUNT))),
+  );
+}
+
+/** Returns `sample` in WGS 84, or null if that is outside the system's area of use. */
+async function locateSample(
+  sample: Position,
+  [epsgCode, , [west, south, east, north]]: (typeof COMMON_SYSTEMS)[number],
+  context: ReadContext,
+): Promise<Position | null> {
+  const [[x = NaN, y = NaN] = []] = await transformPositions(
+    [sample],
+    epsgCode,
+    context,
+  );
+  return x >= west && x <= east && y >= south && y <= north ? [x, y] : null;
+}
+
+/** Builds the question for a file without a CRS. `samples` are alternative readings of one position. */
+export async function createCrsQuestion(
+  file: SourceFile,
+  samples: Position[],
+  context: ReadContext,
+): Promise<QuestionError> {
+  const suggestions: CrsSuggestion[] = [];
+  const isInDegrees = samples.some((sample) => isWithinDegrees(sample));
+  const systems = COMMON_SYSTEMS.filter(
+    ([epsgCode]) => isInDegrees === (epsgCode === WGS_84_CODE),
+  );
+  for (const sample of samples) {
+    for (const system of systems) {
+      const [epsgCode, name] = system;
+      const position = await locateSample(sample, system, context);
+      const isListed = suggestions.some((other) => other.epsgCode === epsgCode);
+      if (position && !isListed) suggestions.push({ epsgCode, name, position });
+    }
+  }
+  return new QuestionError({
+    status: 'needsCrs',
+    fileName: file.name,
+    suggestions,
+  });
+}
+
+export function isWithinDegrees([x, y]: Position): boolean {
+  return Math.abs(x) <= 180 && Math.abs(y) <= 90;
+}
+
+/** Surveyors call the northing X. True if only that reading lies in the system's area of use. */
+export async function areAxesSwapped(
+  [x, y]: Position,
+  epsgCode: number,
+  context: ReadContext,
+): Promise<boolean> {
+  const system = COMMON_SYSTEMS.find(([code]) => code === epsgCode);
+  return (
+    system !== undefined &&
+    (await locateSample([x, y], system, context)) === null &&
+    (await locateSample([y, x], system, context)) !== null
+  );
+}
+
+/** Returns the position arrays inside `features`, not copies of them. */
+export function listPositions(features: RawFeature[]): Position[] {
+  const positions: Position[] = [];
+  function visit(value: unknown): void {
+    if (typeof value !== 'object' || value === null) return;
+    if (!Array.isArray(value)) {
+      const { coordinates, geometries } = value as Record<string, unknown>;
+      visit(coordinates ?? geometries);
+    } else if (Number.isFinite(value[0]) && Number.isFinite(value[1])) {
+      positions.push(value as Position);
+    } else {
+      value.forEach(visit);
+    }
+  }
+  features.forEach(({ geometry }) => visit(geometry));
+  return positions;
+}
+
+/** The median, so that a placeholder such as 0, 0 does not decide. */
+export function getTypicalPosition(positions: Position[]): Position {
+  const getMedian = (axis: 0 | 1): number =>
+    Float64Array.from(positions, (position) => position[axis]).sort()[
+      Math.floor(positions.length / 2)
+    ] ?? 0;
+  return [getMedian(0), getMedian(1)];
+}
+
+/** Overwrites `positions` with their WGS 84 coordinates. */
+export async function reprojectPositions(
+  file: SourceFile,
+  positions: Position[],
+  epsgCode: number,
+  context: ReadContext,
+): Promise<void> {
+  for (let start = 0; start < positions.length; start += BATCH_POSITION_COUNT) {
+    const batch = positions.slice(start, start + BATCH_POSITION_COUNT);
+    const results = await transformPositions(batch, epsgCode, context).catch(
+      () => Promise.reject(createCrsMismatchError(file)),
+    );
+    batch.forEach((position, index) => Object.assign(position, results[index]));
+  }
+  const sample = getTypicalPosition(positions);
+  // gdaltransform reports no error for an unknown code, and returns zeros.
+  const isUnknownCode =
+    epsgCode !== WGS_84_CODE && sample.every((value) => value === 0);
+  if (isUnknownCode || !isWithinDegrees(sample)) {
+    throw createCrsMismatchError(file);
+  }
+}

@@ -1,0 +1,1 @@
+export { ImportResultScreen as default } from '../../../src/features/import/screens/ImportResultScreen';
