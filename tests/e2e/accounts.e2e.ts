@@ -173,3 +173,53 @@ test('deleting the account returns to sign-in, where it is refused', async ({
     device.page.getByText('The e-mail address or password is not right.'),
   ).toBeVisible();
 });
+
+test('an invitation is sent again with a new code, which its withdrawal invalidates', async ({
+  company,
+  openDevice,
+  inbox,
+}) => {
+  const email = createUniqueEmail();
+  await inviteFieldWorker(company, inbox, email);
+  const device = await openDevice(company.administrator, {
+    path: '/settings/members',
+  });
+  const invitationRow = device.page.getByRole('button', { name: email });
+
+  await invitationRow.click();
+  await getButton(device, 'Send again').click();
+  await expect.poll(() => inbox.findMessages({ to: email })).toHaveLength(2);
+  await expect(device.page.getByRole('dialog')).toBeHidden();
+  await invitationRow.click();
+  await getButton(device, 'Withdraw invitation').click();
+  await confirmDialog(device, 'Withdraw');
+
+  await expect(invitationRow).toBeHidden();
+  await device.openPath(`/join?code=${await readMailedCode(inbox, email)}`);
+  await expect(device.page.getByText(CODE_REFUSAL)).toBeVisible();
+});
+
+test('a changed name and password apply, and this device stays signed in', async ({
+  backend,
+  company,
+  openDevice,
+}) => {
+  const { email, password } = company.administrator;
+  const device = await openDevice(company.administrator, {
+    path: '/settings/account',
+  });
+  const { page } = device;
+
+  await getButton(device, 'Change password').click();
+  await fillTextbox(device, 'Current password', password);
+  await fillTextbox(device, 'New password', NEW_PASSWORD);
+  await getButton(device, 'Change password').click();
+  await page.getByRole('button', { name: /^Anna Brandt/ }).click();
+  await fillTextbox(device, 'Your name', 'Anna Adler');
+  await getButton(device, 'Save').click();
+
+  await expect(page.getByRole('button', { name: /^Anna Adler/ })).toBeVisible();
+  await expect(
+    openSession(backend.url, '/auth/login', { email, password: NEW_PASSWORD }),
+  ).resolves.toMatchObject({ name: 'Anna Adler' });
+});

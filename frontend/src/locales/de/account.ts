@@ -40,7 +40,7 @@ export const account = {
     account: {
       title: 'Ihr Konto wird gelöscht',
       message:
-        'Name, Adresse und Passwort werden entfernt, und Sie verlassen alle Unternehmen. Waren Sie das einzige Mitglied, kann es niemand mehr öffnen.',
+        'Sie verlassen alle Unternehmen. Eines, dessen einziges Mitglied Sie sind, kann niemand mehr öffnen.',
     },
     records: {
       title: 'Forstdaten bleiben',
@@ -49,7 +49,7 @@ export const account = {
     },
     device: {
       title: 'Dieses Gerät wird geleert',
-      message: 'Entwürfe und nicht sendbare Änderungen gehen verloren.',
+      message: 'Entwürfe und abgelehnte Änderungen gehen verloren.',
     },
     passwordHint: 'Damit bestätigen Sie, dass Sie es sind.',
     confirmTitle: 'Konto löschen?',

@@ -42,7 +42,7 @@ export const auth = {
     switchHint:
       'Ihre anderen Unternehmen bleiben erhalten; Sie wechseln im Menü.',
     otherAccount:
-      'Sie sind als {{email}} angemeldet. Melden Sie sich ab, um diese Einladung anzunehmen, oder bitten Sie um eine an jene Adresse.',
+      'Sie sind als {{email}} angemeldet. Melden Sie sich ab, um diese Einladung anzunehmen, oder bitten Sie um eine an Ihre eigene Adresse.',
     submit: 'Beitreten',
     signInAndSubmit: 'Anmelden und beitreten',
   },

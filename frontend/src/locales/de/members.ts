@@ -5,7 +5,7 @@ export const members = {
   you: '{{name}} (Sie)',
   readOnly: 'Nur Administratoren können Mitglieder einladen und Rollen ändern.',
   offline:
-    'Einladen und Entfernen benötigen eine Verbindung. Eine Rollenänderung wird gesendet, sobald Sie wieder online sind.',
+    'Einladen und Entfernen benötigen eine Verbindung. Rollenänderungen werden später gesendet.',
   changeRole: 'Rolle ändern',
   roleChanged: '{{name}} hat eine neue Rolle',
   empty: {
@@ -49,8 +49,7 @@ export const members = {
     descriptions: {
       administrator: 'Alles, auch Mitglieder und Einstellungen',
       forester: 'Alle Objekte, Maßnahmen und Verträge',
-      fieldWorker:
-        'Erfasst Funde und meldet Arbeiten; ohne Flurstücke und Verträge',
+      fieldWorker: 'Erfasst im Gelände; ohne Flurstücke und Preise',
       contractor: 'Wie Forstwirt, ohne Jagd und Wertholz',
       custom:
         'Liest {{readCount}} und ändert {{updateCount}} von {{totalCount}} Typen',

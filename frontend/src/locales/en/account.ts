@@ -11,7 +11,7 @@ export const account = {
     title: 'Change password',
     current: 'Current password',
     otherDevices:
-      'Your other devices are signed out. Their unsent work is kept until you sign in there again.',
+      'Your other devices will be signed out. They keep their unsent work.',
   },
   language: {
     label: 'Language',
@@ -40,7 +40,7 @@ export const account = {
     account: {
       title: 'Your account is erased',
       message:
-        'Your name, address and password go, and you leave all your companies. Nobody can open a company whose only member you were.',
+        'You leave all your companies. If you are a company’s only member, nobody can open it again.',
     },
     records: {
       title: 'Forest records stay',
@@ -49,7 +49,7 @@ export const account = {
     },
     device: {
       title: 'This device is cleared',
-      message: 'Drafts and changes that cannot be sent are lost.',
+      message: 'Drafts and refused changes are lost.',
     },
     passwordHint: 'Enter it to confirm that this is you.',
     confirmTitle: 'Delete your account?',

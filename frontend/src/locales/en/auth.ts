@@ -42,14 +42,14 @@ export const auth = {
     switchHint:
       'You keep your other companies, and switch between them in the menu.',
     otherAccount:
-      'You are signed in as {{email}}. Sign out to accept this invitation, or ask for one to that address.',
+      'You are signed in as {{email}}. Sign out to accept this invitation, or have one sent to your own address.',
     submit: 'Join company',
     signInAndSubmit: 'Sign in and join',
   },
   forgotPassword: {
     link: 'Forgot it?',
     title: 'Forgot your password?',
-    subtitle: 'We e-mail you a code with which you choose a new one.',
+    subtitle: 'We e-mail you a code to choose a new one.',
     submit: 'Send the code',
     enterCode: 'I already have a code',
   },

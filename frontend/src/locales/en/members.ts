@@ -5,7 +5,7 @@ export const members = {
   you: '{{name}} (you)',
   readOnly: 'Only administrators can invite members and change roles.',
   offline:
-    'Inviting and removing need a connection. A role change is sent when you are back online.',
+    'Inviting and removing need a connection. Role changes are sent later.',
   changeRole: 'Change role',
   roleChanged: '{{name}} has a new role',
   empty: {
@@ -47,10 +47,11 @@ export const members = {
     empty:
       'None yet. Create one, or duplicate a built-in role and adjust it: for a hunting tenant or a timber buyer, say.',
     descriptions: {
-      administrator: 'Everything, including members and settings',
+      administrator: 'Everything, members and settings too',
       forester: 'All objects, workflows and contracts',
-      fieldWorker: 'Records finds and reports on work; no parcels or contracts',
-      contractor: 'As a field worker, without hunting and valuable timber',
+      fieldWorker: 'Records in the field; no parcels or prices',
+      contractor:
+        'Like a field worker, but no hunting facilities or valuable timber',
       custom:
         'Reads {{readCount}} and edits {{updateCount}} of {{totalCount}} types',
     },

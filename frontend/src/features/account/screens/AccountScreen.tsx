@@ -31,7 +31,6 @@ export function AccountScreen(): ReactElement | null {
           leading={<Avatar name={member.name} size={40} />}
           title={member.name}
           subtitle={member.email ?? undefined}
-          accessibilityLabel={`${t('name.title')}, ${member.name}`}
           hasChevron
           onPress={() => setIsNameSheetOpen(true)}
         />

@@ -17,7 +17,8 @@ export const createStyles = defineStyles((theme) => ({
     justifyContent: 'center',
     paddingHorizontal: theme.spacing.lg,
   },
-  header: { flexGrow: 1, maxHeight: 400, justifyContent: 'center' },
+  // Only a tablet reaches the limit, so on a phone the back button is at the top.
+  header: { flexGrow: 1, maxHeight: 640, justifyContent: 'center' },
   card: {
     gap: theme.spacing.md,
     padding: 20,
