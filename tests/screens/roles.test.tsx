@@ -17,8 +17,11 @@ async function addReaderRole(): Promise<string> {
   return role.id;
 }
 
-function waitForServerRole(roleId: string, expected: object): Promise<void> {
-  return waitFor(async () => {
+async function waitForServerRole(
+  roleId: string,
+  expected: object,
+): Promise<void> {
+  await waitFor(async () => {
     const roles = await app.company.pullDocuments('role');
     expect(roles.find(({ id }) => id === roleId)).toMatchObject(expected);
   });

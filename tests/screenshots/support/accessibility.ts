@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type axeCore from 'axe-core';
+import axeCore from 'axe-core';
 
 declare const axe: typeof axeCore;
 
@@ -13,7 +13,8 @@ export async function findAccessibilityViolations(
   page: Page,
 ): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+    // The server's own pages allow no inline script tag.
+    await page.evaluate(axeCore.source);
   }
   const options: axeCore.RunOptions = {
     runOnly: WCAG_TAGS,

@@ -15,7 +15,7 @@ export const account = {
   },
   language: {
     label: 'Sprache',
-    system: 'Automatisch',
+    system: 'System',
     en: 'English',
     de: 'Deutsch',
     mailsUnchanged:
@@ -23,7 +23,7 @@ export const account = {
   },
   theme: {
     label: 'Darstellung',
-    system: 'Automatisch',
+    system: 'System',
     light: 'Hell',
     dark: 'Dunkel',
   },

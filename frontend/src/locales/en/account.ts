@@ -15,7 +15,7 @@ export const account = {
   },
   language: {
     label: 'Language',
-    system: 'Automatic',
+    system: 'System',
     en: 'English',
     de: 'Deutsch',
     mailsUnchanged:
@@ -23,7 +23,7 @@ export const account = {
   },
   theme: {
     label: 'Appearance',
-    system: 'Automatic',
+    system: 'System',
     light: 'Light',
     dark: 'Dark',
   },

@@ -1,24 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Touchable } from '../../../../components';
+import { Icon, Text, Touchable } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { createStyles } from './PermissionGrid.styles';
 
 interface PermissionCellProps {
   label: string;
+  caption?: string;
   isGranted: boolean;
   onToggle?: () => void;
 }
 
 export function PermissionCell({
   label,
+  caption,
   isGranted,
   onToggle,
 }: PermissionCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const color = isGranted ? 'primary' : 'inputBorder';
+  const captionText = caption ? (
+    <Text variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>
+      {caption}
+    </Text>
+  ) : null;
 
   if (!onToggle) {
     return (
@@ -33,6 +40,7 @@ export function PermissionCell({
           size={20}
           color={color}
         />
+        {captionText}
       </View>
     );
   }
@@ -49,6 +57,7 @@ export function PermissionCell({
         size={26}
         color={color}
       />
+      {captionText}
     </Touchable>
   );
 }

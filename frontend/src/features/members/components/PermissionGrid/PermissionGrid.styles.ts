@@ -5,11 +5,10 @@ const COLUMN_WIDTH = 52;
 export const createStyles = defineStyles((theme) => ({
   card: { paddingRight: theme.spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
-  stackedRow: { paddingTop: theme.spacing.sm },
+  stackedRow: { gap: theme.spacing.xs, paddingVertical: theme.spacing.sm },
   header: { paddingTop: theme.spacing.md, paddingBottom: theme.spacing.sm },
-  stackedHeader: { gap: theme.spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  columns: { flexDirection: 'row', minWidth: 4 * COLUMN_WIDTH },
+  columns: { flexDirection: 'row', width: 4 * COLUMN_WIDTH },
   column: { flex: 1 },
   cell: {
     flex: 1,

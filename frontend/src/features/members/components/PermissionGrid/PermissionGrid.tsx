@@ -16,7 +16,7 @@ import {
 import { PermissionCell } from './PermissionCell';
 import { createStyles } from './PermissionGrid.styles';
 
-/** Below this window width, a row's title moves above its cells. */
+/** Below this window width, a row's title moves above its cells, which get captions. */
 const MIN_INLINE_WIDTH = 372;
 
 interface PermissionGridProps {
@@ -36,9 +36,7 @@ export function PermissionGrid({
 
   function renderHeader(title: string): ReactElement {
     return (
-      <View
-        style={[styles.header, isStacked ? styles.stackedHeader : styles.row]}
-      >
+      <View style={[styles.header, styles.row]}>
         <Text
           variant="label"
           color="textMuted"
@@ -47,20 +45,22 @@ export function PermissionGrid({
         >
           {title}
         </Text>
-        <View aria-hidden style={styles.columns}>
-          {PERMISSION_COLUMNS.map((action) => (
-            <Text
-              key={action}
-              variant="badge"
-              color="textMuted"
-              align="center"
-              maxFontSizeMultiplier={1.3}
-              style={styles.column}
-            >
-              {t(`permissions.actions.${action}`)}
-            </Text>
-          ))}
-        </View>
+        {!isStacked && (
+          <View aria-hidden style={styles.columns}>
+            {PERMISSION_COLUMNS.map((action) => (
+              <Text
+                key={action}
+                variant="badge"
+                color="textMuted"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                style={styles.column}
+              >
+                {t(`permissions.actions.${action}`)}
+              </Text>
+            ))}
+          </View>
+        )}
       </View>
     );
   }
@@ -75,11 +75,14 @@ export function PermissionGrid({
         <Text variant="captionStrong" style={styles.title}>
           {title}
         </Text>
-        <View style={styles.columns}>
+        <View style={isStacked ? styles.row : styles.columns}>
           {PERMISSION_COLUMNS.map((action) => (
             <PermissionCell
               key={action}
               label={`${title}: ${t(`permissions.actions.${action}`)}`}
+              caption={
+                isStacked ? t(`permissions.actions.${action}`) : undefined
+              }
               isGranted={hasPermission(
                 { builtinKey: null, perms },
                 subject,
