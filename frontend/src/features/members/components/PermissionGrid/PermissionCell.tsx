@@ -36,7 +36,7 @@ export function PermissionCell({
         style={styles.cell}
       >
         <Icon
-          name={isGranted ? 'mci:check-bold' : 'remove'}
+          name={isGranted ? 'mci:check-bold' : 'mci:minus'}
           size={20}
           color={color}
         />

@@ -16,7 +16,7 @@ import {
 import { PermissionCell } from './PermissionCell';
 import { createStyles } from './PermissionGrid.styles';
 
-/** Below this window width, a row's title moves above its cells, which get captions. */
+/** Below this window width, or with large text, a row's title moves above its cells, which get captions. */
 const MIN_INLINE_WIDTH = 372;
 
 interface PermissionGridProps {
@@ -32,7 +32,7 @@ export function PermissionGrid({
   const { t } = useTranslation(['members', 'terms']);
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = width < MIN_INLINE_WIDTH || fontScale > 1;
 
   function renderHeader(title: string): ReactElement {
     return (
@@ -53,7 +53,6 @@ export function PermissionGrid({
                 variant="badge"
                 color="textMuted"
                 align="center"
-                maxFontSizeMultiplier={1.3}
                 style={styles.column}
               >
                 {t(`permissions.actions.${action}`)}
