@@ -16,6 +16,7 @@ export * from './selectDraftCount';
 export * from './selectionSlice';
 export * from './sessionSlice';
 export * from './sessionThunks';
+export * from './supportSlice';
 export * from './syncSlice';
 export * from './syncThunks';
 export * from './useCommit';

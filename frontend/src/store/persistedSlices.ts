@@ -5,6 +5,7 @@ export const USER_SLICES: SliceName[] = [
   'drawing',
   'filters',
   'map',
+  'support',
   'workspace',
 ];
 

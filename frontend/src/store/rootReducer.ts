@@ -12,6 +12,7 @@ import { newWorkflowSlice } from './newWorkflowSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { selectionSlice } from './selectionSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
+import { supportSlice } from './supportSlice';
 import { syncSlice } from './syncSlice';
 import { workspaceSlice } from './workspaceSlice';
 
@@ -24,6 +25,7 @@ const reduceSlices = combineSlices(
   preferencesSlice,
   selectionSlice,
   sessionSlice,
+  supportSlice,
   syncSlice,
   workspaceSlice,
 );

@@ -6,6 +6,8 @@ import { contracts } from './contracts';
 import { drawing } from './drawing';
 import { errors } from './errors';
 import { fellingSites } from './fellingSites';
+import { faq } from './faq';
+import { help } from './help';
 import { licence } from './licence';
 import { menu } from './menu';
 import { map } from './map';
@@ -34,6 +36,8 @@ export const en = {
   errors,
   fellingSites,
   terms: TERMS.en,
+  faq,
+  help,
   licence,
   menu,
   map,

@@ -35,4 +35,5 @@ export const MENU_LINKS: MenuLink[] = [
     icon: 'settings-outline',
     labelKey: 'links.settings',
   },
+  { routeName: 'help', icon: 'help-circle-outline', labelKey: 'links.help' },
 ];

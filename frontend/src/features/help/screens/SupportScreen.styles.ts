@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const createStyles = defineStyles(() => ({
+  message: { minHeight: 180 },
+}));
