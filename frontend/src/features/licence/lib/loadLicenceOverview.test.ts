@@ -87,23 +87,19 @@ async function loadOverview({
 }: DeviceState): Promise<LicenceOverview> {
   const database = await createTestDatabase([...REGIONS, ...objects]);
   await database.write(async (transaction) => {
-    await transaction
-      .insert(scopes)
-      .values({
-        id: TEST_REGION_ID,
-        companyId: TEST_COMPANY_ID,
-        isDownloaded: true,
-        ...scope,
-      });
+    await transaction.insert(scopes).values({
+      id: TEST_REGION_ID,
+      companyId: TEST_COMPANY_ID,
+      isDownloaded: true,
+      ...scope,
+    });
     for (const [id, version] of Object.entries(queue)) {
-      await transaction
-        .insert(serverVersions)
-        .values({
-          id,
-          scopeId: TEST_REGION_ID,
-          generation: 0,
-          body: version && JSON.stringify(version),
-        });
+      await transaction.insert(serverVersions).values({
+        id,
+        scopeId: TEST_REGION_ID,
+        generation: 0,
+        body: version && JSON.stringify(version),
+      });
     }
     if (snapshot)
       await storeLicenceSnapshot(transaction, TEST_COMPANY_ID, snapshot);
