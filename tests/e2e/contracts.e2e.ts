@@ -19,7 +19,7 @@ async function createDraft(
   email = '',
 ): Promise<void> {
   await device.openPath(`/objects/${siteId}`);
-  await getButton(device, 'New stumpage contract').click();
+  await device.page.getByText('New stumpage contract').click();
   await fillBuyer(device, 'Valley Sawmill', email);
   await saveDraft(device);
 }
@@ -52,7 +52,7 @@ test('acceptance 10: a stumpage contract signed on the device is locked, and its
   const site = await addFellingSite(company);
   const device = await openDevice(company.administrator);
   await createDraft(device, site.id);
-  await getButton(device, 'Sign as Seller').click();
+  await device.page.getByText('Sign for your company').click();
   await drawSignature(device);
   await getButton(device, 'Save signature').click();
 
@@ -168,9 +168,10 @@ test('records a free company’s hunting lease on paper, with a scan', async ({
 }) => {
   const landUse = await addLandUse(company);
   const device = await openDevice(company.administrator, {
-    path: `/contracts/new?landUseId=${landUse.id}`,
+    path: `/objects/${landUse.parcelId}`,
   });
   const { page } = device;
+  await getButton(device, 'Agriculture: Add usage contract').click();
   await page.getByText('Hunting lease', { exact: true }).click();
   await fillBuyer(device, 'Hanna Jäger');
   await page.getByLabel('Net rent').fill('450');
@@ -211,11 +212,38 @@ test('shows a free company the upgrade notice, which requests Pro', async ({
     path: `/objects/${site.id}`,
   });
 
-  await getButton(device, 'New stumpage contract').click();
+  await device.page.getByText('New stumpage contract').click();
   await getButton(device, 'Request Pro').click();
 
   await expect(
     device.page.getByText('Stumpage contracts need Pro'),
   ).toBeVisible();
   await expect(getButton(device, 'Pro requested')).toBeVisible();
+});
+
+test('editing a sent contract returns it to draft', async ({
+  company,
+  openDevice,
+}) => {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator);
+  await createDraft(device, site.id, 'buyer@sawmill.example');
+  await getButton(device, 'Send for signature').click();
+  await confirmDialog(device, 'Send');
+  await expectContractStatus(device, 'sent');
+
+  await getButton(device, 'Edit').click();
+  await device.page.getByLabel('Net price').first().fill('120,50');
+  await saveDraft(device);
+
+  await expect
+    .poll(() => company.pullDocuments('contract'))
+    .toMatchObject([
+      {
+        status: 'draft',
+        pdfAttachment: null,
+        prices: [{ pricePerM3: 12_050 }, { pricePerM3: 5_400 }],
+      },
+    ]);
 });

@@ -14,7 +14,7 @@ function measureObjectOverlapHa(first: GeoObject, second: GeoObject): number {
 
 /**
  * Lists the stands, sub-areas and parcels that `fellingSite` overlaps, by type
- * and then largest overlap first. A neighbour whose overlap rounds to 0.00 ha
+ * and then by name. A neighbour whose overlap rounds to 0.00 ha
  * only shares an edge, and is left out.
  */
 export async function listParentObjects(
@@ -28,18 +28,18 @@ export async function listParentObjects(
     parentObjects.push(
       ...candidates
         .filter(({ archived }) => !archived)
+        .sort(
+          (first, second) =>
+            first.sortKey.localeCompare(second.sortKey) ||
+            first.id.localeCompare(second.id),
+        )
         .map((candidate) => ({
           id: candidate.id,
           type,
           name: candidate.name,
           overlapHa: measureObjectOverlapHa(fellingSite, candidate),
         }))
-        .filter(({ overlapHa }) => overlapHa > 0)
-        .sort(
-          (first, second) =>
-            second.overlapHa - first.overlapHa ||
-            first.id.localeCompare(second.id),
-        ),
+        .filter(({ overlapHa }) => overlapHa > 0),
     );
   }
   return parentObjects;

@@ -99,7 +99,6 @@ export function ContractsCard({
           title={t('card.add')}
           titleColor="primary"
           subtitle={contracts.length === 0 ? t('card.addHint') : undefined}
-          accessibilityLabel={t('card.add')}
           onPress={openEditor}
         />
       )}

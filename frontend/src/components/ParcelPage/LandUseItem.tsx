@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme';
 import { OverflowMenu, type SheetAction } from '../ActionSheet';
+import { LandUseContractLink } from '../Contracts';
 import { NumberField } from '../Form';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { IconButton } from '../IconButton';
@@ -72,7 +73,9 @@ export function LandUseItem({
             {typeName}
           </Text>
         </View>
-        {!storedRow && (
+        {storedRow ? (
+          <LandUseContractLink landUse={storedRow} />
+        ) : (
           <Text variant="caption" color="textMuted">
             {t('landUse.unsaved')}
           </Text>

@@ -73,6 +73,8 @@ export const contracts = {
       'Mit einer Änderung wird der Vertrag wieder zum Entwurf, und der gesendete Link verfällt.',
     signatureWarning:
       'Eine Änderung entfernt die Unterschrift Ihres Unternehmens. Sie können danach erneut unterschreiben.',
+    hiddenParents:
+      'Ihre Rolle darf nicht alle Bestände, Teilflächen und Flurstücke lesen. Im Vertrag können daher welche fehlen.',
     conflictTitle: 'Inzwischen geändert',
     conflictMessage:
       '{{author}} hat denselben Teil des Vertrags geändert, während Sie ihn bearbeitet haben.',
@@ -80,15 +82,15 @@ export const contracts = {
   },
   seller: {
     label: 'Unterschrift · {{role}}',
-    sign: 'Als {{role}} unterschreiben',
-    hint: 'Unterschreiben Sie vor der Gegenseite',
+    sign: 'Selbst unterschreiben',
+    hint: 'Für Ihr Unternehmen, vor der Gegenseite',
     explanation:
       'Ihre Unterschrift kommt in das endgültige PDF. Eine Änderung des Entwurfs entfernt sie.',
     save: 'Unterschrift speichern',
     saved: 'Unterschrift gespeichert',
     missingTitle: 'Ihre Unterschrift fehlt',
     missingMessage:
-      'Niemand hat als {{role}} unterschrieben. Im endgültigen PDF lässt sich das nicht nachholen.',
+      'Niemand hat für Ihr Unternehmen unterschrieben. Im endgültigen PDF lässt sich das nicht nachholen.',
     continue: 'Ohne fortfahren',
   },
   sign: {
@@ -116,6 +118,10 @@ export const contracts = {
   },
   signature: {
     signer: 'Unterzeichnet von',
+    exportCopy: 'Unterzeichnete Kopie exportieren',
+    copyFileName: '{{name}} - unterzeichnet',
+    offlineExport:
+      'Offline: In diesem PDF fehlt die Seite mit der Unterschrift per E-Mail.',
     time: 'Zeitpunkt',
     method: 'Verfahren',
     hash: 'SHA-256-Prüfsumme',

@@ -70,6 +70,8 @@ export const contracts = {
       'Saving a change returns this contract to draft and withdraws the e-mailed link.',
     signatureWarning:
       'Saving a change removes your company’s signature. You can then sign again.',
+    hiddenParents:
+      'Your role cannot read all stands, sub-areas and parcels, so some may be missing from the parent objects.',
     conflictTitle: 'Changed meanwhile',
     conflictMessage:
       '{{author}} changed the same part of this contract while you were editing it.',
@@ -77,15 +79,15 @@ export const contracts = {
   },
   seller: {
     label: 'Signature · {{role}}',
-    sign: 'Sign as {{role}}',
-    hint: 'Add your signature before the other party signs',
+    sign: 'Sign for your company',
+    hint: 'Before the other party signs',
     explanation:
       'Your signature goes into the final PDF. Changing the draft removes it.',
     save: 'Save signature',
     saved: 'Signature saved',
     missingTitle: 'Your signature is missing',
     missingMessage:
-      'Nobody has signed as {{role}}. That signature cannot be added to the final PDF later.',
+      'Nobody has signed for your company. That signature cannot be added to the final PDF later.',
     continue: 'Continue without it',
   },
   sign: {
@@ -112,6 +114,10 @@ export const contracts = {
   },
   signature: {
     signer: 'Signed by',
+    exportCopy: 'Export signed copy',
+    copyFileName: '{{name}} - signed copy',
+    offlineExport:
+      'Offline: this PDF lacks the page with the e-mailed signature.',
     time: 'Time',
     method: 'Method',
     hash: 'SHA-256 hash',

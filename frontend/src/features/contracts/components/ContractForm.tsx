@@ -11,6 +11,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { useFormat } from '../../../locales';
+import { useCanReadParents } from '../hooks/useCanReadParents';
 import { createFormSchema, getFormValues } from '../lib/contractForm';
 import { PartyFields } from './PartyFields';
 import { PriceFields } from './PriceFields';
@@ -44,6 +45,7 @@ export function ContractForm({
     getFormValues(original, isNew),
   );
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const canReadParents = useCanReadParents(kind);
   const companyRole = useWatch({ control, name: 'companyRole' }) as
     'lessor' | 'lessee';
   const roles = getPartyRoles(
@@ -75,6 +77,7 @@ export function ContractForm({
         />
       }
     >
+      {isNew && !canReadParents && <Notice message={t('form.hiddenParents')} />}
       {original.status === 'sent' && <Notice message={t('form.sentWarning')} />}
       {original.sellerSignature && (
         <Notice tone="info" message={t('form.signatureWarning')} />

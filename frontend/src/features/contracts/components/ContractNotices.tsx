@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { useFormat } from '../../../locales';
 import { useCommit } from '../../../store';
+import { useCanReadParents } from '../hooks/useCanReadParents';
 import { useTierAccess } from '../hooks/useTierAccess';
 import { useGetRefreshedContractQuery } from '../lib/contractApi';
 import { replaceRevision } from '../lib/contractEdits';
@@ -22,7 +23,8 @@ function OutdatedSubjectNotice({ contract }: NoticeProps): ReactElement | null {
   const { t } = useTranslation('contracts');
   const commit = useCommit();
   const { currentData: refreshed } = useGetRefreshedContractQuery(contract);
-  if (!refreshed) return null;
+  const canReadParents = useCanReadParents(contract.kind);
+  if (!refreshed || !canReadParents) return null;
 
   const updateDraft = (): Promise<unknown> =>
     commit([replaceRevision(contract, resetToUnsignedDraft(refreshed))], {

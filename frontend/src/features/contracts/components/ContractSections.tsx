@@ -65,6 +65,7 @@ function SectionCard({
   const { key, heading, facts, paragraphs } = section;
   // Without volumes, the VAT rate is the price list's only fact.
   const hasTotal = key === 'prices' && facts.length > 1;
+  const isFinePrint = key === 'prices' || key === 'subject';
 
   return (
     <Card label={heading}>
@@ -78,8 +79,8 @@ function SectionCard({
       {paragraphs.map((text, index) => (
         <Text
           key={index}
-          variant={key === 'prices' || key === 'subject' ? 'caption' : 'body'}
-          color={key === 'prices' || key === 'subject' ? 'textMuted' : 'text'}
+          variant={isFinePrint ? 'caption' : 'body'}
+          color={isFinePrint ? 'textMuted' : 'text'}
         >
           {text}
         </Text>

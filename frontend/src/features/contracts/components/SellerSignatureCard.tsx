@@ -45,12 +45,8 @@ export function SellerSignaturePrompt({
   contract: Contract;
 }): ReactElement {
   const { t } = useTranslation('contracts');
-  const { language } = useFormat();
   const router = useRouter();
   const checkPermission = usePermissionGuard();
-  const title = t('seller.sign', {
-    role: getPartyRoles(contract, language).seller,
-  });
 
   function openPad(): void {
     if (checkPermission(['contract'], 'u'))
@@ -62,9 +58,8 @@ export function SellerSignaturePrompt({
       <ListRow
         hasChevron
         icon="mci:draw"
-        title={title}
+        title={t('seller.sign')}
         subtitle={t('seller.hint')}
-        accessibilityLabel={title}
         onPress={openPad}
       />
     </Card>

@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../locales';
 import { useStyles } from '../../../theme';
+import type { ContractExport } from '../hooks/useContractExport';
 import {
   useHashVerification,
   type VerificationStatus,
@@ -57,13 +58,13 @@ function SignatureImage({
 interface SignatureCardProps {
   contract: Contract;
   signature: ContractSignature;
-  onExportScan: (attachmentId: string) => unknown;
+  contractExport: ContractExport;
 }
 
 export function SignatureCard({
   contract,
   signature,
-  onExportScan,
+  contractExport,
 }: SignatureCardProps): ReactElement {
   const { t } = useTranslation(['contracts', 'terms', 'common']);
   const format = useFormat();
@@ -118,12 +119,20 @@ export function SignatureCard({
           action={{ label: t('common:retry'), onPress: retry }}
         />
       )}
+      {contract.status === 'signed' && method !== 'email' && (
+        <Button
+          variant="outline"
+          icon="ribbon-outline"
+          label={t('signature.exportCopy')}
+          onPress={contractExport.exportSignedCopy}
+        />
+      )}
       {imageAttachment && isPaper && (
         <Button
           variant="outline"
           icon="scan-outline"
           label={t('paper.exportScan')}
-          onPress={() => onExportScan(imageAttachment)}
+          onPress={() => contractExport.exportScan(imageAttachment)}
         />
       )}
     </Card>

@@ -43,20 +43,18 @@ export function ExecutionFields({ control }: FieldsProps): ReactElement {
         label={wording.riskTransfer}
         options={toOptions(terms.riskTransfer)}
       />
-      <Row>
-        <DateField
-          control={control}
-          name="fellingDeadline"
-          label={wording.fellingDeadline}
-          isClearable
-        />
-        <DateField
-          control={control}
-          name="removalDeadline"
-          label={wording.removalDeadline}
-          isClearable
-        />
-      </Row>
+      <DateField
+        control={control}
+        name="fellingDeadline"
+        label={wording.fellingDeadline}
+        isClearable
+      />
+      <DateField
+        control={control}
+        name="removalDeadline"
+        label={wording.removalDeadline}
+        isClearable
+      />
     </FormCard>
   );
 }
@@ -94,20 +92,15 @@ export function RentFields({ control }: FieldsProps): ReactElement {
 
   return (
     <FormCard label={wording.termAndRent}>
-      <Row>
-        <DateField
-          control={control}
-          name="startDate"
-          label={wording.startDate}
-        />
-        <DateField
-          control={control}
-          name="endDate"
-          label={wording.endDate}
-          hint={t('form.endDateHint')}
-          isClearable
-        />
-      </Row>
+      <DateField control={control} name="startDate" label={wording.startDate} />
+      <DateField
+        control={control}
+        name="endDate"
+        label={wording.endDate}
+        hint={t('form.endDateHint')}
+        isClearable
+      />
+
       <NumberField
         control={control}
         name="rent"

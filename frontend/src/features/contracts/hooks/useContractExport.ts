@@ -4,8 +4,10 @@ import {
   type Contract,
 } from '@standbook/domain';
 import { useTranslation } from 'react-i18next';
-import { usePdfExport, useRunAction } from '../../../components';
+import { NetworkError } from '../../../api';
+import { showToast, usePdfExport, useRunAction } from '../../../components';
 import { useServices } from '../../../platform';
+import { useApiClient, useSyncClient } from '../../../store';
 import { renderContractPdf } from '../lib/contractPdf';
 import { useContractFiles } from './useContractFiles';
 
@@ -21,12 +23,16 @@ export interface ContractExport {
   exportPdf: () => Promise<void>;
   /** Freezes the PDF, so that the hash covers the pages that are signed on paper. */
   exportForPaper: () => Promise<void>;
+  /** The frozen PDF and the signature record, as the server mails them. */
+  exportSignedCopy: () => Promise<void>;
   exportScan: (attachmentId: string) => Promise<unknown>;
 }
 
 export function useContractExport(contract: Contract): ContractExport {
   const { t } = useTranslation('contracts');
   const { shareSheet } = useServices();
+  const api = useApiClient();
+  const syncClient = useSyncClient();
   const pdfExport = usePdfExport();
   const runAction = useRunAction();
   const { readFile, freezePdf } = useContractFiles(contract);
@@ -37,11 +43,36 @@ export function useContractExport(contract: Contract): ContractExport {
     parties.buyer.name,
   ].join(' - ');
 
+  async function downloadSignedCopy(): Promise<Uint8Array> {
+    // The server may not have a signature from this device yet.
+    await syncClient.syncNow();
+    return api.contracts.downloadSignedCopy(contract.id, contract.companyId);
+  }
+
+  /** An e-mailed signature came after the PDF was frozen, so only the signed copy shows it. */
+  async function readFinalPdf(attachmentId: string): Promise<Uint8Array> {
+    if (status !== 'signed' || contract.signature?.method !== 'email')
+      return readFile(attachmentId);
+    try {
+      return await downloadSignedCopy();
+    } catch (error) {
+      if (!(error instanceof NetworkError)) throw error;
+      const bytes = await readFile(attachmentId);
+      showToast({ message: t('signature.offlineExport') });
+      return bytes;
+    }
+  }
+
   return {
     pdfExport,
+    exportSignedCopy: () =>
+      pdfExport.exportPdf(
+        t('signature.copyFileName', { name, lng: language }),
+        downloadSignedCopy,
+      ),
     exportPdf: () =>
       status !== 'draft' && pdfAttachment
-        ? pdfExport.exportPdf(name, () => readFile(pdfAttachment))
+        ? pdfExport.exportPdf(name, () => readFinalPdf(pdfAttachment))
         : pdfExport.exportPdf(
             t('pdf.draftFileName', { name, lng: language }),
             (context) =>

@@ -1,8 +1,4 @@
-import {
-  getPartyRoles,
-  SIGNING_LINK_VALIDITY_DAYS,
-  type Contract,
-} from '@standbook/domain';
+import { SIGNING_LINK_VALIDITY_DAYS, type Contract } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +9,6 @@ import {
   usePermissionGuard,
   useRunAction,
 } from '../../../components';
-import { useFormat } from '../../../locales';
 import { useApiClient, useSyncClient } from '../../../store';
 import { useContractFiles } from './useContractFiles';
 
@@ -25,7 +20,6 @@ interface SigningActions {
 
 export function useSigningActions(contract: Contract): SigningActions {
   const { t } = useTranslation(['contracts', 'errors', 'common']);
-  const { language } = useFormat();
   const router = useRouter();
   const confirm = useConfirm();
   const checkPermission = usePermissionGuard();
@@ -36,9 +30,7 @@ export function useSigningActions(contract: Contract): SigningActions {
   const [isSending, setIsSending] = useState(false);
   const sellerWarning = contract.sellerSignature
     ? null
-    : t('seller.missingMessage', {
-        role: getPartyRoles(contract, language).seller,
-      });
+    : t('seller.missingMessage');
 
   async function signOnDevice(): Promise<void> {
     if (!checkPermission(['contract'], 'u')) return;

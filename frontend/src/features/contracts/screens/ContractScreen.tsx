@@ -24,7 +24,7 @@ import { useTierAccess } from '../hooks/useTierAccess';
 function ContractPage({ contract }: { contract: Contract }): ReactElement {
   const format = useFormat();
   const actions = useLifecycleActions(contract);
-  const { pdfExport, exportPdf, exportScan } = useContractExport(contract);
+  const contractExport = useContractExport(contract);
   const { subject, status, signature, sellerSignature } = contract;
   const canSellerSign =
     useTierAccess(contract.kind) &&
@@ -40,7 +40,7 @@ function ContractPage({ contract }: { contract: Contract }): ReactElement {
         <ContractFooter
           contract={contract}
           actions={actions}
-          onExport={exportPdf}
+          onExport={contractExport.exportPdf}
         />
       }
     >
@@ -53,12 +53,12 @@ function ContractPage({ contract }: { contract: Contract }): ReactElement {
         <SignatureCard
           contract={contract}
           signature={signature}
-          onExportScan={exportScan}
+          contractExport={contractExport}
         />
       )}
       <ContractSections contract={contract} hasLinks />
       <SellerSignatureCard contract={contract} />
-      <PdfProgressSheet pdfExport={pdfExport} />
+      <PdfProgressSheet pdfExport={contractExport.pdfExport} />
     </Screen>
   );
 }

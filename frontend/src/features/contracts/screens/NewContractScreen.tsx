@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import dayjs from 'dayjs';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import {
   LoadingState,
   Screen,
 } from '../../../components';
-import { useFormat } from '../../../locales';
+import { getToday, useFormat } from '../../../locales';
 import { useServices } from '../../../platform';
 import {
   selectCompanyId,
@@ -38,7 +37,7 @@ export function NewContractScreen(): ReactElement {
   const sellerEmail = useAppSelector(selectSession)?.email ?? null;
   const [options] = useState(() => ({
     id: crypto.createUuid(),
-    today: dayjs().format('YYYY-MM-DD'),
+    today: getToday(),
     language,
     sellerEmail,
   }));

@@ -4,7 +4,6 @@ import {
   nameSchema,
   type Contract,
 } from '@standbook/domain';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +20,7 @@ import {
   useUnsavedChangesGuard,
   useZodForm,
 } from '../../../components';
-import { useFormat } from '../../../locales';
+import { getToday, useFormat } from '../../../locales';
 import { ContractLoader } from '../components/ContractLoader';
 import { ScanField, type Scan } from '../components/ScanField';
 import { useContractExport } from '../hooks/useContractExport';
@@ -39,7 +38,7 @@ function PaperSignatureForm({
   const returnToContract = useReturnToContract(contract.id);
   const { pdfExport, exportForPaper } = useContractExport(contract);
   const { createPdf, readFile, saveSignature } = useContractFiles(contract);
-  const today = dayjs().format('YYYY-MM-DD');
+  const today = getToday();
   const schema = z.object({
     signerName: nameSchema,
     date: dateSchema.refine((date) => date <= today, t('paper.futureDate')),

@@ -1,8 +1,4 @@
-import {
-  getPartyRoles,
-  resetToUnsignedDraft,
-  type Contract,
-} from '@standbook/domain';
+import { resetToUnsignedDraft, type Contract } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,7 +8,6 @@ import {
   TextField,
   useUnsavedChangesGuard,
 } from '../../../components';
-import { useFormat } from '../../../locales';
 import { selectSession, useAppSelector, useCommit } from '../../../store';
 import { ContractLoader } from '../components/ContractLoader';
 import { SignaturePad } from '../components/SignaturePad';
@@ -22,7 +17,6 @@ import { replaceRevision } from '../lib/contractEdits';
 
 function SellerSignatureForm({ current }: { current: Contract }): ReactElement {
   const { t } = useTranslation('contracts');
-  const { language } = useFormat();
   const [contract] = useState(current);
   const commit = useCommit();
   const returnToContract = useReturnToContract(contract.id);
@@ -46,9 +40,7 @@ function SellerSignatureForm({ current }: { current: Contract }): ReactElement {
   return (
     <Screen
       leading="close"
-      title={t('seller.sign', {
-        role: getPartyRoles(contract, language).seller,
-      })}
+      title={t('seller.sign')}
       subtitle={contract.parties.seller.name}
       footer={
         <Button
