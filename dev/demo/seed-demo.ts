@@ -3,6 +3,7 @@ import type { ControllableServer } from '../network/controllable-server';
 import { seedBoundaryStones } from './content/boundary-stones';
 import { seedCalamities } from './content/calamities';
 import { seedCompanyDetails } from './content/company-details';
+import { seedContracts } from './content/contracts';
 import { seedFellingSites } from './content/felling-sites';
 import { seedForestTracks } from './content/forest-tracks';
 import { seedHabitatTrees } from './content/habitat-trees';
@@ -32,6 +33,7 @@ const SEED_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedForestTracks,
   seedCalamities,
   seedFellingSites,
+  seedContracts,
   seedHabitatTrees,
   seedValuableTimber,
   seedBoundaryStones,

@@ -150,7 +150,7 @@ test('outdated draft and late signature', async ({
   await device.goOffline();
   const contracts = await company.pullDocuments('contract');
   await company.push(
-    contracts.map((contract) => ({ ...contract, status: 'void' })),
+    contracts.map((contract) => ({ ...contract, status: 'void' as const })),
   );
   await getButton(device, t('contracts:action.signOnDevice')).click();
   await confirmDialog(device, t('contracts:seller.continue'));
