@@ -25,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.e2e.ts' },
+    { name: 'interop', testDir: 'interop', testMatch: '*.e2e.ts' },
     { name: 'reference', testDir: 'reference', testMatch: '*.e2e.ts' },
   ],
 });

@@ -36,7 +36,7 @@ const FORBIDDEN_DEPENDENCIES = [
   },
   { from: getAppPaths('sync'), to: REACT_LAYERS },
   {
-    from: getAppPaths('database', 'api'),
+    from: getAppPaths('database', 'api', 'wms'),
     to: [...REACT_LAYERS, ...getAppPaths('sync')],
   },
 ];

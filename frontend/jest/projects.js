@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs/toolkit',
+  '@exodus/bytes',
   '@gorhom',
   '@shopify/flash-list',
   'supercluster',

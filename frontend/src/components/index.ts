@@ -53,6 +53,7 @@ export * from './Text';
 export * from './Toast';
 export * from './Touchable';
 export * from './UnfinishedDrawingBanner';
+export * from './Wms';
 export * from './Workflows';
 export { useAdministratorGuard } from './hooks/useAdministratorGuard';
 export { useAndroidBack } from './hooks/useAndroidBack';

@@ -6,8 +6,8 @@ import type { Formatter } from '../locales';
 import type { PrintFonts } from '../platform';
 
 export interface PlateBackground {
-  /** Data URIs, the lowest first. Each covers the plate's bounds in Web Mercator. */
-  images: { dataUri: string; opacity: number }[];
+  /** An image that covers the plate's bounds in Web Mercator. */
+  dataUri: string;
   attribution: string;
 }
 

@@ -11,11 +11,14 @@ export interface LayerSettings {
   opacityPercent: number;
   standColoring: StandColoring;
   hasLabels: boolean;
+  printsWmsLayers: boolean;
 }
 
 interface MapState {
   layers: LayerSettings;
   camerasByRegion: Record<string, MapCamera>;
+  /** By layer id; overrides the company's default. */
+  wmsVisibility: Record<string, boolean>;
 }
 
 const initialState: MapState = {
@@ -24,8 +27,10 @@ const initialState: MapState = {
     opacityPercent: 60,
     standColoring: 'type',
     hasLabels: true,
+    printsWmsLayers: true,
   },
   camerasByRegion: {},
+  wmsVisibility: {},
 };
 
 export const mapSlice = createSlice({
@@ -34,6 +39,12 @@ export const mapSlice = createSlice({
   reducers: {
     layersChanged(state, { payload }: PayloadAction<Partial<LayerSettings>>) {
       Object.assign(state.layers, payload);
+    },
+    wmsVisibilityChanged(
+      state,
+      { payload }: PayloadAction<{ layerId: string; isVisible: boolean }>,
+    ) {
+      state.wmsVisibility[payload.layerId] = payload.isVisible;
     },
     cameraMoved(
       state,
@@ -44,10 +55,13 @@ export const mapSlice = createSlice({
   },
   selectors: {
     selectLayerSettings: (state) => state.layers,
+    selectWmsVisibility: (state) => state.wmsVisibility,
     selectRegionCamera: (state, regionId: string): MapCamera | undefined =>
       state.camerasByRegion[regionId],
   },
 });
 
-export const { cameraMoved, layersChanged } = mapSlice.actions;
-export const { selectLayerSettings, selectRegionCamera } = mapSlice.selectors;
+export const { cameraMoved, layersChanged, wmsVisibilityChanged } =
+  mapSlice.actions;
+export const { selectLayerSettings, selectRegionCamera, selectWmsVisibility } =
+  mapSlice.selectors;

@@ -1,12 +1,15 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapButton } from '../MapButton';
 import { Sheet } from '../Sheet';
+import { WmsLayerSwitches } from '../Wms';
 import { LayerControls } from './LayerControls';
 
 export function LayersButton(): ReactElement {
   const { t } = useTranslation('map');
+  const router = useRouter();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -23,6 +26,12 @@ export function LayersButton(): ReactElement {
         isDimmed={false}
       >
         <LayerControls />
+        <WmsLayerSwitches
+          onOpenSettings={() => {
+            setIsOpen(false);
+            router.push('/settings/wms');
+          }}
+        />
       </Sheet>
     </>
   );

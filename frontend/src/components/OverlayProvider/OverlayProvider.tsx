@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmProvider } from '../ConfirmDialog';
+import { ImageCompositorProvider } from '../ImageCompositor';
 import { ToastHost } from '../Toast';
 
 /** Hosts sheets, dialogs and toasts. Sheet content sees only the contexts above this provider. */
@@ -11,7 +12,9 @@ export function OverlayProvider({
 }): ReactElement {
   return (
     <ConfirmProvider>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <ImageCompositorProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </ImageCompositorProvider>
       <ToastHost />
     </ConfirmProvider>
   );

@@ -9,6 +9,7 @@ import {
   useObjectScope,
   useWorkspace,
 } from '../../store';
+import { useCreateBackgroundLoader } from './useCreateBackgroundLoader';
 
 type CreatePdfContext = (
   reportProgress?: PdfContext['reportProgress'],
@@ -21,10 +22,20 @@ export function useCreatePdfContext(): CreatePdfContext {
   const { company } = useWorkspace();
   const database = useDatabase();
   const scope = useObjectScope(NO_FILTERS);
+  const createBackgroundLoader = useCreateBackgroundLoader();
 
   return async (reportProgress = () => undefined) => {
     if (!company) throw new Error('Cannot render a PDF without a company.');
     const fonts = await printer.loadFonts();
-    return { i18n, format, company, fonts, database, scope, reportProgress };
+    return {
+      i18n,
+      format,
+      company,
+      fonts,
+      database,
+      scope,
+      loadBackground: createBackgroundLoader(),
+      reportProgress,
+    };
   };
 }

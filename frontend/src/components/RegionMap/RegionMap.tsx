@@ -24,6 +24,7 @@ import {
   selectLayerSettings,
   selectSyncStatus,
   useAppSelector,
+  useVisibleWmsLayers,
   useWorkspace,
 } from '../../store';
 import { useStyles, useTheme } from '../../theme';
@@ -35,6 +36,7 @@ import {
   type LegendEntry,
 } from '../mapStyle';
 import { ScaleBar } from '../ScaleBar';
+import { useWmsScene, WmsMapNotices } from '../Wms';
 import { updateLoadedArea, type LoadedArea } from './loadedArea';
 import { MapChip } from './MapChip';
 import { createStyles } from './RegionMap.styles';
@@ -98,14 +100,17 @@ function LoadedRegionMap({
     baseMap,
     sceneOptions,
   );
+  const wmsLayers = useVisibleWmsLayers();
+  const wmsScene = useWmsScene(wmsLayers);
   const scene = useMemo(
     () =>
       mergeScenes([
+        wmsScene,
         content.scene,
         location ? buildLocationScene(location, theme) : {},
         overlay ?? {},
       ]),
-    [content.scene, location, theme, overlay],
+    [wmsScene, content.scene, location, theme, overlay],
   );
 
   useEffect(() => {
@@ -200,6 +205,7 @@ function LoadedRegionMap({
           />
         )}
         {children}
+        {viewport && <WmsMapNotices layers={wmsLayers} zoom={viewport.zoom} />}
         {viewport && <ScaleBar metersPerPoint={viewport.metersPerPoint} />}
       </View>
     </View>

@@ -25,6 +25,7 @@ import { planting } from './planting';
 import { reports } from './reports';
 import { table } from './table';
 import { validation } from './validation';
+import { wms } from './wms';
 import { workflows } from './workflows';
 
 export const de = {
@@ -55,5 +56,6 @@ export const de = {
   reports,
   table,
   validation,
+  wms,
   workflows,
 };

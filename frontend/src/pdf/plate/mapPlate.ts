@@ -61,17 +61,13 @@ interface MapPlate {
   maxZoom?: number;
 }
 
-function renderBackground(background: PlateBackground, size: MapSize): Html[] {
-  return background.images.map(
-    ({ dataUri, opacity }) =>
-      html`<image
-        href="${dataUri}"
-        opacity="${opacity}"
-        width="${size.width}"
-        height="${size.height}"
-        preserveAspectRatio="none"
-      />`,
-  );
+function renderBackground({ dataUri }: PlateBackground, size: MapSize): Html {
+  return html`<image
+    href="${dataUri}"
+    width="${size.width}"
+    height="${size.height}"
+    preserveAspectRatio="none"
+  />`;
 }
 
 /** Drops vertices closer than a third of a pixel, which keeps an overview of thousands of objects printable. */

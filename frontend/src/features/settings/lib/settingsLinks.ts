@@ -66,4 +66,10 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     icon: 'download-outline',
     href: '/imports/new',
   },
+  {
+    section: 'data',
+    key: 'wms',
+    icon: 'layers-outline',
+    href: '/settings/wms',
+  },
 ];

@@ -29,7 +29,7 @@ export function getDocumentTitle(
     case 'contract':
       return content.parties.buyer.name;
     case 'wmsLayer':
-      return content.layerName;
+      return content.title;
     default:
       return ('name' in content && content.name) || getKindLabel(content, t);
   }

@@ -1,0 +1,1 @@
+export { EditWmsLayerScreen as default } from '../../../../src/features/wms/screens/EditWmsLayerScreen';

@@ -1,0 +1,1 @@
+export { WmsLayersScreen as default } from '../../../../src/features/wms/screens/WmsLayersScreen';

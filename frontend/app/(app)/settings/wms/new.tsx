@@ -1,0 +1,1 @@
+export { AddWmsLayerScreen as default } from '../../../../src/features/wms/screens/AddWmsLayerScreen';

@@ -1,0 +1,4 @@
+export * from './useWmsProblem';
+export * from './useWmsScene';
+export * from './WmsLayerSwitches';
+export * from './WmsMapNotices';

@@ -1,0 +1,6 @@
+export * from './layerImage';
+export * from './layerStack';
+export * from './readCapabilities';
+export * from './wmsClient';
+export * from './wmsError';
+export * from './wmsUrls';
