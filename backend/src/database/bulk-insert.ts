@@ -1,10 +1,11 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { MySqlTable } from 'drizzle-orm/mysql-core';
+import type { Executor } from './database';
 
 /** Leaves room for escaping below MariaDB's default packet limit of 16 MB. */
 const MAX_BATCH_BYTES = 4 * 1024 * 1024;
 
-export function splitIntoBatches<Row extends { sizeBytes: number }>(
+function splitIntoBatches<Row extends { sizeBytes: number }>(
   rows: Row[],
 ): Row[][] {
   const batches: Row[][] = [];
@@ -22,12 +23,29 @@ export function splitIntoBatches<Row extends { sizeBytes: number }>(
   return batches;
 }
 
-/** The `set` of an upsert that replaces the whole row. MariaDB has no row aliases. */
-export function selectInsertedValues(table: MySqlTable): Record<string, SQL> {
-  return Object.fromEntries(
-    Object.entries(getTableColumns(table)).map(([key, column]) => [
-      key,
-      sql`values(${column})`,
-    ]),
+/**
+ * Inserts `rows`, replacing those whose key exists. The values reach mysql2 as
+ * one nested array, which is several times faster than Drizzle's insert builder
+ * but skips its value mapping: use it for text, number and boolean columns only.
+ */
+export async function upsertRows<Table extends MySqlTable>(
+  executor: Executor,
+  table: Table,
+  rows: (Table['$inferInsert'] & { sizeBytes: number })[],
+): Promise<void> {
+  const columnsByKey = getTableColumns(table);
+  const keys = Object.keys(columnsByKey);
+  const columns = Object.values(columnsByKey);
+  // MariaDB has no row aliases.
+  const assignments = columns.map(
+    (column) => sql`${column} = values(${column})`,
   );
+  for (const batch of splitIntoBatches(rows)) {
+    const values = batch.map((row: Record<string, unknown>) =>
+      keys.map((key) => row[key] ?? null),
+    );
+    await executor.execute(sql`
+      INSERT INTO ${table} ${columns} VALUES ${sql.param(values)}
+      ON DUPLICATE KEY UPDATE ${sql.join(assignments, sql`, `)}`);
+  }
 }

@@ -12,10 +12,7 @@ import {
   type MemberActor,
 } from '@standbook/domain';
 import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
-import {
-  selectInsertedValues,
-  splitIntoBatches,
-} from '../database/bulk-insert';
+import { upsertRows } from '../database/bulk-insert';
 import type { Executor, Transaction } from '../database/database';
 import { documents } from '../database/schema';
 
@@ -82,12 +79,7 @@ export async function upsertDocuments(
   const rows = newDocuments.map((document, index) =>
     toDocumentRow(document, firstSequence + index),
   );
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction
-      .insert(documents)
-      .values(batch)
-      .onDuplicateKeyUpdate({ set: selectInsertedValues(documents) });
-  }
+  await upsertRows(transaction, documents, rows);
 }
 
 async function selectDocuments<Document extends AnyDocument>(

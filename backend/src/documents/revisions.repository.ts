@@ -4,7 +4,7 @@ import type {
   RevisionEntry,
 } from '@standbook/domain';
 import { and, desc, eq, inArray } from 'drizzle-orm';
-import { splitIntoBatches } from '../database/bulk-insert';
+import { upsertRows } from '../database/bulk-insert';
 import type { Executor, Transaction } from '../database/database';
 import { revisions } from '../database/schema';
 import { parseBody, serialiseBody } from './documents.repository';
@@ -22,9 +22,7 @@ export async function insertRevisions(
     baseRev,
     ...serialiseBody(next),
   }));
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction.insert(revisions).values(batch);
-  }
+  await upsertRows(transaction, revisions, rows);
 }
 
 /** Lists the latest arrival first. */

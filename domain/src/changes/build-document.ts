@@ -10,8 +10,7 @@ import { DomainError } from '../errors';
 import {
   getBounds,
   getGeometryKind,
-  measureAreaM2,
-  measureGeometry,
+  measureGeometryInDetail,
   validateGeometry,
 } from '../geometry';
 import {
@@ -42,11 +41,7 @@ function deriveGeometryFields(
   if (errorCode) {
     throw new DomainError(errorCode, { documentId: id });
   }
-  return {
-    ...measureGeometry(geometry),
-    areaM2: Math.round(measureAreaM2(geometry)),
-    bounds: getBounds(geometry),
-  };
+  return { ...measureGeometryInDetail(geometry), bounds: getBounds(geometry) };
 }
 
 /** Adds `metadata` and the derived fields. Throws for an invalid geometry. */

@@ -80,7 +80,19 @@ export function measureAreaM2(geometry: Geometry): number {
   return isAreaGeometry(geometry) ? measureUnrounded(geometry).areaM2 : 0;
 }
 
-export function measureGeometry(geometry: Geometry): GeometryMeasurement {
+/** Like `measureGeometry`, with the area in whole square metres too. */
+export function measureGeometryInDetail(
+  geometry: Geometry,
+): GeometryMeasurement & { areaM2: number } {
   const { areaM2, lengthM } = measureUnrounded(geometry);
-  return { areaHa: roundToHectares(areaM2), perimeterM: Math.round(lengthM) };
+  return {
+    areaHa: roundToHectares(areaM2),
+    areaM2: Math.round(areaM2),
+    perimeterM: Math.round(lengthM),
+  };
+}
+
+export function measureGeometry(geometry: Geometry): GeometryMeasurement {
+  const { areaHa, perimeterM } = measureGeometryInDetail(geometry);
+  return { areaHa, perimeterM };
 }
