@@ -31,11 +31,11 @@ export async function selectDocuments<T extends AnyDocument = AnyDocument>(
   reader: DatabaseReader,
   condition: SQL | undefined,
 ): Promise<T[]> {
-  const rows = await reader
-    .select({ body: documents.body })
-    .from(documents)
-    .where(condition);
-  return rows.map((row) => parseDocument<T>(row));
+  // `values` skips Drizzle's row mapping, which without a JIT costs more than the query.
+  const rows = await reader.values<[string]>(
+    reader.select({ body: documents.body }).from(documents).where(condition),
+  );
+  return rows.map(([body]) => parseDocument<T>({ body }));
 }
 
 /** Includes deleted documents, and omits unknown ids. The order is undefined. */

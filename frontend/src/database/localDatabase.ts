@@ -41,11 +41,13 @@ export interface LocalDatabase {
 
 // The page size applies to new files only. Large pages hold whole outlines.
 // The 16 MB cache holds the indexes of 100,000 objects, which each pull page touches.
-const CONNECTION_PRAGMAS = `
+// Each multi-row insert has a statement journal, which `temp_store` keeps off the disk.
+export const CONNECTION_PRAGMAS = `
   PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16384;
+  PRAGMA temp_store = MEMORY;
 `;
 
 export function getDatabaseName(userId: string): string {

@@ -1,8 +1,12 @@
 import type { Bounds, ObjectType } from '@standbook/domain';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../localDatabase';
-import { matchObjectFilters, type ObjectScope } from '../objectScope';
+import {
+  matchObjectFilters,
+  matchObjectScope,
+  type ObjectScope,
+} from '../objectScope';
 import { documents } from '../schema';
 import { matchObjectsInBounds } from '../spatialGrid';
 import { MAP_BUDGET, type MapPoint } from './types';
@@ -22,7 +26,19 @@ interface Candidates {
   isComplete: boolean;
 }
 
-/** Walks the area index downwards, which ends early where areas are dense. */
+type CandidateRow = [
+  id: string,
+  rev: string,
+  type: ObjectType,
+  isPoint: number,
+  kind: string | null,
+  west: number,
+  south: number,
+];
+
+const IS_POINT = sql`${documents.minLongitude} = ${documents.maxLongitude} AND ${documents.minLatitude} = ${documents.maxLatitude}`;
+
+/** Walks the size index downwards, which ends early where areas are dense. */
 async function listLargestAreas(
   reader: DatabaseReader,
   scope: ObjectScope,
@@ -30,14 +46,60 @@ async function listLargestAreas(
 ): Promise<ShapeReference[]> {
   const rows = await reader.values<[string, string]>(sql`
     SELECT ${documents.id}, ${documents.rev}
-    FROM ${documents} INDEXED BY documents_by_area
-    WHERE ${documents.areaM2} > 0 AND ${documents.regionId} = ${scope.regionId}
+    FROM ${documents} INDEXED BY documents_by_size
+    WHERE ${matchObjectScope(scope)} AND ${documents.areaM2} > 0
       AND ${documents.minLongitude} <= ${east} AND ${documents.maxLongitude} >= ${west}
       AND ${documents.minLatitude} <= ${north} AND ${documents.maxLatitude} >= ${south}
-      AND ${matchObjectFilters(scope)}
     ORDER BY ${documents.areaM2} DESC
     LIMIT ${MAP_BUDGET.shapeCount}`);
   return rows.map(([id, rev]) => ({ id, rev }));
+}
+
+/** Omits the points: the scan saw only some, which would give wrong cluster counts. */
+async function listCrowdedCandidates(
+  reader: DatabaseReader,
+  scope: ObjectScope,
+  bounds: Bounds,
+  isScanned: SQL,
+): Promise<Candidates> {
+  const lines = await reader
+    .select({ id: documents.id, rev: documents.rev })
+    .from(documents)
+    .where(sql`${isScanned} AND ${documents.objectType} = 'forestTrack'`)
+    .limit(MAP_BUDGET.lineCount);
+  const areas = await listLargestAreas(reader, scope, bounds);
+  return { shapes: [...lines, ...areas], points: [], isComplete: false };
+}
+
+async function listAllCandidates(
+  reader: DatabaseReader,
+  isScanned: SQL,
+): Promise<Candidates> {
+  const rows = await reader.values<CandidateRow>(sql`
+    SELECT ${documents.id}, ${documents.rev}, ${documents.objectType}, ${IS_POINT},
+      iif(${IS_POINT}, ${documents.body} ->> '$.attrs.kind', NULL),
+      ${documents.minLongitude}, ${documents.minLatitude}
+    FROM ${documents} WHERE ${isScanned}
+    ORDER BY ${documents.areaM2} DESC`);
+  const points: MapPoint[] = [];
+  const lines: ShapeReference[] = [];
+  const areas: ShapeReference[] = [];
+  for (const [id, rev, type, isPoint, kind, west, south] of rows) {
+    if (isPoint) {
+      points.push({ id, type, kind, position: [west, south] });
+    } else {
+      (type === 'forestTrack' ? lines : areas).push({ id, rev });
+    }
+  }
+  const maxLineCount = Math.max(
+    MAP_BUDGET.lineCount,
+    MAP_BUDGET.shapeCount - areas.length,
+  );
+  return {
+    shapes: [...lines.slice(0, maxLineCount), ...areas],
+    points,
+    isComplete: lines.length <= maxLineCount,
+  };
 }
 
 /** Decides what to draw from the indexed columns, without loading geometry. */
@@ -46,54 +108,12 @@ export async function listCandidates(
   scope: ObjectScope,
   bounds: Bounds,
 ): Promise<Candidates> {
-  const isPoint = sql`${documents.minLongitude} = ${documents.maxLongitude} AND ${documents.minLatitude} = ${documents.maxLatitude}`;
-  const rows = await reader
-    .select({
-      id: documents.id,
-      rev: documents.rev,
-      type: sql<ObjectType>`${documents.objectType}`,
-      areaM2: sql<number>`${documents.areaM2}`,
-      isPoint: sql<number>`${isPoint}`,
-      kind: sql<
-        string | null
-      >`iif(${isPoint}, ${documents.body} ->> '$.attrs.kind', NULL)`,
-      west: sql<number>`${documents.minLongitude}`,
-      south: sql<number>`${documents.minLatitude}`,
-    })
-    .from(documents)
-    .where(
-      matchObjectsInBounds(scope.regionId, bounds, {
-        filter: matchObjectFilters(scope),
-        limit: MAX_SCAN_COUNT,
-      }),
-    );
-  const shapeRows = rows.filter((row) => !row.isPoint);
-  const allLines = shapeRows.filter(({ type }) => type === 'forestTrack');
-  const areas = shapeRows.filter(({ type }) => type !== 'forestTrack');
-  const lines = allLines.slice(
-    0,
-    Math.max(MAP_BUDGET.lineCount, MAP_BUDGET.shapeCount - areas.length),
-  );
-
-  if (rows.length === MAX_SCAN_COUNT) {
-    // The scan saw only some of the points, which would give wrong cluster counts.
-    const largestAreas = await listLargestAreas(reader, scope, bounds);
-    const shapes = [...lines.slice(0, MAP_BUDGET.lineCount), ...largestAreas];
-    return { shapes, points: [], isComplete: false };
-  }
-  return {
-    shapes: [
-      ...lines,
-      ...areas.sort((first, second) => second.areaM2 - first.areaM2),
-    ],
-    points: rows
-      .filter((row) => row.isPoint)
-      .map(({ id, type, kind, west, south }) => ({
-        id,
-        type,
-        kind,
-        position: [west, south],
-      })),
-    isComplete: lines.length === allLines.length,
-  };
+  const isScanned = matchObjectsInBounds(scope.regionId, bounds, {
+    filter: matchObjectFilters(scope),
+    limit: MAX_SCAN_COUNT,
+  });
+  const scanCount = await reader.$count(documents, isScanned);
+  return scanCount < MAX_SCAN_COUNT
+    ? listAllCandidates(reader, isScanned)
+    : listCrowdedCandidates(reader, scope, bounds, isScanned);
 }
