@@ -18,6 +18,7 @@ export const DEVICE_SCOPE = 'device';
 export class StateStorage {
   private connection: SqliteConnection | null = null;
   private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly latestValues = new Map<string, unknown>();
 
   constructor(private readonly sqlite: SqliteDriver) {}
 
@@ -33,13 +34,18 @@ export class StateStorage {
     );
   }
 
+  /** Skips a value that was replaced while it waited, so a burst of edits builds no backlog. */
   async writeValue(scope: string, key: string, value: unknown): Promise<void> {
-    await this.enqueueTask((connection) =>
-      connection.executeStatement(
-        'INSERT OR REPLACE INTO state VALUES (?, ?, ?)',
-        [scope, key, JSON.stringify(value)],
-      ),
-    );
+    const path = `${scope}/${key}`;
+    this.latestValues.set(path, value);
+    await this.enqueueTask(async (connection) => {
+      if (this.latestValues.get(path) === value) {
+        await connection.executeStatement(
+          'INSERT OR REPLACE INTO state VALUES (?, ?, ?)',
+          [scope, key, JSON.stringify(value)],
+        );
+      }
+    });
   }
 
   async deleteScope(scope: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { GeometryKind, ObjectType, Position } from '@standbook/domain';
 
 /** A ring without its closing position, a line, or a single point. */
@@ -84,7 +84,8 @@ export const drawingSlice = createSlice({
       const others = state.drafts.filter(
         (draft) => !isSameTarget(draft, payload),
       );
-      state.drafts = [payload, ...others];
+      // Immer walks every vertex of a new value unless it is frozen.
+      state.drafts = [freeze(payload), ...others];
     },
     drawingDraftCleared(state, { payload }: PayloadAction<DrawingTarget>) {
       state.drafts = state.drafts.filter(
