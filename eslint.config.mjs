@@ -40,7 +40,6 @@ export default defineConfig(
     '**/*.generated.ts',
     'frontend/{android,ios}/',
     'backend/storage/',
-    'benchmarks/',
   ]),
   eslint.configs.recommended,
   {

@@ -17,7 +17,7 @@ const FORBIDDEN_DEPENDENCIES = [
   { from: ['domain'], to: ['frontend', 'backend', 'dev', 'tests'] },
   { from: ['backend'], to: ['frontend', 'dev', 'tests'] },
   { from: ['frontend'], to: ['backend', 'dev', 'tests'] },
-  { from: ['dev'], to: ['tests'] },
+  { from: ['dev'], to: ['tests', 'benchmarks'] },
   {
     from: ['frontend/app', 'frontend/src'],
     to: getAppPaths('platform/native'),
