@@ -22,7 +22,13 @@ test('parcel page', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   ).scrollIntoViewIfNeeded();
   await capture(device, 'sum-error');
 
+  await getAmountField(device, 'track').fill('0');
+  await getButton(device, t('save')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(device, 'amount-error');
+
   await getButton(device, t('parcels:owner.add')).click();
+  await capture(device, 'owner');
   await page
     .getByRole('textbox', { name: t('parcels:owner.name') })
     .fill('Maria Huber');

@@ -31,6 +31,7 @@ interface OutlineProps {
   projection: Projection;
   color: string;
   fill?: string;
+  fillOpacity?: number;
   isDashed?: boolean;
 }
 
@@ -39,6 +40,7 @@ function CasedOutline({
   projection,
   color,
   fill,
+  fillOpacity = 0.75,
   isDashed,
 }: OutlineProps): ReactElement {
   const { casing } = useTheme().map;
@@ -62,7 +64,7 @@ function CasedOutline({
       <Path
         d={path}
         fill={fill && isAreaGeometry(geometry) ? fill : 'none'}
-        fillOpacity={0.75}
+        fillOpacity={fillOpacity}
         fillRule="evenodd"
         stroke={casing}
         strokeWidth={5}
@@ -121,6 +123,16 @@ export function MiniMapDrawing({
     standColoring: 'type',
     currentYear: dayjs().year(),
   };
+  const selectionStyle = {
+    color: theme.map.selectionOutline,
+    fill: theme.map.selection,
+  };
+  // Translucent, so that the stands within a parcel stay visible.
+  const parcelStyle = {
+    color: theme.objectColors.parcel,
+    fill: theme.objectColors.parcel,
+    fillOpacity: 0.22,
+  };
   const shapes = neighbors
     .filter((neighbor) => neighbor.geometry.type !== 'Point')
     .map((neighbor) => ({ neighbor, ...getShapeStyle(neighbor, context) }))
@@ -145,14 +157,13 @@ export function MiniMapDrawing({
           ),
         )}
         {objects.map(
-          ({ id, geometry }) =>
+          ({ id, type, geometry }) =>
             geometry.type !== 'Point' && (
               <CasedOutline
                 key={id}
                 geometry={geometry}
                 projection={projection}
-                color={theme.map.selectionOutline}
-                fill={theme.map.selection}
+                {...(type === 'parcel' ? parcelStyle : selectionStyle)}
               />
             ),
         )}

@@ -8,6 +8,7 @@ import { Card } from '../Card';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { Text } from '../Text';
 import { OwnerSheet } from './OwnerSheet';
 import { createStyles } from './ParcelPage.styles';
 
@@ -46,7 +47,11 @@ export function OwnersCard({ parcel, owners }: OwnersCardProps): ReactElement {
 
   return (
     <>
-      <Card variant="list" label={t('owner.title')} accessory={addButton}>
+      <Card
+        variant={owners.length > 0 ? 'list' : 'default'}
+        label={t('owner.title')}
+        accessory={addButton}
+      >
         {sortedOwners.map((owner) => (
           <ListRow
             key={owner.id}
@@ -57,7 +62,7 @@ export function OwnersCard({ parcel, owners }: OwnersCardProps): ReactElement {
           />
         ))}
         {owners.length === 0 && (
-          <ListRow title={t('owner.empty')} titleColor="textMuted" />
+          <Text color="textMuted">{t('owner.empty')}</Text>
         )}
       </Card>
       {sheet && (

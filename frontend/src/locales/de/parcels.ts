@@ -14,7 +14,7 @@ export const parcels = {
   },
   owner: {
     title: 'Eigentümer',
-    empty: 'Noch kein Eigentümer erfasst',
+    empty: 'Erfassen Sie, wem es gehört.',
     add: 'Eigentümer hinzufügen',
     edit: 'Eigentümer bearbeiten',
     name: 'Name',
@@ -23,8 +23,7 @@ export const parcels = {
   },
   landUse: {
     title: 'Nutzung',
-    empty:
-      'Noch keine Nutzungen. Erfassen Sie, wie das Flurstück genutzt wird.',
+    empty: 'Erfassen Sie, wie das Flurstück genutzt wird.',
     unit: 'Einheit',
     add: 'Nutzung',
     addTitle: 'Nutzung hinzufügen',
@@ -40,6 +39,7 @@ export const parcels = {
   search: {
     title: 'Flurstückssuche',
     districtPlaceholder: 'Name oder Nummer',
+    numberPlaceholder: 'z. B. 12/4',
     optional: 'Optional',
     suggestions: 'Vorgeschlagene Gemarkungen',
     districtRequired: 'Geben Sie die Gemarkung ein.',

@@ -13,7 +13,7 @@ export const parcels = {
   },
   owner: {
     title: 'Owners',
-    empty: 'No owner recorded yet',
+    empty: 'Add who owns this parcel.',
     add: 'Add owner',
     edit: 'Edit owner',
     name: 'Name',
@@ -22,7 +22,7 @@ export const parcels = {
   },
   landUse: {
     title: 'Land use',
-    empty: 'No land uses yet. Add what this parcel is used for.',
+    empty: 'Add what this parcel is used for.',
     unit: 'Unit',
     add: 'Add land use',
     addTitle: 'Add land use',
@@ -38,16 +38,17 @@ export const parcels = {
   search: {
     title: 'Parcel search',
     districtPlaceholder: 'Name or code',
+    numberPlaceholder: 'e.g. 12/4',
     optional: 'Optional',
     suggestions: 'Suggested districts',
     districtRequired: 'Enter the district.',
     numberRequired: 'Enter the number.',
     hintTitle: 'Find exactly one parcel',
     hintMessage:
-      'Enter district and number, or paste a 20-character parcel key into either field.',
+      'Enter district and number, or paste a complete cadastral key.',
     notFoundTitle: 'No parcel found',
     notFoundMessage:
-      'District and number must match in full: 12 does not find 12/4.',
+      'District and number must match in full: 12\u00a0does not find 12/4.',
     emptyTitle: 'No parcels yet',
     emptyMessage: 'Draw a parcel on the map, or import your cadastral data.',
     openMap: 'Open the map',

@@ -66,7 +66,7 @@ export function SearchFields({
           {...inputProps}
           name="number"
           label={t('field.number')}
-          placeholder="12/4"
+          placeholder={t('search.numberPlaceholder')}
           autoCapitalize="none"
           keyboardType="numbers-and-punctuation"
         />

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, ListRow, Notice } from '../../../components';
 import type { IdentifiedParcel } from '../../../database';
+import { useTheme } from '../../../theme';
 import { ParcelResultCard } from './ParcelResultCard';
 
 interface SearchResultProps {
@@ -17,6 +18,7 @@ export function SearchResult({
   onRefine,
 }: SearchResultProps): ReactElement {
   const { t } = useTranslation('parcels');
+  const { objectIconColors } = useTheme();
   const result = useMemo(() => searchParcels(parcels, query), [parcels, query]);
 
   switch (result.kind) {
@@ -49,6 +51,7 @@ export function SearchResult({
             <ListRow
               key={value}
               icon="mci:vector-polygon"
+              iconTint={objectIconColors.parcel}
               title={t(`search.${result.field}.${value ? 'option' : 'none'}`, {
                 value,
               })}
