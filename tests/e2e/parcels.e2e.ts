@@ -1,4 +1,5 @@
 import type { CompanyClient } from '@standbook/dev/company/company-client';
+import { randomUUID } from 'node:crypto';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
@@ -70,6 +71,35 @@ test('changing the unit converts and saves every land use', async ({
 
   await expect.poll(() => listAmounts(company)).toEqual(['0.25 ha', '0.5 ha']);
   await expect(getButton(device, 'Save')).toBeDisabled();
+});
+
+test('an owner is offered the share that is still free', async ({
+  company,
+  openDevice,
+}) => {
+  const parcel = await addUsedParcel(company);
+  await company.push([
+    {
+      entity: 'owner',
+      id: randomUUID(),
+      regionId: parcel.regionId,
+      parcelId: parcel.id,
+      name: 'Maria Huber',
+      share: 62.5,
+    },
+  ]);
+  const device = await openDevice(company.administrator, {
+    path: `/objects/${parcel.id}`,
+  });
+  const sheet = device.page.getByRole('dialog');
+
+  await getButton(device, 'Add owner').click();
+  await sheet.getByRole('textbox', { name: 'Name' }).fill('Josef Huber');
+  await sheet.getByRole('button', { name: 'Save' }).click();
+
+  await expect(
+    device.page.getByRole('button', { name: /Josef Huber/ }),
+  ).toContainText('37.5 %');
 });
 
 test('the second of two offline edits that together pass 100 % is kept under "Needs attention"', async ({

@@ -2,7 +2,7 @@ import type { DocumentDraft } from '@standbook/domain';
 import {
   buildChangeSet,
   buildLandUse,
-  buildSquare,
+  buildUsageDraft,
 } from '@standbook/domain/src/testing';
 import { eq } from 'drizzle-orm';
 import ExcelJS, { type Workbook } from 'exceljs';
@@ -161,7 +161,7 @@ describe('an attached report', () => {
 
   it('lists the land uses of existing parcels in hectares', async () => {
     const parcels = [false, true].map((deleted) =>
-      company.buildObject({ type: 'parcel', deleted, geometry: buildSquare() }),
+      company.buildObject({ type: 'parcel', deleted }),
     );
     await saveAll(company, [
       ...parcels,
@@ -171,6 +171,42 @@ describe('an attached report', () => {
     expect(
       readColumn(await receiveWorkbook(), 'Land uses', 'Area (ha)'),
     ).toMatchObject([0.5, { result: 0.5 }]);
+  });
+
+  it('lists a usage contract with its rent in euros', async () => {
+    const parcel = company.buildObject({ type: 'parcel' });
+    const landUse = buildLandUse(parcel);
+    const contract = buildUsageDraft({
+      regionId: company.regionId,
+      ownerObjectId: parcel.id,
+      landUseId: landUse.id,
+      rent: 45_050,
+    });
+    await saveAll(company, [parcel, landUse, contract]);
+
+    expect(
+      readColumn(await receiveWorkbook(), 'Contracts', 'Net rent (€)'),
+    ).toEqual([450.5]);
+  });
+
+  it('values a price at its estimated volume', async () => {
+    const fellingSite = company.buildObject({ type: 'fellingSite' });
+    await saveAll(company, [
+      fellingSite,
+      {
+        entity: 'priceListItem',
+        id: randomUUID(),
+        regionId: company.regionId,
+        fellingSiteId: fellingSite.id,
+        assortment: 'Beech sawlog B',
+        pricePerM3: 11_200,
+        estimatedVolumeM3: 180,
+      },
+    ]);
+
+    expect(
+      readColumn(await receiveWorkbook(), 'Prices', 'Estimated net value (€)'),
+    ).toMatchObject([20_160, { result: 20_160 }]);
   });
 
   it('covers only the requested region', async () => {

@@ -5,7 +5,6 @@ import {
   type ActualCost,
   type Contract,
   type PriceListItem,
-  type UsageContract,
 } from '@standbook/domain';
 import type { ReportContext } from '../report-context';
 import type { StoredRow } from '../reports.repository';
@@ -16,6 +15,8 @@ import {
   defineTableSheet,
   type TableSheet,
 } from './table-sheet';
+
+type UsageContract = Extract<Contract, { kind: 'usage' }>;
 
 function getUsageContract({
   document,

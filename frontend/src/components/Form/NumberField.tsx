@@ -13,6 +13,8 @@ interface NumberFieldProps<
   placeholder?: string;
   /** Marks the field for an error that concerns several fields and is shown elsewhere. */
   isInvalid?: boolean;
+  /** For a narrow field, whose caller shows the error message at full width. */
+  isErrorHidden?: boolean;
   /** With `money`, the user types euros and the form holds integer cents. */
   kind?: 'decimal' | 'integer' | 'money';
 }
@@ -32,6 +34,7 @@ export function NumberField<Values extends FieldValues, Output>({
   unit = kind === 'money' ? '€' : undefined,
   placeholder,
   isInvalid = false,
+  isErrorHidden = false,
   isDisabled = false,
   ...layoutProps
 }: NumberFieldProps<Values, Output>): ReactElement {
@@ -53,7 +56,10 @@ export function NumberField<Values extends FieldValues, Output>({
     : formatDecimalInput(displayedValue, language);
 
   return (
-    <Field {...layoutProps} error={fieldState.error?.message}>
+    <Field
+      {...layoutProps}
+      error={isErrorHidden ? undefined : fieldState.error?.message}
+    >
       <Input
         ref={ref}
         accessibilityLabel={layoutProps.label}

@@ -1,11 +1,12 @@
 import type { LandUseUnit } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme';
 import { OverflowMenu, type SheetAction } from '../ActionSheet';
 import { LandUseContractLink } from '../Contracts';
-import { NumberField } from '../Form';
+import { FieldError, NumberField } from '../Form';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -42,6 +43,8 @@ export function LandUseItem({
   const { fontScale } = useWindowDimensions();
   const checkPermission = usePermissionGuard();
   const [isChoosingType, setIsChoosingType] = useState(false);
+  const { errors } = useFormState({ control: form.control });
+  const amountError = errors.rows?.[index]?.amount?.message;
   const storedRow = form.storedRows.find(({ id }) => id === row.id);
   const typeName = t(`terms:landUseType.${row.useType}`);
 
@@ -82,12 +85,15 @@ export function LandUseItem({
         )}
       </View>
       <View style={styles.landUseControls}>
-        <View style={{ width: AMOUNT_FIELD_WIDTH * fontScale }}>
+        <View
+          style={[styles.amount, { width: AMOUNT_FIELD_WIDTH * fontScale }]}
+        >
           <NumberField
             control={form.control}
             name={`rows.${index}.amount`}
             label={t('landUse.amountOf', { typeName })}
             isLabelHidden
+            isErrorHidden
             unit={UNIT_SYMBOLS[row.unit]}
             isInvalid={form.violation !== null && form.isRowEdited(row)}
             isDisabled={isLocked || (isReadOnly && storedRow !== undefined)}
@@ -112,6 +118,11 @@ export function LandUseItem({
           />
         )}
       </View>
+      {amountError ? (
+        <View style={styles.amountError}>
+          <FieldError message={amountError} />
+        </View>
+      ) : null}
       <LandUseTypeSheet
         isOpen={isChoosingType}
         title={t('landUse.changeType')}

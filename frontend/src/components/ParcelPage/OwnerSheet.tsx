@@ -109,7 +109,6 @@ export function OwnerSheet({
         name="name"
         label={t('owner.name')}
         autoCapitalize="words"
-        autoFocus={!owner}
       />
       <NumberField
         control={control}

@@ -5,10 +5,11 @@ export const createStyles = defineStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: theme.spacing.sm,
+    rowGap: theme.spacing.xs,
   },
-  landUseTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 132 },
+  // The texts take all spare width; the controls grow only once they have wrapped.
+  landUseTexts: { flexGrow: 1000, flexShrink: 1, flexBasis: 132 },
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -16,7 +17,10 @@ export const createStyles = defineStyles((theme) => ({
   },
   legend: { width: 10, height: 10, borderRadius: theme.radii.pill },
   title: { flexShrink: 1 },
+  amount: { flexGrow: 1 },
+  amountError: { width: '100%' },
   landUseControls: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -theme.spacing.md,

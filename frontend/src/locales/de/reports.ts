@@ -16,9 +16,9 @@ export const reports = {
     requestedMessage: 'Er erreicht {{email}} meist in wenigen Minuten.',
     offlineMessage: 'Der Excel-Bericht entsteht auf dem Server.',
     pendingChanges_one:
-      '{{count}} Änderung ist noch nicht synchronisiert und würde im Bericht fehlen.',
+      '{{count}} Änderung ist noch nicht abgeglichen und würde im Bericht fehlen.',
     pendingChanges_other:
-      '{{count}} Änderungen sind noch nicht synchronisiert und würden im Bericht fehlen.',
+      '{{count}} Änderungen sind noch nicht abgeglichen und würden im Bericht fehlen.',
   },
   pdf: {
     label: 'Auf diesem Gerät, auch offline',
