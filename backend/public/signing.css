@@ -383,9 +383,10 @@ input[type='text'] {
   pointer-events: none;
 }
 
-input[aria-invalid='true'],
+input[type][aria-invalid='true'],
 .pad:has([aria-invalid='true']) {
   border-color: var(--danger);
+  outline-color: var(--danger);
   box-shadow: 0 0 0 1px var(--danger);
 }
 

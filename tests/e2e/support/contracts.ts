@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { DraftOf, GeoObject } from '@standbook/domain';
 import { buildSquare } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
@@ -100,8 +100,8 @@ export async function saveDraft(device: Device): Promise<void> {
 }
 
 /** Draws a row of loops. */
-export async function drawSignature({ page }: Device): Promise<void> {
-  const pad = page.getByTestId('signature-pad');
+export async function drawOnPad(pad: Locator): Promise<void> {
+  const page = pad.page();
   await pad.hover();
   const box = await pad.boundingBox();
   if (!box) throw new Error('The signature pad has no bounding box.');
@@ -115,6 +115,10 @@ export async function drawSignature({ page }: Device): Promise<void> {
     if (index === 0) await page.mouse.down();
   }
   await page.mouse.up();
+}
+
+export function drawSignature({ page }: Device): Promise<void> {
+  return drawOnPad(page.getByTestId('signature-pad'));
 }
 
 /** Fills in the signer's step, without submitting it. */

@@ -11,7 +11,7 @@ const COLOR_SCHEMES = ['dark', 'light'] as const;
 
 interface TestFixtures {
   /** Writes `screenshots/<feature>/<name>.<project>.<scheme>.png` and runs axe-core. */
-  capture: (device: Device, name: string) => Promise<void>;
+  capture: (device: Pick<Device, 'page'>, name: string) => Promise<void>;
 }
 
 interface WorkerFixtures {

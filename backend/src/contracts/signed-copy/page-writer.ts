@@ -25,6 +25,7 @@ const TEXT_STYLES = {
   heading: { font: 'bold', size: 11, color: COLORS.text },
   value: { font: 'bold', size: 10, color: COLORS.text },
   body: { font: 'regular', size: 10, color: COLORS.text },
+  code: { font: 'monospace', size: 10, color: COLORS.text },
   muted: { font: 'regular', size: 10, color: COLORS.muted },
 } as const;
 
@@ -37,7 +38,7 @@ export class PageWriter {
 
   constructor(
     private readonly page: PDFPage,
-    private readonly fonts: { regular: PDFFont; bold: PDFFont },
+    private readonly fonts: Record<'regular' | 'bold' | 'monospace', PDFFont>,
   ) {
     this.y = page.getHeight() - PAGE_MARGIN;
     this.width = page.getWidth() - 2 * PAGE_MARGIN;

@@ -8,7 +8,7 @@ const ENGLISH_TEXTS = {
   signerData: 'Signer data, as hashed',
   checkHeading: 'How to check this copy',
   checkBody:
-    'Three files are attached to this PDF: the contract as it was signed, the signer data above, and the signature. The hash covers the contract followed by the signer data, whose last value is the hash of the signature. These commands extract the files and print both hashes:',
+    'Three files are attached to this PDF: the contract as it was signed, the signer data above, and the signature. The hash covers the contract followed by the signer data, whose last value is the hash of the signature. Save this PDF as signed-copy.pdf; these commands then extract the files and print both hashes:',
   checkNote:
     'The attached contract.pdf is the signed document; the pages before this one are a copy of it. Compare the hash with the one in your confirmation e-mail.',
 };
@@ -23,7 +23,7 @@ export const RECORD_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     signerData: 'Unterschriftsdaten, wie in die Prüfsumme eingegangen',
     checkHeading: 'So prüfen Sie diese Ausfertigung',
     checkBody:
-      'Diesem PDF sind drei Dateien angehängt: der Vertrag, wie er unterschrieben wurde, die obigen Unterschriftsdaten und die Unterschrift. Die Prüfsumme umfasst den Vertrag, gefolgt von den Unterschriftsdaten, deren letzter Wert die Prüfsumme der Unterschrift ist. Diese Befehle lösen die Dateien heraus und geben beide Prüfsummen aus:',
+      'Diesem PDF sind drei Dateien angehängt: der Vertrag, wie er unterschrieben wurde, die obigen Unterschriftsdaten und die Unterschrift. Die Prüfsumme umfasst den Vertrag, gefolgt von den Unterschriftsdaten, deren letzter Wert die Prüfsumme der Unterschrift ist. Speichern Sie dieses PDF als signed-copy.pdf; diese Befehle lösen dann die Dateien heraus und geben beide Prüfsummen aus:',
     checkNote:
       'Das angehängte contract.pdf ist das unterschriebene Dokument; die vorigen Seiten geben es wieder. Vergleichen Sie die Prüfsumme mit der in Ihrer Bestätigungs-E-Mail.',
   },

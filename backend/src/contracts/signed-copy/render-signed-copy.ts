@@ -2,6 +2,7 @@ import fontkit from '@cantoo/fontkit';
 import {
   PageSizes,
   PDFDocument,
+  StandardFonts,
   type PDFFont,
   type PDFImage,
 } from '@cantoo/pdf-lib';
@@ -103,6 +104,7 @@ async function appendRecordPage(
   const writer = new PageWriter(pdf.addPage(PageSizes.A4), {
     regular: await embedFont(pdf, FONT_PATHS.regular),
     bold: await embedFont(pdf, FONT_PATHS.bold),
+    monospace: await pdf.embedFont(StandardFonts.CourierBold),
   });
   writer.writeText(texts.title, 'title');
   writer.writeText(getContractName(contract), 'muted');
@@ -113,7 +115,7 @@ async function appendRecordPage(
   }
   writer.addSpace(10);
   writer.writeText(texts.hash, 'heading');
-  writer.writeBox([signature.hash], 'value');
+  writer.writeBox([signature.hash], 'code');
   writer.writeText(texts.signerData, 'heading');
   writer.writeBox([signerData], 'body');
   writer.writeText(texts.checkHeading, 'heading');
@@ -124,7 +126,7 @@ async function appendRecordPage(
       'cat contract.pdf signer-data.txt | sha256sum',
       `sha256sum ${imageFileName}`,
     ],
-    'body',
+    'code',
   );
   writer.writeText(texts.checkNote, 'muted');
 }

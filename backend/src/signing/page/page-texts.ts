@@ -35,8 +35,7 @@ const ENGLISH_TEXTS = {
   },
   signed: {
     title: 'The contract is signed',
-    message: (email: string) =>
-      `Thank you. The signed copy is sent to ${email}.`,
+    message: (email: string) => `Thank you. The signed copy goes to ${email}.`,
     hash: 'Hash (SHA-256)',
     download: 'Download the signed copy',
   },

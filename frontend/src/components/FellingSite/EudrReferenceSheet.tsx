@@ -53,7 +53,6 @@ export function EudrReferenceSheet({
         name="eudrReference"
         label={t('eudr.reference')}
         hint={t('eudr.referenceHint')}
-        autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

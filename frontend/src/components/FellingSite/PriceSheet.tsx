@@ -45,7 +45,6 @@ export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
         name="assortment"
         label={t('prices.assortment')}
         placeholder={t('prices.assortmentExample')}
-        autoFocus={!row}
       />
       <Row>
         <NumberField

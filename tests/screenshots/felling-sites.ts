@@ -1,0 +1,69 @@
+import { getButton } from '../e2e/support/controls';
+import { expect, test, type Device } from './support/fixtures';
+
+async function scrollToCard({ page }: Device, testId: string): Promise<void> {
+  await page.getByTestId(testId).evaluate((card) => card.scrollIntoView());
+}
+
+test(
+  'felling site',
+  { tag: '@main' },
+  async ({ demo, openDevice, capture }) => {
+    const site = await demo.company.getObject('Spruce thinning');
+    const device = await openDevice(demo.accounts.forester, {
+      path: `/objects/${site.id}`,
+    });
+    const { page, t } = device;
+    await expect(page.getByTestId('price-list')).toBeVisible();
+    await capture(device, 'page');
+    await scrollToCard(device, 'actual-costs');
+    await capture(device, 'costs');
+
+    await page.getByRole('button', { name: /^Forwarder/ }).click();
+    await expect(getButton(device, t('save'))).toBeVisible();
+    await capture(device, 'cost-form');
+    await getButton(device, t('close')).click();
+    await getButton(device, t('fellingSites:prices.copy')).click();
+    await expect(
+      page.getByText(t('fellingSites:prices.copyHint')),
+    ).toBeVisible();
+    await capture(device, 'copy-prices');
+  },
+);
+
+test('empty felling site', async ({ company, openDevice, capture }) => {
+  const [site] = await company.addObjects([
+    { type: 'fellingSite', name: 'Spring felling' },
+  ]);
+  const device = await openDevice(company.administrator, {
+    path: `/objects/${site.id}`,
+  });
+  const { page, t } = device;
+  await scrollToCard(device, 'price-list');
+  await capture(device, 'empty');
+
+  await page.getByText(t('fellingSites:eudr.noReference')).click();
+  await expect(getButton(device, t('save'))).toBeVisible();
+  await capture(device, 'reference-form');
+  await getButton(device, t('close')).click();
+  await getButton(device, t('fellingSites:prices.add')).click();
+  await expect(
+    page.getByLabel(t('fellingSites:prices.assortment')),
+  ).toBeVisible();
+  await getButton(device, t('save')).click();
+  await capture(device, 'price-form-errors');
+});
+
+test('new felling site', async ({ demo, openDevice, capture }) => {
+  const calamity = await demo.company.getObject('West slope windthrow');
+  const hide = await demo.company.getObject('Meadow hide');
+  const device = await openDevice(demo.accounts.forester, { path: '/table' });
+  const { page, t } = device;
+  await getButton(device, t('table:selection.start')).click();
+  await getButton(device, t('table:selection.selectAll')).click();
+  await capture(device, 'table-selection');
+
+  await device.openPath(`/felling-sites/new?ids=${calamity.id},${hide.id}`);
+  await expect(page.getByText(t('fellingSites:taxNotice.title'))).toBeVisible();
+  await capture(device, 'new');
+});
