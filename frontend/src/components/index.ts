@@ -38,6 +38,7 @@ export * from './PlantingPlan';
 export * from './ProgressBar';
 export * from './RadioCard';
 export * from './RegionMap';
+export * from './RequestProButton';
 export * from './RestrictedNotice';
 export * from './Row';
 export * from './ScaleBar';

@@ -49,7 +49,5 @@ export const licence = {
     title: 'Standbook Pro',
     message:
       'Mit Pro schließen Sie Stockkaufverträge, unterschrieben auf dem Gerät oder per E-Mail.',
-    request: 'Pro anfragen',
-    requested: 'Ihre Anfrage ist gesendet. Wir antworten per E-Mail.',
   },
 };

@@ -23,7 +23,7 @@ export const settings = {
     },
     licence: {
       title: 'Lizenz',
-      hint: 'Aktive Fläche und Änderung seit Rechnung',
+      hint: 'Aktive Fläche, Rechnung, Verlängerung',
     },
     members: {
       title: 'Mitglieder',
@@ -59,7 +59,7 @@ export const settings = {
       label: 'Bankverbindung',
       hint: 'Kontoinhaber, IBAN und BIC.',
     },
-    taxNumber: { label: 'Steuernummer' },
+    taxNumber: { label: 'Steuernummer', hint: 'Oder Ihre USt-IdNr.' },
     vatRatePercent: {
       label: 'Umsatzsteuersatz',
       hint: 'Leer lassen, um nur Nettobeträge auszuweisen.',

@@ -10,7 +10,7 @@ export const licence = {
   nextRenewal: 'Next renewal',
   showMore: 'Show {{total}} more',
   explanation:
-    'Stands count, and other areas that are marked as active forest. Archived and deleted ones do not.',
+    'The licence counts all stands, and other areas marked as active forest, unless they are archived or deleted.',
   missing: {
     loading: 'Getting the remaining figures…',
     offline: 'The remaining figures appear once this device has been online.',
@@ -48,7 +48,5 @@ export const licence = {
   pro: {
     title: 'Standbook Pro',
     message: 'Pro adds stumpage contracts, signed on the device or by e-mail.',
-    request: 'Request Pro',
-    requested: 'Your request is sent. We will answer by e-mail.',
   },
 };

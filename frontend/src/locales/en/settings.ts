@@ -20,7 +20,7 @@ export const settings = {
     terms: { title: 'Terms', hint: 'Your conditions for contracts' },
     licence: {
       title: 'Licence',
-      hint: 'Active area and change since the invoice',
+      hint: 'Active area, invoice and renewal',
     },
     members: { title: 'Members', hint: 'Invite people and give them a role' },
     roles: { title: 'Roles', hint: 'Who may see and change what' },
@@ -53,7 +53,7 @@ export const settings = {
       label: 'Bank details',
       hint: 'Account holder, IBAN and BIC.',
     },
-    taxNumber: { label: 'Tax number' },
+    taxNumber: { label: 'Tax number', hint: 'Or your VAT ID.' },
     vatRatePercent: {
       label: 'VAT rate',
       hint: 'Leave it empty to show net amounts only.',

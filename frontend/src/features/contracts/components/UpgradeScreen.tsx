@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, ListRow, Screen, Text } from '../../../components';
+import {
+  Badge,
+  Card,
+  ListRow,
+  Screen,
+  Text,
+  RequestProButton,
+} from '../../../components';
 import { useWorkspace } from '../../../store';
-import { RequestProButton } from './RequestProButton';
 
 const BENEFITS = [
   { key: 'prefill', icon: 'document-text-outline' },

@@ -4,13 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, Text } from '../../../components';
 import { usePermissions, useWorkspace } from '../../../store';
 import { useCompanyForm, type CompanyControl } from '../hooks/useCompanyForm';
+import type { CompanyFormValues } from '../lib/companyForm';
+
+type FieldName = keyof CompanyFormValues;
+
+interface FieldProps {
+  control: CompanyControl;
+  name: FieldName;
+  label: string;
+  hint?: string;
+  isDisabled: boolean;
+}
 
 interface CompanyFormProps {
   page: 'address' | 'payment' | 'terms';
-  renderFields: (fieldProps: {
-    control: CompanyControl;
-    isDisabled: boolean;
-  }) => ReactNode;
+  renderFields: (getFieldProps: (name: FieldName) => FieldProps) => ReactNode;
 }
 
 function LoadedCompanyForm({
@@ -21,6 +29,16 @@ function LoadedCompanyForm({
   const { t } = useTranslation(['settings', 'common']);
   const { isAdministrator } = usePermissions();
   const { control, isSaving, submit } = useCompanyForm(company);
+
+  function getFieldProps(name: FieldName): FieldProps {
+    return {
+      control,
+      name,
+      label: t(`fields.${name}.label`),
+      hint: isAdministrator ? t(`fields.${name}.hint`) : undefined,
+      isDisabled: !isAdministrator,
+    };
+  }
 
   return (
     <Screen
@@ -41,7 +59,7 @@ function LoadedCompanyForm({
         <Notice tone="neutral" icon="lock-closed" message={t('readOnly')} />
       )}
       <Text color="textMuted">{t(`introductions.${page}`)}</Text>
-      {renderFields({ control, isDisabled: !isAdministrator })}
+      {renderFields(getFieldProps)}
     </Screen>
   );
 }

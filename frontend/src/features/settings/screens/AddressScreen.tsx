@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components';
 import { CompanyForm } from '../components/CompanyForm';
 
 export function AddressScreen(): ReactElement {
-  const { t } = useTranslation('settings');
-
   return (
     <CompanyForm
       page="address"
-      renderFields={(fieldProps) => (
+      renderFields={(getFieldProps) => (
         <TextField
-          {...fieldProps}
-          name="address"
-          label={t('fields.address.label')}
-          hint={t('fields.address.hint')}
+          {...getFieldProps('address')}
           autoCapitalize="words"
           autoComplete="street-address"
           multiline

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useRunAction } from '../../../components';
-import { useApiClient } from '../../../store';
+import { useApiClient } from '../../store';
+import { Button } from '../Button';
+import { useRunAction } from '../hooks/useRunAction';
 
 export function RequestProButton({
   companyId,
+  variant,
 }: {
   companyId: string;
+  variant?: 'outline';
 }): ReactElement {
   const { t } = useTranslation('contracts');
   const api = useApiClient();
@@ -24,6 +27,7 @@ export function RequestProButton({
 
   return (
     <Button
+      variant={variant}
       icon={status === 'sent' ? 'checkmark' : 'mail-outline'}
       label={t(status === 'sent' ? 'upgrade.requested' : 'upgrade.request')}
       isLoading={status === 'sending'}

@@ -1,0 +1,1 @@
+export { RequestProButton } from './RequestProButton';
