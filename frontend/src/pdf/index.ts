@@ -1,4 +1,4 @@
-export { html, type Html, type HtmlValue } from '@standbook/domain';
+export { html, type Html } from '@standbook/domain';
 export * from './layout';
 export type * from './pdfContext';
 export { renderMapPlate } from './plate/mapPlate';

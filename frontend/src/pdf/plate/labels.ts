@@ -87,7 +87,7 @@ export function renderLabels(
       text-anchor="middle"
       fill="${lightMapColors.label}"
       stroke="${lightMapColors.labelHalo}"
-      stroke-width="2.5"
+      stroke-width="${isTarget ? 4 : 2.5}"
       paint-order="stroke"
       >${text}</text
     >`;

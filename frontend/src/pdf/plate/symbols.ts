@@ -101,10 +101,10 @@ export function renderTarget(target: GeoObject, projection: Projection): Html {
 }
 
 export function renderFrame(path: string): Html {
-  return html`<path
-    d="${path}"
-    fill="none"
-    stroke="${colors.info}"
-    stroke-width="2.5"
-  />`;
+  return html`<g fill="none"
+    ><path d="${path}" stroke="${mapColors.casing}" stroke-width="7" /><path
+      d="${path}"
+      stroke="${colors.info}"
+      stroke-width="3"
+  /></g>`;
 }
