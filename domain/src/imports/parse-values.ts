@@ -18,7 +18,7 @@ export interface Cell extends ColumnMapping {
 
 const PLAIN_NUMBER = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED_NUMBER =
-  /^([+-]?\d{1,3}([.,' \u00a0\u202f’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+  /^([+-]?\d{1,3}([.,' ’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 
 const TRUE_CODES = ['true', '1', 'yes', 'y', 'ja', 'j', 'wahr', 'x', 'tak'];
@@ -32,7 +32,7 @@ export function parseDecimal(
   text: string,
   decimalSeparator?: DecimalSeparator,
 ): number | null {
-  const number = text.trim().replace('−', '-');
+  const number = text.normalize('NFKC').trim().replace('−', '-');
   const ambiguousSeparator = AMBIGUOUS_NUMBER.exec(number)?.[1];
   if (ambiguousSeparator && decimalSeparator) {
     if (ambiguousSeparator !== decimalSeparator) return null;

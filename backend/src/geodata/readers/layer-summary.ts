@@ -26,7 +26,9 @@ interface ColumnStatistics {
 
 function toText(value: unknown): string {
   if (value === null || value === undefined) return '';
-  return typeof value === 'string' ? value.trim() : JSON.stringify(value);
+  if (typeof value !== 'string') return JSON.stringify(value);
+  // Fixed-width exports pad their texts with NUL.
+  return value.replaceAll('\0', '').trim();
 }
 
 /** Collects what the user needs to map a layer, in memory that does not grow with it. */

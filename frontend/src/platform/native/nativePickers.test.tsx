@@ -91,6 +91,24 @@ describe('nativeImagePicker', () => {
 });
 
 describe('nativeDocumentPicker', () => {
+  it('lets the user pick the files of a Shapefile together', async () => {
+    const assets = ['a.shp', 'a.dbf'].map((name) => ({
+      uri: `file:///${name}`,
+      name,
+      lastModified: 0,
+    }));
+    jest
+      .mocked(getDocumentAsync)
+      .mockResolvedValue({ canceled: false, assets });
+
+    const picked = await nativeDocumentPicker.pickDocuments();
+
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ multiple: true }),
+    );
+    expect(picked.map(({ name }) => name)).toEqual(['a.shp', 'a.dbf']);
+  });
+
   it('gives a file of unknown type a generic upload type', async () => {
     const asset = { uri: 'file:///a.gpkg', name: 'a.gpkg', lastModified: 0 };
     jest
