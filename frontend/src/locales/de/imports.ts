@@ -150,7 +150,7 @@ export const imports = {
       updatedCount: 'Geändert',
       skippedCount: 'Entfallen',
     },
-    content: 'Neu im Revier',
+    content: 'Neue Objekte',
     landUses: 'Nutzungsarten',
     reasons: 'Warum Einträge entfallen',
     featureNumbers: 'Nr. {{numbers}} in der Datei',

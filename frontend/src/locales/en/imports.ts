@@ -149,7 +149,7 @@ export const imports = {
       updatedCount: 'Updated',
       skippedCount: 'Skipped',
     },
-    content: 'New in the region',
+    content: 'New objects',
     landUses: 'Land uses',
     reasons: 'Why features are skipped',
     featureNumbers: 'No. {{numbers}} in the file',

@@ -39,7 +39,6 @@ export function CodesSheet({
   return (
     <Sheet
       isOpen={column !== null}
-      isTall
       onClose={onClose}
       title={t('codes.title', { column: columnName })}
       subtitle={t('codes.hint')}

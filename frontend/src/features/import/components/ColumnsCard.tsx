@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, ListRow, Text } from '../../../components';
+import { Badge, Card, Divider, Icon, ListRow, Text } from '../../../components';
 import { toCountOptions, useFormat } from '../../../locales';
 import { useMappingOptions } from '../hooks/useMappingOptions';
 import {
@@ -58,6 +58,7 @@ export function ColumnsCard({
       <ListRow
         title={title}
         titleColor="primary"
+        leading={<Icon name="return-down-forward" size={20} />}
         accessibilityLabel={`${column.name}: ${title}`}
         hasChevron={unknownCount === 0}
         trailing={
@@ -87,6 +88,7 @@ export function ColumnsCard({
           const { target } = getColumnMapping(mapping, column.name);
           return (
             <View key={column.name}>
+              <Divider />
               <MappingRow
                 title={column.name}
                 subtitle={describeValues(column)}

@@ -30,7 +30,7 @@ export function MappingRow<Value extends string | null>({
   return (
     <>
       <Touchable
-        aria-label={`${title}: ${label}`}
+        aria-label={`${title}: ${subtitle}: ${label}`}
         onPress={() => setIsOpen(true)}
         style={styles.mappingRow}
       >

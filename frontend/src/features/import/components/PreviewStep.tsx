@@ -61,7 +61,7 @@ export function PreviewStep({
           {t('preview.sample')}
         </Text>
       )}
-      <Card label={t('preview.content')} variant="list">
+      <Card label={t('preview.content')}>
         {listGeometryKinds(layer, false).map((kind) => (
           <KeyValueRow
             key={kind}

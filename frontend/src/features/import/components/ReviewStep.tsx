@@ -87,7 +87,7 @@ export function ReviewStep({
     return (
       <Button
         label={t('review.start', toCountOptions(format, writtenCount))}
-        icon="download-outline"
+        icon="mci:file-import-outline"
         isLoading={isStarting}
         onPress={startImport}
       />

@@ -11,4 +11,5 @@ export const createStyles = defineStyles((theme) => ({
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.surface,
   },
+  button: { alignSelf: 'stretch' },
 }));

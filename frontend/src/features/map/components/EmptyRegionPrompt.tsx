@@ -35,7 +35,8 @@ export function EmptyRegionPrompt({
       </Text>
       <Button
         variant="outline"
-        icon="download-outline"
+        style={styles.button}
+        icon="mci:file-import-outline"
         label={t('imports:open')}
         onPress={() => router.push('/imports/new')}
       />

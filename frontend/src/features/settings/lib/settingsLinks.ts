@@ -63,7 +63,7 @@ export const SETTINGS_LINKS: SettingsLink[] = [
   {
     section: 'data',
     key: 'import',
-    icon: 'download-outline',
+    icon: 'mci:file-import-outline',
     href: '/imports/new',
   },
   {

@@ -91,7 +91,7 @@ export function TableScreen(): ReactElement {
         actions: (
           <>
             <IconButton
-              icon="download-outline"
+              icon="mci:file-import-outline"
               label={t('imports:open')}
               onPress={() => router.push('/imports/new')}
             />
