@@ -19,7 +19,7 @@ export const contracts = {
   timeline: { waiting: 'Ausstehend', notYet: 'Noch nicht' },
   action: {
     signOnDevice: 'Auf dem Gerät unterschreiben',
-    send: 'Zur Unterschrift senden',
+    send: 'Per E-Mail senden',
     sendAgain: 'Erneut senden',
     paper: 'Auf Papier unterschreiben',
     void: 'Vertrag aufheben',
@@ -153,8 +153,7 @@ export const contracts = {
     redrafted: 'Neuer Entwurf angelegt',
   },
   conflict: {
-    signed: 'Der Vertrag wurde inzwischen unterzeichnet.',
-    voided: 'Der Vertrag wurde inzwischen aufgehoben.',
+    reason: 'Der Vertrag wurde inzwischen unterzeichnet oder aufgehoben.',
     lateSignature:
       'Die Unterschrift von {{name}} auf Ihrem Gerät kam zu spät. Sie bleibt im Verlauf erhalten, zählt aber nicht.',
     lateEdit: 'Ihre Änderung wurde nicht übernommen.',

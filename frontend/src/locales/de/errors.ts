@@ -65,7 +65,7 @@ export const errors = {
   CONTRACT_STATE_INVALID:
     'PDF oder Unterschrift passen nicht zum Status des Vertrags. Öffnen Sie ihn und versuchen Sie es erneut.',
   CONTRACT_SERVER_ONLY:
-    'Wählen Sie „Zur Unterschrift senden“, um einen Vertrag per E-Mail unterzeichnen zu lassen.',
+    'Wählen Sie „Per E-Mail senden“, um einen Vertrag auf diesem Weg unterzeichnen zu lassen.',
   CONTRACT_FILE_MISSING:
     'Das PDF oder die Unterschrift hat den Server nicht erreicht. Bitte versuchen Sie es erneut.',
   SIGNATURE_HASH_MISMATCH:

@@ -148,8 +148,7 @@ export const contracts = {
     redrafted: 'New draft created',
   },
   conflict: {
-    signed: 'The contract was signed meanwhile.',
-    voided: 'The contract was voided meanwhile.',
+    reason: 'The contract was signed or voided meanwhile.',
     lateSignature:
       'The signature of {{name}} from your device came too late. It is kept in the history, but does not count.',
     lateEdit: 'Your change was not applied.',

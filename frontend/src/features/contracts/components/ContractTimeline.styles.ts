@@ -1,8 +1,13 @@
 import { defineStyles } from '../../../theme';
 
 export const createStyles = defineStyles((theme) => ({
-  steps: { flexDirection: 'row', gap: 6 },
-  step: { flex: 1 },
+  steps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    rowGap: theme.spacing.md,
+  },
+  step: { flexGrow: 1, minWidth: '22%' },
   bar: {
     height: 6,
     marginBottom: theme.spacing.sm,

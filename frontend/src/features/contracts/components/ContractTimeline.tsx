@@ -16,6 +16,7 @@ export function ContractTimeline({
   const { t } = useTranslation(['contracts', 'terms']);
   const format = useFormat();
   const styles = useStyles(createStyles);
+  const steps = listTimelineSteps(contract);
   const pendingText = t(
     contract.status === 'sent' ? 'timeline.waiting' : 'timeline.notYet',
   );
@@ -23,7 +24,7 @@ export function ContractTimeline({
   return (
     <Card testID={`contract-status-${contract.status}`}>
       <View style={styles.steps}>
-        {listTimelineSteps(contract).map(({ status, reachedAt }) => (
+        {steps.map(({ status, reachedAt }) => (
           <View key={status} accessible style={styles.step}>
             <View
               style={[
@@ -33,10 +34,8 @@ export function ContractTimeline({
               ]}
             />
             <Text
-              variant="bodyStrong"
+              variant={steps.length > 3 ? 'captionStrong' : 'bodyStrong'}
               color={reachedAt ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {t(`terms:contractStatus.${status}`)}
             </Text>

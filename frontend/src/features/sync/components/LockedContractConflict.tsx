@@ -24,9 +24,6 @@ export function LockedContractConflict({
     losingContent.entity === 'contract' && losingContent.status === 'signed'
       ? losingContent.signature
       : null;
-  const reason = t(
-    contract.status === 'void' ? 'conflict.voided' : 'conflict.signed',
-  );
   const consequence = lateSignature
     ? t('conflict.lateSignature', { name: lateSignature.signerName })
     : t('conflict.lateEdit');
@@ -35,7 +32,7 @@ export function LockedContractConflict({
     <>
       <Notice
         tone={lateSignature ? 'warning' : 'info'}
-        message={`${reason} ${consequence}`}
+        message={`${t('conflict.reason')} ${consequence}`}
       />
       <Row>
         <Button
