@@ -7,6 +7,7 @@ import {
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   IconButton,
   OverflowMenu,
@@ -14,6 +15,9 @@ import {
 } from '../../../components';
 import type { LifecycleActions } from '../hooks/useLifecycleActions';
 import { useTierAccess } from '../hooks/useTierAccess';
+
+/** Below this width, a second header button would break the title mid-word. */
+const MIN_EDIT_BUTTON_WIDTH = 375;
 
 interface ContractMenuProps {
   contract: Contract;
@@ -28,7 +32,16 @@ export function ContractMenu({
   const router = useRouter();
   const isEditable =
     useTierAccess(contract.kind) && !isContractLocked(contract);
+  const { width, fontScale } = useWindowDimensions();
+  const hasEditButton =
+    isEditable && width / fontScale >= MIN_EDIT_BUTTON_WIDTH;
   const menuActions: (SheetAction | false)[] = [
+    isEditable &&
+      !hasEditButton && {
+        label: t('common:edit'),
+        icon: 'create-outline',
+        onPress: actions.edit,
+      },
     {
       label: t(`action.openOwner.${contract.kind}`),
       icon: 'map-outline',
@@ -56,7 +69,7 @@ export function ContractMenu({
 
   return (
     <>
-      {isEditable && (
+      {hasEditButton && (
         <IconButton
           icon="create-outline"
           label={t('common:edit')}
