@@ -4,6 +4,7 @@ import { AUTH_ROUTES } from './auth/auth.routes';
 import { PASSWORD_ROUTES } from './auth/password.routes';
 import { CONTRACT_ROUTES } from './contracts/contracts.routes';
 import { DOCUMENT_ROUTES } from './documents/documents.routes';
+import { EXPORT_ROUTES } from './exports/exports.routes';
 import { HEALTH_ROUTES } from './health/health.routes';
 import type { Route } from './http/route';
 import { IMPORT_ROUTES } from './imports/imports.routes';
@@ -23,6 +24,7 @@ export const ROUTES: Route[] = [
   ...AUTH_ROUTES,
   ...CONTRACT_ROUTES,
   ...DOCUMENT_ROUTES,
+  ...EXPORT_ROUTES,
   ...HEALTH_ROUTES,
   ...IMPORT_ROUTES,
   ...INVITATION_ROUTES,

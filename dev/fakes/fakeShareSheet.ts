@@ -1,3 +1,4 @@
+import { NetworkError } from '@standbook/frontend/src/api';
 import type { ExportFile, ShareSheet } from '@standbook/frontend/src/platform';
 
 export interface FakeShareSheet extends ShareSheet {
@@ -8,11 +9,29 @@ export function createFakeShareSheet(
   downloadFile: (file: ExportFile) => void,
 ): FakeShareSheet {
   const sharedFiles: ExportFile[] = [];
+
+  async function shareFile(file: ExportFile): Promise<void> {
+    sharedFiles.push(file);
+    downloadFile(file);
+  }
+
   return {
     sharedFiles,
-    async shareFile(file) {
-      sharedFiles.push(file);
-      downloadFile(file);
+    shareFile,
+    async shareDownload({ url, headers, name, mimeType, signal, onProgress }) {
+      const response = await fetch(url, { headers, signal }).catch(
+        (error: unknown) => {
+          throw new NetworkError(`The download failed: ${String(error)}`);
+        },
+      );
+      if (!response.ok) {
+        throw new NetworkError(
+          `The download failed with status ${response.status}`,
+        );
+      }
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      onProgress(bytes.length);
+      await shareFile({ name, mimeType, bytes });
     },
   };
 }

@@ -6,6 +6,7 @@ export * from './documents';
 export * from './errors';
 export * from './escape-html';
 export * from './felling-sites';
+export * from './exports';
 export * from './formatting';
 export * from './geometry';
 export * from './html';

@@ -3,6 +3,8 @@ import { loadGdal } from './load-gdal';
 export interface ConvertFileInput {
   /** Absolute. */
   inputPath: string;
+  /** Open options of the input's driver, such as `DATE_AS_STRING=YES`. */
+  openOptions?: string[];
   /** Absolute; must exist. */
   outputDirectory: string;
   /** Without an extension; the driver adds its own. */
@@ -17,7 +19,10 @@ export async function convertFiles(
 ): Promise<null> {
   for (const conversion of conversions) {
     const gdal = await loadGdal(conversion.outputDirectory);
-    const { datasets } = await gdal.open(conversion.inputPath);
+    const { datasets } = await gdal.open(
+      conversion.inputPath,
+      conversion.openOptions,
+    );
     for (const dataset of datasets) {
       await gdal.ogr2ogr(dataset, conversion.options, conversion.outputName);
       await gdal.close(dataset);

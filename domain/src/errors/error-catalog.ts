@@ -25,6 +25,10 @@ export const ERROR_CATALOG = {
   WORKFLOW_TYPE_RESTRICTED: [422, 'A restricted target forbids this type.'],
   PLANTING_SHARE_EXCEEDED: [422, 'The shares of a stand exceed 100 percent.'],
   PLANTING_SPECIES_DUPLICATED: [422, 'The stand has a plan for this species.'],
+  EXPORT_OBJECTS_MISSING: [
+    409,
+    'objectIds names an unknown or unreadable object.',
+  ],
   REGION_REMOVED: [409, 'regionId names a removed region.'],
   REGION_NOT_EMPTY: [409, 'The region still contains documents.'],
   OPERATION_NOT_EMPTY: [409, 'The operation still contains regions.'],

@@ -2,6 +2,7 @@ import { createAccountApi, type AccountApi } from './accountApi';
 import { createAuthApi, type AuthApi } from './authApi';
 import { createContractsApi, type ContractsApi } from './contractsApi';
 import { createDocumentsApi, type DocumentsApi } from './documentsApi';
+import { createExportsApi, type ExportsApi } from './exportsApi';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 import { createLicenceApi, type LicenceApi } from './licenceApi';
 import { createImportsApi, type ImportsApi } from './importsApi';
@@ -18,6 +19,7 @@ export interface ApiClient {
   documents: DocumentsApi;
   licence: LicenceApi;
   imports: ImportsApi;
+  exports: ExportsApi;
   media: MediaApi;
   reports: ReportsApi;
   support: SupportApi;
@@ -34,6 +36,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     documents: createDocumentsApi(http),
     licence: createLicenceApi(http),
     imports: createImportsApi(http),
+    exports: createExportsApi(http, options),
     media: createMediaApi(http),
     reports: createReportsApi(http),
     support: createSupportApi(http),

@@ -10,6 +10,7 @@ export * from './ConfirmDialog';
 export * from './Contracts';
 export * from './Divider';
 export * from './FellingSite';
+export * from './Export';
 export * from './FieldChanges';
 export * from './FigureTile';
 export * from './Filters';

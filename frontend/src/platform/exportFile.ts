@@ -6,8 +6,21 @@ export interface ExportFile {
   bytes: Uint8Array;
 }
 
+export interface DownloadSource {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface ExportDownload
+  extends DownloadSource, Omit<ExportFile, 'bytes'> {
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
+}
+
 export interface ShareSheet {
   shareFile(file: ExportFile): Promise<void>;
+  /** Streams to disk and shares the file. Rejects with `NetworkError` if the download fails. */
+  shareDownload(download: ExportDownload): Promise<void>;
 }
 
 export interface PhotoLibrary {

@@ -32,6 +32,8 @@ export const errors = {
   PLANTING_SHARE_EXCEEDED:
     'Die Anteile ergeben {{actualSum}}\u00a0%, mehr als 100\u00a0%.',
   PLANTING_SPECIES_DUPLICATED: 'Diese Baumart steht schon im Pflanzplan.',
+  EXPORT_OBJECTS_MISSING:
+    'Einige dieser Objekte sind nicht auf dem Server. Prüfen Sie die Synchronisierung oder exportieren Sie als GeoJSON.',
   REGION_REMOVED: 'Das Revier wurde entfernt.',
   REGION_NOT_EMPTY: 'Nur ein leeres Revier kann entfernt werden.',
   OPERATION_NOT_EMPTY: 'Nur ein Betrieb ohne Reviere kann entfernt werden.',

@@ -5,6 +5,7 @@ import { common } from './common';
 import { contracts } from './contracts';
 import { drawing } from './drawing';
 import { errors } from './errors';
+import { exportTexts } from './export';
 import { fellingSites } from './fellingSites';
 import { faq } from './faq';
 import { help } from './help';
@@ -35,6 +36,7 @@ export const de = {
   contracts,
   drawing,
   errors,
+  export: exportTexts,
   fellingSites,
   terms: TERMS.de,
   faq,

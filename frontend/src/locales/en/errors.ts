@@ -30,6 +30,8 @@ export const errors = {
   PLANTING_SHARE_EXCEEDED:
     'The shares add up to {{actualSum}}\u00a0%, over 100\u00a0%.',
   PLANTING_SPECIES_DUPLICATED: 'This species is already in the planting plan.',
+  EXPORT_OBJECTS_MISSING:
+    'Some of these objects are not on the server. Check the sync screen, or export as GeoJSON.',
   REGION_REMOVED: 'The region has been removed.',
   REGION_NOT_EMPTY: 'Only an empty region can be removed.',
   OPERATION_NOT_EMPTY: 'Only an operation without regions can be removed.',

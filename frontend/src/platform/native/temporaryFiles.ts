@@ -3,10 +3,16 @@ import { File, Paths } from 'expo-file-system';
 import type { ExportFile } from '../exportFile';
 import { toSafeFileName } from '../toSafeFileName';
 
-/** Returns the URI of a copy in the cache, which the system cleans up. */
-export function writeTemporaryFile({ name, bytes }: ExportFile): string {
+/** Creates an empty file in the cache, which the system cleans up. */
+export function createTemporaryFile(name: string): File {
   const file = new File(Paths.cache, 'exports', toSafeFileName(name));
   file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+/** Returns the URI of a copy in the cache. */
+export function writeTemporaryFile({ name, bytes }: ExportFile): string {
+  const file = createTemporaryFile(name);
   file.write(bytes);
   return file.uri;
 }

@@ -72,4 +72,10 @@ export const SETTINGS_LINKS: SettingsLink[] = [
     icon: 'layers-outline',
     href: '/settings/wms',
   },
+  {
+    section: 'data',
+    key: 'export',
+    icon: 'share-outline',
+    href: '/settings/export',
+  },
 ];

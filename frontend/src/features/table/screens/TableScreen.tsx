@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ErrorState,
+  ExportButton,
   FilterChips,
   IconButton,
   LoadingState,
@@ -12,9 +13,9 @@ import {
   SyncBanner,
   useDebouncedValue,
 } from '../../../components';
-import type { TableSort } from '../../../database';
+import { listTableIds, type TableSort } from '../../../database';
 import { useFormat } from '../../../locales';
-import { useObjectScope, useWorkspace } from '../../../store';
+import { useDatabase, useObjectScope, useWorkspace } from '../../../store';
 import { useStyles } from '../../../theme';
 import { EmptyTable } from '../components/EmptyTable';
 import { ObjectTable } from '../components/ObjectTable';
@@ -32,6 +33,7 @@ export function TableScreen(): ReactElement {
   const format = useFormat();
   const styles = useStyles(createStyles);
   const { region } = useWorkspace();
+  const database = useDatabase();
   const scope = useObjectScope();
   const [typedText, setTypedText] = useState('');
   const [sort, setSort] = useState<TableSort>('nameAscending');
@@ -115,6 +117,14 @@ export function TableScreen(): ReactElement {
           label={t(selection.ids ? 'selection.selectAll' : 'selection.start')}
           isDisabled={!rows?.length}
           onPress={selection.ids ? selection.selectAll : selection.start}
+        />
+        <ExportButton
+          objectCount={selection.ids?.size ?? totals?.objectCount ?? 0}
+          listObjectIds={() =>
+            selection.ids
+              ? [...selection.ids]
+              : database.read((reader) => listTableIds(reader, query))
+          }
         />
       </View>
       <FilterChips />

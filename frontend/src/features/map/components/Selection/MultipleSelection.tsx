@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import {
   Button,
+  ExportButton,
   IconTile,
   NewWorkflowButton,
   Row,
@@ -68,7 +69,18 @@ export function MultipleSelection({
         onClose={selection.clear}
       />
       <View style={styles.actions}>
-        {totals && <NewWorkflowButton targetIds={selection.ids} />}
+        {totals && (
+          <View style={styles.mainActions}>
+            <NewWorkflowButton
+              targetIds={selection.ids}
+              style={styles.mainAction}
+            />
+            <ExportButton
+              objectCount={totals.count}
+              listObjectIds={() => selection.ids}
+            />
+          </View>
+        )}
         {fellingSiteAction && (
           <Button variant="outline" {...fellingSiteAction} />
         )}

@@ -1,0 +1,2 @@
+export * from './export-features';
+export * from './export-request';
