@@ -35,3 +35,14 @@ jest.mock('../src/routeContext', () => ({
     require('node:path').join(__dirname, '../app'),
   ),
 }));
+// Seeing Node's Buffer, which a phone lacks, this library would take Expo's
+// UTF-8-only TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});
