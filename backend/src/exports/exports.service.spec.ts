@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { setUpServer } from '../../test/suite-server';
 import type { TestClient } from '../../test/test-client';
-import { TestCompany } from '../../test/test-company';
+import { buildRole, TestCompany } from '../../test/test-company';
 
 const getServer = setUpServer();
 let company: TestCompany;
@@ -40,12 +40,8 @@ async function readZipEntries(request: Test): Promise<Record<string, string>> {
 describe('export of objects', () => {
   it('refuses an object that the role may not read', async () => {
     const stand = await company.administrator.save(company.buildObject());
-    const member = await company.addMember({
-      entity: 'role',
-      id: randomUUID(),
-      name: 'Guest',
-      perms: {},
-    });
+    const role = await company.administrator.save(buildRole(() => false));
+    const member = await company.addMember(role);
 
     const response = await requestExport(member, [stand.id]);
 

@@ -21,7 +21,7 @@ async function runCgiRequest(
   const { stdout } = await promisify(execFile)('mapserv', {
     encoding: 'buffer',
     env: {
-      PATH: process.env.PATH,
+      ...process.env,
       MAPSERVER_CONFIG_FILE: configPath,
       REQUEST_METHOD: 'GET',
       QUERY_STRING: url.search.slice(1),
