@@ -105,7 +105,7 @@ test('keeps a support draft offline and across a restart, then sends it', async 
     .getByLabel('Your message', { exact: true })
     .fill('How do I merge two stands?');
   await getButton(device, 'Send message').click();
-  await expect(page.getByRole('alert')).toContainText('Needs a connection');
+  await expect(page.getByRole('status')).toContainText('Needs a connection');
 
   await device.restart('/help');
   await getButton(device, 'Continue your message').click();
