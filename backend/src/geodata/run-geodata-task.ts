@@ -34,7 +34,7 @@ function startWorker({ memoryMb }: TaskLimits): ChildProcess {
     // gdal3.js finds its WebAssembly files relative to the working directory.
     cwd: PACKAGE_DIRECTORY,
     // The worker parses untrusted files, so it gets none of the server's secrets.
-    env: {},
+    env: { NODE_ENV: process.env.NODE_ENV },
     execArgv: [
       ...LOADER_ARGUMENTS,
       `--max-old-space-size=${memoryMb}`,
@@ -49,7 +49,7 @@ async function requestTask(
   limits: TaskLimits,
 ): Promise<TaskResponse> {
   const worker = startWorker(limits);
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     return await new Promise<TaskResponse>((resolve, reject) => {
       timer = setTimeout(

@@ -16,6 +16,7 @@ import { buildRole, TestCompany } from '../../test/test-company';
 import type { ImportDto } from './dto/import.dto';
 import { runImportTransaction } from './import-transaction';
 import { updateImport } from './imports.repository';
+import { runImport } from './run-import';
 
 const getServer = setUpServer();
 let company: TestCompany;
@@ -200,6 +201,27 @@ describe('an import', () => {
     expect(response.body).toMatchObject({
       error: { code: 'IMPORT_ALREADY_RUNNING' },
     });
+  });
+
+  it('stores each feature once if its job runs twice', async () => {
+    const { context } = getServer();
+    const { administrator } = company;
+    const points = Array.from({ length: 250 }, (_item, index): TestFeature => ({
+      geometry: { type: 'Point', coordinates: [index / 1000, 48] },
+    }));
+    const { id, choice } = await prepareImport(administrator, [
+      buildGeoJsonFile(points),
+    ]);
+    await runImportTransaction(context, id, ({ executor }, record) =>
+      updateImport(executor, { ...record, status: 'running', choice }),
+    );
+
+    await Promise.all([
+      runImport(context, id, administrator.userId),
+      runImport(context, id, administrator.userId),
+    ]);
+
+    expect(await listNames()).toHaveLength(250);
   });
 
   it('refuses files of more than 100 MB together', async () => {

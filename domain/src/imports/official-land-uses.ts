@@ -79,7 +79,10 @@ export function createLandUseRows(
   entries: LandUseEntry[],
   outlineHa: number,
 ): LandUseRow[] {
-  const roundRows = (rows: LandUseEntry[], unit: LandUseRow['unit']) =>
+  const roundRows = (
+    rows: LandUseEntry[],
+    unit: LandUseRow['unit'],
+  ): LandUseRow[] =>
     rows.map(({ useType, amount }) => ({
       useType,
       unit,

@@ -1,6 +1,6 @@
 export const imports = {
   title: 'Import',
-  open: 'Datei importieren',
+  open: 'Importieren',
   continue: 'Weiter',
   step: 'Schritt {{number}} von {{total}}',
   featureCount_one: '1 Eintrag',

@@ -55,12 +55,7 @@ export function ResultActions({
 
   return (
     <Row>
-      <Button
-        variant="outline"
-        label={t('common:undo')}
-        icon="arrow-undo-outline"
-        onPress={undoImport}
-      />
+      <Button variant="outline" label={t('common:undo')} onPress={undoImport} />
       <Button
         label={t('result.showOnMap')}
         onPress={() => showOnMap(record.bounds)}
