@@ -80,6 +80,12 @@ test('acceptance 10: a stumpage contract signed on the device is locked, and its
     status: 'signed',
     signature: { method: 'device' },
   });
+  const signedCopy = await device.receiveFile(() =>
+    getButton(device, 'Export signed copy').click(),
+  );
+  expect((await readPdfText(signedCopy.bytes)).replaceAll(' ', '')).toContain(
+    contract?.signature?.hash,
+  );
   await device.openPath(`/contracts/${contract?.id}/edit`);
   await expect(
     device.page.getByText('This contract is read-only'),
