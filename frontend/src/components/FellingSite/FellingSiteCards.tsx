@@ -1,6 +1,7 @@
 import { isActiveObject, type GeoObjectOf } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useDocuments, usePermissions } from '../../store';
+import { ContractsCard } from '../Contracts';
 import { AttributeCards } from '../ObjectPage/AttributeCards';
 import { ErrorState } from '../States';
 import { ActualCostsCard } from './ActualCostsCard';
@@ -11,7 +12,7 @@ interface FellingSiteCardsProps {
   site: GeoObjectOf<'fellingSite'>;
 }
 
-/** Prices and costs, which only roles with read permission on contracts see. */
+/** Prices, contracts and costs, which only roles with read permission on contracts see. */
 function FinancialCards({ site }: FellingSiteCardsProps): ReactElement | null {
   const { can } = usePermissions();
   const filter = can('contract', 'r') ? { ownerIds: [site.id] } : null;
@@ -31,6 +32,7 @@ function FinancialCards({ site }: FellingSiteCardsProps): ReactElement | null {
   return (
     <>
       <PriceListCard site={site} prices={prices.data} {...access} />
+      <ContractsCard object={site} />
       <ActualCostsCard site={site} costs={costs.data} {...access} />
     </>
   );

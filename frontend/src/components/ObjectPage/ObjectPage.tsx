@@ -103,7 +103,8 @@ export function ObjectPage({
           Boolean(mainAction ?? formActions) && isActiveObject(object)
         }
       />
-      <ContractsCard object={object} />
+      {/* A felling site lists its contracts below its prices. */}
+      {object.type !== 'fellingSite' && <ContractsCard object={object} />}
       <PhotosCard object={object} />
       <ParentCard object={object} />
       <ChildrenCard object={object} />
