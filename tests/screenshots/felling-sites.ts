@@ -1,4 +1,6 @@
+import { getBoundsCenter } from '@standbook/domain';
 import { getButton } from '../e2e/support/controls';
+import { setCamera } from '../e2e/support/map';
 import { expect, test, type Device } from './support/fixtures';
 
 async function scrollToCard({ page }: Device, testId: string): Promise<void> {
@@ -66,4 +68,20 @@ test('new felling site', async ({ demo, openDevice, capture }) => {
   await device.openPath(`/felling-sites/new?ids=${calamity.id},${hide.id}`);
   await expect(page.getByText(t('fellingSites:taxNotice.title'))).toBeVisible();
   await capture(device, 'new');
+});
+
+test('from the map', async ({ demo, openDevice, capture }) => {
+  const calamity = await demo.company.getObject('West slope windthrow');
+  const device = await openDevice(demo.accounts.forester);
+  const { page, t } = device;
+  await setCamera(device, getBoundsCenter(calamity.bounds), 17);
+  await getButton(device, t('map:selection.start')).click();
+  await getButton(device, t('map:selection.selectAll')).click();
+  const createButton = getButton(device, t('fellingSites:create.action'));
+  await expect(createButton).toBeVisible();
+  await capture(device, 'map-selection');
+
+  await createButton.click();
+  await expect(page.getByText(t('fellingSites:create.sources'))).toBeVisible();
+  await capture(device, 'several-sources');
 });
