@@ -164,7 +164,8 @@ describe('a stumpage contract', () => {
   });
 
   it('stays void when an offline signature arrives', async () => {
-    await company.administrator.save({ ...draft, status: 'void' }, EARLIER);
+    const voided: StoredContract = { ...draft, status: 'void' };
+    await company.administrator.save(voided, EARLIER);
 
     await forester.save(await signDraft(forester, draft), LATER);
 

@@ -81,15 +81,21 @@ export function MultipleSelection({
             />
           </View>
         )}
-        {fellingSiteAction && (
-          <Button variant="outline" {...fellingSiteAction} />
-        )}
-        <Button
-          variant={totals ? 'outline' : 'filled'}
-          icon="mci:select-all"
-          label={t('selection.selectAll')}
-          onPress={selection.selectAllInView}
-        />
+        <Row>
+          {fellingSiteAction && (
+            <Button
+              variant="outline"
+              label={fellingSiteAction.label}
+              onPress={fellingSiteAction.onPress}
+            />
+          )}
+          <Button
+            variant={totals ? 'outline' : 'filled'}
+            icon={fellingSiteAction ? undefined : 'mci:select-all'}
+            label={t('selection.selectAll')}
+            onPress={selection.selectAllInView}
+          />
+        </Row>
         <Row>
           <Button variant="outline" isDisabled={!totals} {...archiveAction} />
           <Button variant="danger" isDisabled={!totals} {...deleteAction} />
