@@ -88,14 +88,11 @@ it('shows the cause of an exception on that layer only', async () => {
 
   await app.openDevice(app.company.administrator, { path: '/settings/wms' });
 
-  expect(
-    await screen.findByRole('button', {
-      name: /broken.*The service says: Unknown style/,
-    }),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: /soil.*Soil Office/ }),
-  ).toBeOnTheScreen();
+  const cause = 'The service says: Unknown style';
+  expect(await screen.findByRole('button', { name: cause })).toHaveTextContent(
+    /broken/,
+  );
+  expect(screen.getAllByText(cause)).toHaveLength(1);
 });
 
 it('says offline that a layer needs a connection', async () => {

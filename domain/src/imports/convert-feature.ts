@@ -1,5 +1,6 @@
 import {
   arePositionsEqual,
+  containsPosition,
   getGeometryKind,
   getPaths,
   measureGeometry,
@@ -58,11 +59,22 @@ export function isClosedLine(geometry: Geometry): boolean {
   );
 }
 
+/** A ring inside an earlier one is its hole. */
 function toArea(closedLine: Geometry): Geometry {
-  const rings = getPaths(closedLine);
-  return rings.length === 1
-    ? { type: 'Polygon', coordinates: rings }
-    : { type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) };
+  const polygons: Position[][][] = [];
+  for (const ring of getPaths(closedLine)) {
+    const enclosingPolygon = polygons.find((coordinates) =>
+      ring.every((position) =>
+        containsPosition({ type: 'Polygon', coordinates }, position),
+      ),
+    );
+    if (enclosingPolygon) enclosingPolygon.push(ring);
+    else polygons.push([ring]);
+  }
+  const [firstPolygon] = polygons;
+  return firstPolygon && polygons.length === 1
+    ? { type: 'Polygon', coordinates: firstPolygon }
+    : { type: 'MultiPolygon', coordinates: polygons };
 }
 
 function listCells(

@@ -1,6 +1,7 @@
 import { DomainError } from '@standbook/domain';
 import { copyFile, mkdtemp, open } from 'node:fs/promises';
 import path from 'node:path';
+import { GPX_ELEMENT_BY_LAYER, readExtensionTexts } from './gpx-extensions';
 import type {
   RawFeature,
   RawLayer,
@@ -18,7 +19,6 @@ export const SHAPEFILE_SIDECAR_EXTENSIONS = [
 ];
 
 const HEADER_BYTES = 32;
-const GPX_LAYERS = ['waypoints', 'routes', 'tracks'];
 
 /** The size that a file of each kind declares in its header. */
 const DECLARED_SIZE_READERS: Record<string, (header: Buffer) => number> = {
@@ -103,14 +103,22 @@ export async function readGeoPackage(
 }
 
 /** GDAL prefixes the fields that it reads from, or wrote to, GPX extensions. */
-async function* removeExtensionPrefixes(
+async function* restoreExtensions(
   features: RawLayer['features'],
+  extensionTexts: Record<string, string>[] = [],
 ): AsyncGenerator<RawFeature> {
+  let featureIndex = 0;
   for await (const { properties, geometry } of features) {
     const entries = Object.entries(properties)
       .filter(([, value]) => value !== null)
       .map(([name, value]) => [name.replace(/^ogr_/, ''), value] as const);
-    yield { properties: Object.fromEntries(entries), geometry };
+    yield {
+      properties: {
+        ...Object.fromEntries(entries),
+        ...extensionTexts[featureIndex++],
+      },
+      geometry,
+    };
   }
 }
 
@@ -120,11 +128,12 @@ export async function readGpx(
 ): Promise<RawLayer[]> {
   const datasetPath = await stageDataset(file, [], context);
   const layers = await readGdalDataset(
-    { file, datasetPath, layerNames: GPX_LAYERS },
+    { file, datasetPath, layerNames: Object.keys(GPX_ELEMENT_BY_LAYER) },
     context,
   );
+  const extensionTexts = await readExtensionTexts(file.path);
   return layers.map(({ name, features }) => ({
     name,
-    features: removeExtensionPrefixes(features),
+    features: restoreExtensions(features, extensionTexts.get(name)),
   }));
 }

@@ -31,11 +31,9 @@ function LayerSwitch({ layer, isVisible }: LayerSwitchProps): ReactElement {
 
   return (
     <SwitchRow
-      icon={problem ? 'cloud-offline-outline' : 'map-outline'}
+      icon={problem ? 'alert-circle-outline' : 'map-outline'}
       label={layer.title}
-      description={
-        problem ? getProblemText(problem).summary : layer.attribution
-      }
+      description={problem ? getProblemText(problem).title : layer.attribution}
       value={isVisible}
       onChange={(value) =>
         dispatch(wmsVisibilityChanged({ layerId: layer.id, isVisible: value }))
