@@ -80,7 +80,12 @@ test('layers in use', async ({ company, openDevice, capture }) => {
   await setCamera(device, [11.003, 48.001], 15);
   await expect(page.getByText(/^Aerial 2019: /)).toBeVisible();
   // Three columns and four rows of tiles fill the screen.
-  await expect(page.locator('img[src*="LAYERS=soil"]').nth(11)).toBeAttached();
+  await page.waitForFunction(() => {
+    const tiles = [...document.images].filter(({ src }) =>
+      src.includes('LAYERS=soil'),
+    );
+    return tiles.length >= 12 && tiles.every(({ complete }) => complete);
+  });
   await capture(device, 'map');
 
   await getButton(device, t('map:layers.title')).click();

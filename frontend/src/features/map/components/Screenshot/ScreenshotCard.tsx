@@ -10,7 +10,9 @@ import {
   type LegendEntry,
 } from '../../../../components';
 import { useFormat } from '../../../../locales';
+import { useVisibleWmsLayers } from '../../../../store';
 import { useStyles } from '../../../../theme';
+import { formatAttribution } from '../../../../wms';
 import { createStyles } from './Screenshot.styles';
 
 export interface MapSnapshot {
@@ -39,6 +41,7 @@ export function ScreenshotCard({
   const { t } = useTranslation('map');
   const format = useFormat();
   const styles = useStyles(createStyles);
+  const attribution = formatAttribution(useVisibleWmsLayers());
   const { size, padding } = snapshot;
   const [width, setWidth] = useState(size.width);
   const scale = width / size.width;
@@ -56,6 +59,11 @@ export function ScreenshotCard({
           <Text variant="caption" color="textMuted">
             {format.dateTime(snapshot.takenAt)}
           </Text>
+          {attribution !== '' && (
+            <Text variant="caption" color="textMuted">
+              {attribution}
+            </Text>
+          )}
         </View>
         <ScaleBar metersPerPoint={snapshot.metersPerPoint / scale} />
       </View>
