@@ -10,6 +10,7 @@ module.exports = {
   moduleNameMapper: {
     '^@standbook/domain$': '<rootDir>/../domain/src',
     '^@standbook/domain/(.*)$': '<rootDir>/../domain/$1',
+    '^dayjs/(.*)$': '<rootDir>/node_modules/dayjs/$1',
     ...Object.fromEntries(
       Object.keys(dependencies).map((name) => [
         `^${name}$`,
