@@ -125,3 +125,23 @@ it('refuses a push from before the restore and stores nothing of it', async () =
   expect(response.body.error.code).toBe('EPOCH_MISMATCH');
   expect((await anna.pull('region')).documents).toEqual([]);
 });
+
+it.each([
+  { isReplay: true, expected: 'applied' },
+  { isReplay: false, expected: 'REFERENCE_NOT_FOUND' },
+])(
+  'answers $expected to a repeated change set whose reference arrived meanwhile, if isReplay=$isReplay',
+  async ({ isReplay, expected }) => {
+    const changeSet = buildChangeSet([company.buildPhoto(stand)]);
+    const { epoch } = await ben.pull('company');
+    await ben.post('/sync/push').send({
+      companyId: company.id,
+      epoch,
+      changeSets: [changeSet],
+      replayIds: isReplay ? [changeSet.id] : [],
+    });
+    await anna.save(stand);
+
+    expect(await ben.push(changeSet)).toEqual([expected]);
+  },
+);

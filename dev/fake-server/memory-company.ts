@@ -73,7 +73,7 @@ export class MemoryCompany {
   async pushChangeSet(
     actor: MemberActor,
     changeSet: { id: string },
-    isRefusing: boolean,
+    { isRefusing, isReplay }: { isRefusing: boolean; isReplay: boolean },
   ): Promise<PushResult> {
     let result = this.results.get(changeSet.id);
     if (!result) {
@@ -81,7 +81,7 @@ export class MemoryCompany {
         ? new DomainError('PERMISSION_DENIED')
         : await this.tryChangeSet(actor, changeSet);
       result = createPushResult(changeSet.id, error);
-      this.results.set(changeSet.id, result);
+      if (!error || !isReplay) this.results.set(changeSet.id, result);
     }
     return result;
   }

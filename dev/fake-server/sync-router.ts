@@ -65,10 +65,12 @@ export function createSyncRouter(
     response: Response,
   ): Promise<void> {
     const account = database.authenticate(request);
-    const { companyId, epoch, changeSets } = parseInput(
-      pushRequestSchema,
-      request.body,
-    );
+    const {
+      companyId,
+      epoch,
+      changeSets,
+      replayIds = [],
+    } = parseInput(pushRequestSchema, request.body);
     const { company, actor } = database.getAccess(account, companyId);
     if (epoch !== database.epoch) {
       throw new DomainError('EPOCH_MISMATCH', { epoch: database.epoch });
@@ -76,7 +78,10 @@ export function createSyncRouter(
     const results: PushResult[] = [];
     for (const changeSet of changeSets) {
       results.push(
-        await company.pushChangeSet(actor, changeSet, faults.isRefusing),
+        await company.pushChangeSet(actor, changeSet, {
+          isRefusing: faults.isRefusing,
+          isReplay: replayIds.includes(changeSet.id),
+        }),
       );
     }
     response.json({ results });

@@ -66,6 +66,7 @@ async function pushChangeSet(
   transaction: CompanyTransaction,
   actor: MemberActor,
   changeSet: PushedChangeSet,
+  isReplay: boolean,
 ): Promise<PushResult> {
   const changeSetId = changeSet.id;
   const [firstResult] = await listChangeSetResults(transaction, [changeSetId]);
@@ -73,7 +74,8 @@ async function pushChangeSet(
     return createPushResult(changeSetId, firstResult.error);
   }
   const error = await tryChangeSet(transaction, actor, changeSet);
-  if (error && idSchema.safeParse(changeSetId).success) {
+  // A replay can apply later, once another device has replayed what it needs.
+  if (error && !isReplay && idSchema.safeParse(changeSetId).success) {
     await insertChangeSetResult(transaction, { changeSetId, error });
   }
   return createPushResult(changeSetId, error);
@@ -87,6 +89,7 @@ export async function pushChangeSets(
 ): Promise<PushResult[]> {
   // An outsider must not be able to take the company's lock.
   await authorisePush(context.database, userId, request);
+  const replayIds = new Set(request.replayIds);
   const results: PushResult[] = [];
   for (const changeSet of request.changeSets) {
     results.push(
@@ -100,7 +103,8 @@ export async function pushChangeSets(
             userId,
             request,
           );
-          return pushChangeSet(transaction, actor, changeSet);
+          const isReplay = replayIds.has(changeSet.id);
+          return pushChangeSet(transaction, actor, changeSet, isReplay);
         },
       ),
     );

@@ -40,6 +40,8 @@ export const pushRequestSchema = z.object({
   epoch: z.string().max(36),
   /** Each is validated on its own, so that a malformed one blocks no other. */
   changeSets: z.array(z.looseObject({ id: z.string().max(200) })),
+  /** The change sets made before a database restore. Their rejection is not final. */
+  replayIds: z.array(idSchema).optional(),
 });
 
 export const waitQuerySchema = z.object({

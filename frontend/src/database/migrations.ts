@@ -73,6 +73,7 @@ const INITIAL_SCHEMA = `
     status TEXT NOT NULL,
     edited_at TEXT NOT NULL,
     applied_at INTEGER,
+    is_replay INTEGER NOT NULL DEFAULT 0,
     document_count INTEGER NOT NULL,
     byte_count INTEGER NOT NULL,
     error TEXT
@@ -127,7 +128,7 @@ const INITIAL_SCHEMA = `
 `;
 
 /** Append only: `PRAGMA user_version` holds the number of applied entries. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+export const MIGRATIONS = [INITIAL_SCHEMA];
 
 export async function applyMigrations(
   connection: SqliteConnection,

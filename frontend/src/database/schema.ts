@@ -65,6 +65,8 @@ export const changeSets = sqliteTable('change_sets', {
   status: text('status').$type<'pending' | 'applied' | 'rejected'>().notNull(),
   editedAt: text('edited_at').notNull(),
   appliedAt: integer('applied_at'),
+  /** True from a restore of the server's database until the change set is applied. */
+  isReplay: integer('is_replay', { mode: 'boolean' }).notNull().default(false),
   documentCount: integer('document_count').notNull(),
   byteCount: integer('byte_count').notNull(),
   error: text('error', { mode: 'json' }).$type<Violation>(),

@@ -5,7 +5,7 @@ import {
   type ChangeSet,
   type Violation,
 } from '@standbook/domain';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import {
   changeSets,
@@ -28,20 +28,15 @@ export function toViolation({ code, details }: DomainError): Violation {
   return { ...details, code };
 }
 
-/** Returns the oldest pending change sets of `companyId` that fit one push. */
+/** Returns the oldest change sets that match `condition` and fit one push. */
 export async function listNextBatch(
   reader: DatabaseReader,
-  companyId: string,
+  condition: SQL | undefined,
 ): Promise<QueueEntry[]> {
   const entries = await reader
     .select()
     .from(changeSets)
-    .where(
-      and(
-        eq(changeSets.status, 'pending'),
-        eq(changeSets.companyId, companyId),
-      ),
-    )
+    .where(condition)
     .orderBy(changeSets.position)
     .limit(BATCH_CHANGE_SET_COUNT);
   let byteCount = 0;
@@ -89,7 +84,7 @@ export async function markApplied(
 ): Promise<void> {
   await transaction
     .update(changeSets)
-    .set({ status: 'applied', appliedAt })
+    .set({ status: 'applied', appliedAt, isReplay: false, error: null })
     .where(matchAnyOf(changeSets.id, changeSetIds));
   transaction.markChanged(['syncState']);
 }
@@ -121,6 +116,11 @@ export async function rejectWithDependents(
   error: Violation,
 ): Promise<void> {
   await markRejected(transaction, changeSetIds, error);
+  // Another device's replay cannot resolve this rejection.
+  await transaction
+    .update(changeSets)
+    .set({ isReplay: false })
+    .where(matchAnyOf(changeSets.id, changeSetIds));
   const dependents = await transaction
     .selectDistinct({ id: revisions.changeSetId })
     .from(revisions)

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import {
   attachments,
@@ -54,6 +54,7 @@ export async function getEpoch(
 /**
  * A new epoch means that the server's database was restored. Everything that it
  * acknowledged is queued again; positions keep it ahead of newer change sets.
+ * Unsent ones count as replays too, since they can refer to lost documents.
  */
 export async function adoptEpoch(
   transaction: Transaction,
@@ -66,10 +67,10 @@ export async function adoptEpoch(
     .where(eq(companies.id, companyId));
   await transaction
     .update(changeSets)
-    .set({ status: 'pending' })
+    .set({ status: 'pending', isReplay: true })
     .where(
       and(
-        eq(changeSets.status, 'applied'),
+        ne(changeSets.status, 'rejected'),
         eq(changeSets.companyId, companyId),
       ),
     );

@@ -1,4 +1,5 @@
 import { DomainError } from '@standbook/domain';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import {
   hasErrorCode,
@@ -6,6 +7,7 @@ import {
   toDomainError,
   type PushResult,
 } from '../api';
+import { changeSets } from '../database';
 import { listRequiredAttachments } from './attachmentQueue';
 import { uploadAttachment } from './attachmentUpload';
 import {
@@ -51,7 +53,7 @@ async function sendBatch(
   target: PushTarget,
   batch: QueueEntry[],
   signal: AbortSignal,
-): Promise<void> {
+): Promise<PushResult[]> {
   const { database, api } = context;
   const batchIds = batch.map(({ id }) => id);
   const requiredAttachments = await database.read((reader) =>
@@ -60,23 +62,26 @@ async function sendBatch(
   for (const attachment of requiredAttachments) {
     await uploadAttachment(context, attachment, signal);
   }
-  const changeSets = await database.read((reader) =>
-    loadChangeSets(reader, batch),
-  );
-  const results = await api.sync.push({ ...target, changeSets }, signal);
+  const request = {
+    ...target,
+    changeSets: await database.read((reader) => loadChangeSets(reader, batch)),
+    replayIds: batch.filter(({ isReplay }) => isReplay).map(({ id }) => id),
+  };
+  const results = await api.sync.push(request, signal);
   if (!results.some(({ changeSetId }) => changeSetId === batchIds[0])) {
     throw new DomainError('INTERNAL_ERROR');
   }
   await storeResults(context, results);
+  return results;
 }
 
 /** A change set with files starts a batch, so that earlier ones never wait for them. */
 async function selectBatch(
   { database }: SyncContext,
-  companyId: string,
+  condition: SQL | undefined,
 ): Promise<QueueEntry[]> {
   return database.read(async (reader) => {
-    const batch = await listNextBatch(reader, companyId);
+    const batch = await listNextBatch(reader, condition);
     const laterAttachments = await listRequiredAttachments(
       reader,
       batch.slice(1).map(({ id }) => id),
@@ -88,24 +93,34 @@ async function selectBatch(
   });
 }
 
-/** Pushes until the company's queue is empty. Any thrown error leaves it intact. */
-export async function pushChangeSets(
+/** Pushes each change set that matches `condition`, and returns the server's results. */
+async function pushMatching(
   context: SyncContext,
   target: PushTarget,
+  condition: SQL | undefined,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<PushResult[]> {
+  const results: PushResult[] = [];
+  let answeredPosition = 0;
   // After the server refuses a whole request, single pushes find the cause.
   let maxBatchLength = Infinity;
   for (;;) {
-    const batch = (await selectBatch(context, target.companyId)).slice(
+    const isUnanswered = and(
+      condition,
+      eq(changeSets.companyId, target.companyId),
+      gt(changeSets.position, answeredPosition),
+    );
+    const batch = (await selectBatch(context, isUnanswered)).slice(
       0,
       maxBatchLength,
     );
     if (batch.length === 0) {
-      return;
+      return results;
     }
     try {
-      await sendBatch(context, target, batch, signal);
+      const batchResults = await sendBatch(context, target, batch, signal);
+      results.push(...batchResults);
+      answeredPosition = batch[batchResults.length - 1]?.position ?? 0;
     } catch (error) {
       if (
         !isRejection(error) ||
@@ -122,4 +137,31 @@ export async function pushChangeSets(
       }
     }
   }
+}
+
+/** Pushes until the company's queue is empty. Any thrown error leaves it intact. */
+export async function pushChangeSets(
+  context: SyncContext,
+  target: PushTarget,
+  signal: AbortSignal,
+): Promise<void> {
+  await pushMatching(context, target, eq(changeSets.status, 'pending'), signal);
+}
+
+/**
+ * Devices replay in any order after a restore, so a rejected replay can apply
+ * once another device has caught up. Returns true if one did.
+ */
+export async function retryRejectedReplays(
+  context: SyncContext,
+  target: PushTarget,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const results = await pushMatching(
+    context,
+    target,
+    and(eq(changeSets.status, 'rejected'), eq(changeSets.isReplay, true)),
+    signal,
+  );
+  return results.some(({ status }) => status === 'applied');
 }

@@ -1,7 +1,7 @@
 import { hasErrorCode, type SyncPosition } from '../api';
 import { getEpoch, removeCompany } from './companies';
 import { pullScope } from './pull';
-import { pushChangeSets } from './push';
+import { pushChangeSets, retryRejectedReplays } from './push';
 import { runIsolated } from './runIsolated';
 import { findScope, reconcileRegionScopes } from './scopes';
 import type { SyncContext } from './syncContext';
@@ -60,6 +60,11 @@ async function pullCompany(
   await runIsolated(regionScopes, async (scope) => {
     await pullScope(context, scope, run);
   });
+  // After the pull, so that the long poll reports whatever this retry missed.
+  const target = { companyId: run.companyId, epoch: position.epoch };
+  if (await retryRejectedReplays(context, target, run.signal)) {
+    run.requestRerun();
+  }
 }
 
 /**

@@ -39,7 +39,7 @@ async function pullEverything(
 export async function assertConverged({
   device,
   regionIds,
-}: Participant): Promise<void> {
+}: Pick<Participant, 'device' | 'regionIds'>): Promise<void> {
   assert.deepEqual(device.reportedErrors, []);
   assert.deepEqual(await device.read(listPendingItems), []);
   assert.deepEqual(

@@ -77,15 +77,31 @@ async function runRounds(
   }
 }
 
-/** The first pass empties every queue, and the second delivers the results. */
+function countRejectedItems(participants: Participant[]): number {
+  return participants.reduce(
+    (sum, { device }) => sum + device.client.getStatus().rejectedCount,
+    0,
+  );
+}
+
+async function syncInTurn(participants: Participant[]): Promise<void> {
+  for (const { device } of participants) {
+    await device.sync();
+  }
+}
+
+/** The first pass empties every queue. Later ones deliver results and retry replays. */
 async function settleDevices(participants: Participant[]): Promise<void> {
   for (const { device, network } of participants) {
     device.transport.clearFaults();
     await network.deliverLateRequests();
   }
-  for (const { device } of [...participants, ...participants]) {
-    await device.sync();
-  }
+  await syncInTurn(participants);
+  let previousRejectedCount: number;
+  do {
+    previousRejectedCount = countRejectedItems(participants);
+    await syncInTurn(participants);
+  } while (countRejectedItems(participants) !== previousRejectedCount);
 }
 
 async function auditParticipants(
