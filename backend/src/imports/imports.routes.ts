@@ -58,7 +58,7 @@ export const IMPORT_ROUTES = [
         description: 'Newest first',
         schema: importListDto,
       },
-      errors: ['NOT_A_MEMBER'],
+      errors: ['NOT_A_MEMBER', 'NOT_FOUND'],
     },
     async ({ context, session, query }) => ({
       imports: await listImports(context, session.user.id, query),

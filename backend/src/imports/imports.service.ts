@@ -49,6 +49,16 @@ function toDto(record: ImportRecord): ImportDto {
   };
 }
 
+async function checkRegionExists(
+  executor: Executor,
+  { companyId, regionId }: ImportScopeDto,
+): Promise<void> {
+  const region = await findDocument(executor, companyId, regionId);
+  if (!isEntity(region, 'region') || region.deleted) {
+    throw new DomainError('NOT_FOUND', { regionId });
+  }
+}
+
 async function checkRegionIsIdle(
   executor: Executor,
   scope: ImportScopeDto,
@@ -80,9 +90,12 @@ export async function createImport(
 ): Promise<ImportDto> {
   const { actor } = await getCompanyAccess(database, userId, scope.companyId);
   if (!canImport(actor.role)) throw new DomainError('PERMISSION_DENIED');
-  const region = await findDocument(database, scope.companyId, scope.regionId);
-  if (!isEntity(region, 'region') || region.deleted) {
-    throw new DomainError('NOT_FOUND', { regionId: scope.regionId });
+  await checkRegionExists(database, scope);
+  if (uploads.length === 0) {
+    throw new DomainError('VALIDATION_FAILED', {
+      path: 'files',
+      reason: 'files is required',
+    });
   }
 
   const record: ImportRecord = {
@@ -202,6 +215,7 @@ export async function listImports(
   scope: ImportScopeDto,
 ): Promise<ImportDto[]> {
   const { actor } = await getCompanyAccess(database, userId, scope.companyId);
+  await checkRegionExists(database, scope);
   const ownerId = isAdministrator(actor.role) ? null : userId;
   return (await listStartedImports(database, scope, ownerId)).map(toDto);
 }
