@@ -20,4 +20,5 @@ RUN mkdir -p /data/media && chown node /data/media
 USER node
 VOLUME /data/media
 EXPOSE 3000
+HEALTHCHECK --start-period=60s CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]
 CMD ["node", "--enable-source-maps", "dist/main.js"]

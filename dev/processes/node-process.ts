@@ -16,6 +16,8 @@ export interface NodeProcess {
   /** Rejects when the process exits first. */
   waitUntilResponding(url: string): Promise<void>;
   close(): Promise<void>;
+  /** Ends the process as a crash would. */
+  kill(): Promise<void>;
 }
 
 /** Starts Node with `args`. `options.env` is added to this process's environment. */
@@ -58,6 +60,10 @@ export function startNodeProcess(
       const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
       await exited;
       clearTimeout(timer);
+    },
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
     },
   };
 }

@@ -10,12 +10,31 @@ function integerSchema(
   return z.coerce.number().int().min(min).max(max).default(defaultValue);
 }
 
+const PLACEHOLDER_PATTERN =
+  /change[-_ ]?me|replace[-_ ]?me|placeholder|your[-_ ]?(jwt[-_ ]?)?secret/i;
+const MIN_DISTINCT_SECRET_CHARACTER_COUNT = 8;
+
+function refusePlaceholder(schema: z.ZodType<string>): z.ZodType<string> {
+  return schema.refine(
+    (value) => !PLACEHOLDER_PATTERN.test(value),
+    'Must not contain a placeholder',
+  );
+}
+
+const secretSchema = z
+  .string()
+  .min(32)
+  .refine(
+    (value) => new Set(value).size >= MIN_DISTINCT_SECRET_CHARACTER_COUNT,
+    'Must be random. Generate it with: openssl rand -hex 32',
+  );
+
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_URL: refusePlaceholder(z.url({ protocol: /^mysql$/ })),
   DATABASE_POOL_SIZE: integerSchema(2, 1000, 20),
-  JWT_SECRET: z.string().min(32),
+  JWT_SECRET: refusePlaceholder(secretSchema),
   BCRYPT_COST: integerSchema(4, 16, 12),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: refusePlaceholder(z.url({ protocol: /^smtps?$/ })),
   MAIL_FROM: z.string().includes('@'),
   OPERATOR_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
@@ -33,7 +52,13 @@ const environmentSchema = z.object({
     .default('info'),
 });
 
-const configSchema = environmentSchema.transform((values) => ({
+// With PORT=0 the address is not known in advance, so links use the listening one.
+const completeEnvironmentSchema = environmentSchema.refine(
+  ({ PUBLIC_URL, PORT }) => PUBLIC_URL !== undefined || PORT === 0,
+  { path: ['PUBLIC_URL'], error: 'Required', when: () => true },
+);
+
+const configSchema = completeEnvironmentSchema.transform((values) => ({
   databaseUrl: values.DATABASE_URL,
   databasePoolSize: values.DATABASE_POOL_SIZE,
   jwtSecret: values.JWT_SECRET,
