@@ -46,7 +46,7 @@ it('omits the token of a signing link', async () => {
 
 it('omits the token of a report link', async () => {
   const company = await TestCompany.register(server);
-  const { email } = await company.getMember(company.administrator);
+  const email = (await company.getMember(company.administrator)).email ?? '';
   const findPath = (): string =>
     /\/reports\/\w+/.exec(
       server.smtpServer.listMails(email)[0]?.text ?? '',

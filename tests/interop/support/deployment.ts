@@ -89,7 +89,7 @@ export class Deployment {
   ): Promise<string> {
     const { stdout } = await runProgram(process.execPath, args, {
       cwd: this.directory,
-      env: { ...this.createEnvironment(), ...overrides },
+      env: { ...process.env, ...this.createEnvironment(), ...overrides },
     });
     return stdout;
   }
