@@ -35,6 +35,16 @@ function defineTestJob(
   });
 }
 
+/** A claim skips a row while the server's own worker scans it. */
+function waitUntilClaimed(
+  { kind }: { kind: string },
+  leaseEnd: Date,
+): Promise<void> {
+  return waitUntil(
+    async () => (await claimJob(database, [kind], leaseEnd)) !== null,
+  );
+}
+
 function startWorker(job: Job): void {
   workers.push(startJobWorker(getServer().context, [job]));
 }
@@ -88,7 +98,7 @@ it('runs a job again once the lease of a dead worker has ended', async () => {
   const run = jest.fn();
   const job = defineTestJob(run);
   await job.enqueue(database, 1);
-  await claimJob(database, [job.kind], new Date());
+  await waitUntilClaimed(job, new Date());
 
   startWorker(job);
   await waitUntilFinished(job);
@@ -122,7 +132,7 @@ describe('a deduplication key', () => {
   it('is free again once its job has started', async () => {
     const job = defineTestJob(jest.fn());
     await job.enqueue(database, 1, { deduplicationKey: job.kind });
-    await claimJob(database, [job.kind], new Date('2999-01-01'));
+    await waitUntilClaimed(job, new Date('2999-01-01'));
 
     await job.enqueue(database, 2, { deduplicationKey: job.kind });
 
