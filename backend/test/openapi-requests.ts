@@ -95,9 +95,8 @@ export function startRequest(
   const filledPath = path.replaceAll(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(String(input[name])),
   );
-  const test = request(url)
-    [method](filledPath)
-    .query(pickValues(fields, 'query', input));
+  const query = pickValues(fields, 'query', input);
+  const test = request(url)[method](filledPath).query(query);
   return token ? test.auth(token, { type: 'bearer' }) : test;
 }
 
