@@ -1,5 +1,9 @@
 import type { DraftOf } from '@standbook/domain';
-import { buildChangeSet, buildPoint } from '@standbook/domain/src/testing';
+import {
+  buildChangeSet,
+  buildPoint,
+  buildSquare,
+} from '@standbook/domain/src/testing';
 import { setUpServer } from './suite-server';
 import type { TestClient } from './test-client';
 import { buildRole, TestCompany } from './test-company';
@@ -11,6 +15,62 @@ let client: TestClient;
 beforeEach(async () => {
   company = await TestCompany.register(getServer());
   client = company.administrator;
+});
+
+describe('a stand whose outline shrinks', () => {
+  const remainder = buildSquare();
+  const removedPart = buildSquare({ west: 11.001 });
+  let stand: DraftOf<'geoObject'>;
+
+  beforeEach(async () => {
+    stand = await client.save(
+      company.buildObject({ geometry: buildSquare({ sizeDeg: 0.002 }) }),
+    );
+  });
+
+  function saveTree(longitude: number): Promise<DraftOf<'geoObject'>> {
+    return client.save(
+      company.buildObject({
+        type: 'habitatTree',
+        parentId: stand.id,
+        geometry: buildPoint(longitude),
+      }),
+    );
+  }
+
+  it('keeps a child that it still contains', async () => {
+    const tree = await saveTree(11.0005);
+
+    await client.save({ ...stand, geometry: remainder });
+
+    expect(await client.pullDocument(tree)).toMatchObject({
+      parentId: stand.id,
+    });
+  });
+
+  it('detaches a child that it no longer contains, at the same revision', async () => {
+    const tree = await client.pullDocument(await saveTree(11.0015));
+
+    await client.save({ ...stand, geometry: remainder });
+
+    expect(await client.pullDocument(tree)).toEqual({
+      ...tree,
+      parentId: null,
+    });
+  });
+
+  it('passes a child to the stand that is cut out of it', async () => {
+    const tree = await saveTree(11.0015);
+    const newStand = company.buildObject({ geometry: removedPart });
+
+    await client.push(
+      buildChangeSet([newStand, { ...stand, geometry: remainder }]),
+    );
+
+    expect(await client.pullDocument(tree)).toMatchObject({
+      parentId: newStand.id,
+    });
+  });
 });
 
 describe.each([{ deleted: true }, { archived: true }])(

@@ -4,8 +4,14 @@ import {
   type GeoObject,
   type Region,
 } from '../../documents';
-import { mergeBounds, type Bounds } from '../../geometry';
-import { isActiveObject } from '../../objects';
+import {
+  containsGeometry,
+  isAreaGeometry,
+  mergeBounds,
+  type Bounds,
+} from '../../geometry';
+import { findDefaultParent, isActiveObject } from '../../objects';
+import type { DocumentChange } from '../change-set';
 import type { DocumentReader } from '../document-reader';
 import { getDocumentsById } from '../memory-reader';
 import type { Resolution } from './resolve-change';
@@ -36,6 +42,67 @@ export async function detachChildren(
     ...child,
     parentId: null,
   }));
+}
+
+interface OutlineChange {
+  previous: GeoObject;
+  next: GeoObject;
+}
+
+function listOutlineChanges(changes: DocumentChange[]): OutlineChange[] {
+  return changes.flatMap(({ previous, next }) =>
+    isEntity(previous, 'geoObject') &&
+    isEntity(next, 'geoObject') &&
+    isActiveObject(next) &&
+    JSON.stringify(previous.geometry) !== JSON.stringify(next.geometry)
+      ? [{ previous, next }]
+      : [],
+  );
+}
+
+function containsObject({ geometry }: GeoObject, object: GeoObject): boolean {
+  return (
+    isAreaGeometry(geometry) && containsGeometry(geometry, object.geometry)
+  );
+}
+
+/**
+ * Moves each child that its parent's new outline excludes to the written area
+ * that contains it, such as the stand that was cut out, or clears its `parentId`.
+ */
+export async function reparentExcludedChildren(
+  appliedChanges: DocumentChange[],
+  writtenObjects: GeoObject[],
+  resultingState: DocumentReader,
+): Promise<GeoObject[]> {
+  const changesById = new Map(
+    listOutlineChanges(appliedChanges).map((change) => [
+      change.next.id,
+      change,
+    ]),
+  );
+  if (changesById.size === 0) {
+    return [];
+  }
+  const children = await resultingState.listByOwner('geoObject', [
+    ...changesById.keys(),
+  ]);
+  return children
+    .filter((child) => {
+      const change = changesById.get(child.parentId ?? '');
+      return (
+        change &&
+        !containsObject(change.next, child) &&
+        containsObject(change.previous, child)
+      );
+    })
+    .map((child) => {
+      const candidates = writtenObjects.filter(
+        ({ regionId }) => regionId === child.regionId,
+      );
+      const parent = findDefaultParent(child, candidates);
+      return { ...child, parentId: parent?.id ?? null };
+    });
 }
 
 function areBoundsEqual(first: Bounds, second: Bounds | null): boolean {

@@ -16,6 +16,7 @@ import {
   correctCreators,
   detachChildren,
   growRegionBounds,
+  reparentExcludedChildren,
 } from './adjustments';
 import { createConflict, isConflictObsolete } from './conflict-documents';
 import { createLineage, type Lineage, type RevisionLink } from './lineage';
@@ -158,6 +159,7 @@ function withdrawObsoleteConflicts(
 /** Returns `winners` followed by the adjustments that they cause. */
 async function adjustDocuments(
   winners: AnyDocument[],
+  appliedChanges: DocumentChange[],
   { reader }: PlanContext,
 ): Promise<AnyDocument[]> {
   const resultingState = overlayReader(reader, winners);
@@ -165,6 +167,11 @@ async function adjustDocuments(
   return [
     ...winners,
     ...(await detachChildren(objects, resultingState)),
+    ...(await reparentExcludedChildren(
+      appliedChanges,
+      objects,
+      resultingState,
+    )),
     ...(await growRegionBounds(objects, resultingState)),
   ];
 }
@@ -200,6 +207,7 @@ export async function planWrite(
     ...withdrawObsoleteConflicts(openConflicts, resolutions, lineage),
     ...(await adjustDocuments(
       [...winners, ...correctCreators(resolutions)],
+      appliedChanges,
       context,
     )),
     ...resolutions.flatMap(
