@@ -10,6 +10,7 @@ export interface Job {
   kind: string;
   maxAttemptCount: number;
   run(context: AppContext, payload: unknown): Promise<void>;
+  onFinalFailure(context: AppContext, payload: unknown): Promise<void>;
 }
 
 export interface EnqueueOptions {
@@ -39,6 +40,11 @@ export function defineJob<Schema extends ZodType>(definition: {
   payloadSchema: Schema;
   maxAttemptCount?: number;
   run(context: AppContext, payload: z.output<Schema>): Promise<void>;
+  /** Called when `run` has thrown and will not be retried. */
+  onFinalFailure?(
+    context: AppContext,
+    payload: z.output<Schema>,
+  ): Promise<void>;
 }): TypedJob<z.input<Schema>> {
   const {
     kind,
@@ -50,6 +56,8 @@ export function defineJob<Schema extends ZodType>(definition: {
     maxAttemptCount,
     run: (context, payload) =>
       definition.run(context, payloadSchema.parse(payload)),
+    onFinalFailure: async (context, payload) =>
+      definition.onFinalFailure?.(context, payloadSchema.parse(payload)),
     async enqueue(
       executor,
       payload,

@@ -41,11 +41,12 @@ async function runWithLease(
 }
 
 async function recordFailure(
-  { database, logger }: AppContext,
+  context: AppContext,
   job: Job,
   row: JobRow,
   error: unknown,
 ): Promise<void> {
+  const { database, logger } = context;
   const { id: jobId, kind, attemptCount } = row;
   const isFinal =
     error instanceof PermanentJobError || attemptCount >= job.maxAttemptCount;
@@ -53,6 +54,10 @@ async function recordFailure(
     { error, jobId, kind, attemptCount, isFinal },
     'Job failed',
   );
+  if (isFinal) {
+    // If this throws, the lease ends and the job is attempted again.
+    await job.onFinalFailure(context, JSON.parse(row.payload));
+  }
   await rescheduleJob(database, row, {
     runAt: isFinal
       ? null

@@ -115,3 +115,15 @@ export function deliverReport(
     });
   });
 }
+
+export function enqueueFailureMail(
+  { database }: AppContext,
+  { email, language }: Pick<FinishedReport, 'email' | 'language'>,
+): Promise<void> {
+  const { heading, message } = REPORT_TEXTS[language].failureMail;
+  return enqueueMail(database, {
+    to: email,
+    language,
+    content: { subject: heading, heading, paragraphs: [message] },
+  });
+}

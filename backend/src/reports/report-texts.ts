@@ -99,6 +99,11 @@ const ENGLISH_TEXTS = {
     linkNote: (date: string): string =>
       `The link works until ${date}. Anyone who has it can download the report.`,
   },
+  failureMail: {
+    heading: 'Your report could not be created',
+    message:
+      'Your data is not affected. Please request the report again under Reports in the Standbook app. If it fails again, write to us under Help & support.',
+  },
   expiredLink: {
     heading: 'This link no longer works',
     message: 'Request a new report under Reports in the Standbook app.',
@@ -206,6 +211,11 @@ const GERMAN_TEXTS: ReportTexts = {
     download: 'Bericht herunterladen',
     linkNote: (date) =>
       `Der Link gilt bis zum ${date}. Wer ihn hat, kann den Bericht herunterladen.`,
+  },
+  failureMail: {
+    heading: 'Ihr Bericht konnte nicht erstellt werden',
+    message:
+      'Ihre Daten sind nicht betroffen. Bitte fordern Sie den Bericht in der Standbook-App unter Berichte erneut an. Schlägt es wieder fehl, schreiben Sie uns unter Hilfe & Support.',
   },
   expiredLink: {
     heading: 'Dieser Link gilt nicht mehr',

@@ -17,6 +17,7 @@ import { buildRole, TestCompany } from '../../test/test-company';
 import type { TestServer } from '../../test/test-server';
 import { waitUntil } from '../../test/wait-until';
 import { jobs, singleUseTokens, users } from '../database/schema';
+import { buildReportJob } from './reports.service';
 
 async function receiveReport(
   server: TestServer,
@@ -350,5 +351,34 @@ describe('a report above the attachment limit', () => {
     await company.removeMember(forester);
 
     await openLink().expect(410);
+  });
+});
+
+describe('a report that keeps failing', () => {
+  const getServer = setUpServer({ LOG_LEVEL: 'silent' });
+
+  it('mails the requester after the last attempt', async () => {
+    const { context, smtpServer } = getServer();
+    const company = await TestCompany.register(getServer());
+    const email = company.getInitialDocument('member').email ?? '';
+    const payload = {
+      companyId: company.id,
+      userId: company.administrator.userId,
+      email,
+      language: 'en',
+      scopeId: randomUUID(), // An unknown scope fails every attempt.
+    };
+
+    await context.database.insert(jobs).values({
+      kind: buildReportJob.kind,
+      payload: JSON.stringify(payload),
+      runAt: new Date(0),
+      attemptCount: buildReportJob.maxAttemptCount - 1,
+    });
+
+    await waitUntil(() => smtpServer.listMails(email).length > 0);
+    expect(smtpServer.listMails(email)).toMatchObject([
+      { subject: 'Your report could not be created' },
+    ]);
   });
 });

@@ -16,6 +16,7 @@ import { inspectToken } from '../tokens/tokens.service';
 import { getReportScope, loadReportContext } from './report-context';
 import {
   deliverReport,
+  enqueueFailureMail,
   REPORT_TOKEN,
   type FinishedReport,
 } from './report-delivery';
@@ -62,6 +63,7 @@ export const buildReportJob = defineJob({
     const report = await buildReport(context, payload);
     if (report) await deliverReport(context, report);
   },
+  onFinalFailure: enqueueFailureMail,
 });
 
 export async function requestReport(
