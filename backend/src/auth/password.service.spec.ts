@@ -6,6 +6,8 @@ import {
   TEST_PASSWORD,
   TestCompany,
 } from '../../test/test-company';
+import { waitUntil } from '../../test/wait-until';
+import { jobs } from '../database/schema';
 
 const NEW_PASSWORD = 'a new pass phrase';
 
@@ -89,6 +91,35 @@ describe('a reset', () => {
     await submitChange().expect(204);
 
     expect((await submitReset(code)).status).toBe(410);
+  });
+});
+
+describe('reset mails to one address', () => {
+  async function requestResets(requestCount: number): Promise<void> {
+    const { database } = getServer().context;
+    await Promise.all(
+      Array.from({ length: requestCount }, () =>
+        postJson('/auth/forgot-password', { email }).expect(204),
+      ),
+    );
+    await waitUntil(
+      async () => (await database.select().from(jobs)).length === 0,
+    );
+  }
+
+  it('stop after three, even for simultaneous requests', async () => {
+    await requestResets(6);
+
+    expect(getServer().smtpServer.listMails(email)).toHaveLength(3);
+  });
+
+  it('resume once the earlier codes have expired', async () => {
+    await requestResets(3);
+    await expireTokens(getServer().context.database);
+
+    await requestResets(1);
+
+    expect(getServer().smtpServer.listMails(email)).toHaveLength(4);
   });
 });
 

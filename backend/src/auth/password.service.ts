@@ -13,6 +13,7 @@ import { defineJob } from '../jobs/job';
 import { enqueueMail } from '../mail/mail.service';
 import {
   consumeToken,
+  countRecentTokens,
   issueToken,
   revokeTokens,
   type TokenType,
@@ -22,7 +23,12 @@ import { createPasswordResetMail } from './password-reset-mail';
 import { hashPassword, verifyPassword } from './passwords';
 import { startSession, type Session } from './session.service';
 import { deleteUserSessions } from './sessions.repository';
-import { findUserByEmail, findUserById, updateUser } from './users.repository';
+import {
+  findUserByEmail,
+  findUserById,
+  lockUser,
+  updateUser,
+} from './users.repository';
 
 /** Its subject is the user. */
 const PASSWORD_RESET_TOKEN: TokenType<null> = {
@@ -31,6 +37,9 @@ const PASSWORD_RESET_TOKEN: TokenType<null> = {
   lifetimeMs: PASSWORD_RESET_LIFETIME_MINUTES * 60 * 1000,
   payloadSchema: z.null(),
 };
+
+/** Per user and code lifetime. A further request leaves the last code valid. */
+const MAX_RESET_CODE_COUNT = 3;
 
 async function issueResetCode(
   context: AppContext,
@@ -42,6 +51,15 @@ async function issueResetCode(
   }
   const { id, language } = user;
   await runTransaction(context.database, async (executor) => {
+    await lockUser(executor, id);
+    const codeCount = await countRecentTokens(
+      executor,
+      PASSWORD_RESET_TOKEN,
+      id,
+    );
+    if (codeCount >= MAX_RESET_CODE_COUNT) {
+      return;
+    }
     const { token: code } = await issueToken(executor, PASSWORD_RESET_TOKEN, {
       subjectId: id,
       payload: null,

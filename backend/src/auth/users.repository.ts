@@ -30,6 +30,15 @@ export async function findUserById(
   return user ?? null;
 }
 
+/** Holds the user's row lock until the transaction ends. */
+export async function lockUser(executor: Executor, id: string): Promise<void> {
+  await executor
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('update');
+}
+
 export async function updateUser(
   executor: Executor,
   id: string,

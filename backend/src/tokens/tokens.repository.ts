@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, count, eq, gt } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { singleUseTokens } from '../database/schema';
 
@@ -52,4 +52,22 @@ export async function markTokensRevoked(
         eq(status, 'valid'),
       ),
     );
+}
+
+/** Counts used and revoked tokens too. */
+export async function countUnexpiredTokens(
+  executor: Executor,
+  key: Pick<TokenRow, 'subjectId' | 'purpose'>,
+): Promise<number> {
+  const [row] = await executor
+    .select({ tokenCount: count() })
+    .from(singleUseTokens)
+    .where(
+      and(
+        eq(subjectId, key.subjectId),
+        eq(purpose, key.purpose),
+        gt(expiresAt, new Date()),
+      ),
+    );
+  return row?.tokenCount ?? 0;
 }

@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 import type { Executor } from '../database/database';
 import { computeSha256 } from '../media/media-storage';
 import {
+  countUnexpiredTokens,
   findToken,
   insertToken,
   markTokensRevoked,
@@ -52,6 +53,15 @@ export function revokeTokens(
   subjectId: string,
 ): Promise<void> {
   return markTokensRevoked(executor, { purpose, subjectId });
+}
+
+/** Counts the tokens issued to `subjectId` within the last `lifetimeMs`. */
+export function countRecentTokens(
+  executor: Executor,
+  { purpose }: TokenType<unknown>,
+  subjectId: string,
+): Promise<number> {
+  return countUnexpiredTokens(executor, { purpose, subjectId });
 }
 
 /** Revokes the subject's earlier tokens of this type. Only the hash is stored. */
