@@ -6,6 +6,8 @@ import { EXPO_CLI_PATH, getRepositoryPath } from '../repository-paths';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = getRepositoryPath('frontend', 'dist');
+/** These bundles are only inspected; a native build makes the ones that ship. */
+const EXAMPLE_API_URL = 'https://standbook.example.com';
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
 const PHONE_ENTRY_SOURCE = '/frontend/index.tsx';
 const DEVELOPMENT_SOURCE =
@@ -31,7 +33,12 @@ function exportBundles(): void {
     [EXPO_CLI_PATH, 'export', '--source-maps', ...process.argv.slice(2)],
     {
       cwd: getRepositoryPath('frontend'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        EXPO_PUBLIC_API_URL: EXAMPLE_API_URL,
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

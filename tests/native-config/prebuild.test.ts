@@ -152,3 +152,14 @@ describe('prebuild without a Maps key', () => {
     );
   });
 });
+
+describe('a release bundle without the address of the server', () => {
+  const project = copyProject({ NODE_ENV: 'production' });
+  afterAll(() => project.remove());
+
+  it('fails at build time and names the variable', () => {
+    expect(() => project.runExport()).toThrow(
+      'EXPO_PUBLIC_API_URL must be set for a release build.',
+    );
+  });
+});

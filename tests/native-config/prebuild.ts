@@ -23,6 +23,7 @@ const CONFIG_FILES = [
 
 export interface ProjectCopy {
   runPrebuild(platform: 'all' | 'android' | 'ios'): void;
+  runExport(): void;
   listLinkedModules(): string[];
   readFile(name: string): string;
   writeFile(name: string, content: string): void;
@@ -64,6 +65,9 @@ export function copyProject(variables: Record<string, string>): ProjectCopy {
         '--platform',
         platform,
       );
+    },
+    runExport() {
+      runNode(EXPO_CLI_PATH, 'export');
     },
     listLinkedModules() {
       const output = runNode(
