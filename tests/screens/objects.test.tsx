@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { fillField, pressButton, setUpApp } from './support';
@@ -6,6 +6,54 @@ import { fillField, pressButton, setUpApp } from './support';
 const app = setUpApp();
 
 describe('object form', () => {
+  it('offers the seven kinds of hunting facility', async () => {
+    const [facility] = await app.company.addObjects([
+      { type: 'huntingFacility' },
+    ]);
+    await app.openDevice(app.company.administrator, {
+      path: `/objects/${facility.id}/edit`,
+    });
+
+    await pressButton(/^Kind:/);
+
+    const names = [
+      'Raised hide',
+      'Feeding site',
+      'Salt lick',
+      'Bait site',
+      'Wildlife camera',
+      'Trap',
+      'Other',
+    ];
+    expect(await screen.findAllByRole('radio')).toHaveLength(7);
+    for (const name of names) {
+      expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('saves the cadastral number and visibility of a boundary stone', async () => {
+    const [stone] = await app.company.addObjects([
+      { type: 'boundaryStone', name: 'Stone 1' },
+    ]);
+    await app.openDevice(app.company.administrator, {
+      path: `/objects/${stone.id}/edit`,
+    });
+    await fillField('Cadastral number', '12/4');
+    await pressButton(/^Visibility:/);
+    fireEvent.press(
+      await screen.findByRole('radio', { name: 'Partly visible' }),
+    );
+
+    await pressButton('Save');
+
+    await waitFor(async () => {
+      expect((await app.company.getObject('Stone 1')).attrs).toEqual({
+        cadastralNo: '12/4',
+        visibility: 'partly',
+      });
+    });
+  });
+
   it('keeps a field that a colleague changed while the form was open', async () => {
     const [stand] = await app.company.addObjects([{ name: '12 a' }]);
     await app.openDevice(app.company.administrator, {
@@ -47,6 +95,45 @@ describe('object form', () => {
 });
 
 describe('object detail', () => {
+  it("shows a parcel's cadastral data, owner and boundary on one page", async () => {
+    const [parcel] = await app.company.addObjects([
+      {
+        type: 'parcel',
+        name: 'North field',
+        attrs: { district: 'Eichgrund', number: '12/4' },
+      },
+    ]);
+    await app.company.push([
+      {
+        entity: 'owner',
+        id: randomUUID(),
+        regionId: parcel.regionId,
+        parcelId: parcel.id,
+        name: 'Ida Brandt',
+        share: 100,
+      },
+    ]);
+
+    await app.openDevice(app.company.administrator, {
+      path: `/objects/${parcel.id}`,
+    });
+
+    expect(await screen.findByText('Ida Brandt')).toBeOnTheScreen();
+    expect(screen.getByText('Eichgrund')).toBeOnTheScreen();
+    expect(screen.getByText('12/4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('North field on the map')).toBeOnTheScreen();
+  });
+
+  it('says that an unknown object is not on this device', async () => {
+    await app.openDevice(app.company.administrator, {
+      path: `/objects/${randomUUID()}`,
+    });
+
+    expect(
+      await screen.findByText('This object is not on this device'),
+    ).toBeOnTheScreen();
+  });
+
   it('answers a deletion that the role lacks with the denial', async () => {
     const [marker] = await app.company.addObjects([{ type: 'marker' }]);
     await app.openDevice(await app.company.addMember('fieldWorker'), {
