@@ -6,7 +6,7 @@ export const faq = {
         noSignal: {
           question: 'Kann ich ohne Empfang arbeiten?',
           answer:
-            'Ja. Alles, was Sie lesen und speichern, liegt zuerst auf diesem Gerät und wird von selbst gesendet, sobald die App geöffnet ist und wieder Verbindung hat.\n\nEine Verbindung brauchen nur: Straßen- und Satellitenkarte, WMS-Ebenen, der Verlauf, Einladungen, Importe, die meisten Exporte, Excel-Berichte und das Versenden eines Vertrags.',
+            'Ja. Alles, was Sie lesen und speichern, liegt zuerst auf diesem Gerät und wird von selbst gesendet, sobald die App geöffnet ist und wieder Verbindung hat.\n\nEine Verbindung brauchen: Straßen- und Satellitenkarte, WMS-Ebenen, der Verlauf, die Anmeldung, Einladungen, Importe, die meisten Exporte, Excel-Berichte, das Versenden eines Vertrags und Nachrichten an den Support.',
           keywords: 'offline Internet Netz Funkloch',
         },
         download: {
@@ -94,7 +94,7 @@ export const faq = {
         sign: {
           question: 'Wie unterschreibt ein Käufer einen Vertrag?',
           answer:
-            'Öffnen Sie den Hieb, legen Sie einen Stockkaufvertrag an und speichern Sie den Entwurf. Mit „Auf dem Gerät unterschreiben“ unterschreibt der Käufer auf Ihrem Bildschirm, auch offline. „Zur Unterschrift senden“ verschickt einen Link, der 14 Tage gilt. Der Käufer braucht kein Konto.\n\nStockkaufverträge setzen Pro voraus, Nutzungsverträge für Flurstücke nicht.',
+            'Öffnen Sie den Hieb, legen Sie einen Stockkaufvertrag an und speichern Sie den Entwurf. Mit „Auf dem Gerät unterschreiben“ unterschreibt der Käufer auf Ihrem Bildschirm, auch offline. „Per E-Mail senden“ verschickt einen Link, der 14 Tage gilt. Der Käufer braucht kein Konto.\n\nStockkaufverträge setzen Pro voraus, Nutzungsverträge für Flurstücke nicht.',
           keywords: 'Holzverkauf Pacht',
         },
         signed: {

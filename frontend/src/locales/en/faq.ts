@@ -7,7 +7,7 @@ export const faq = {
         noSignal: {
           question: 'Can I work without a signal?',
           answer:
-            'Yes. Everything you read and save goes to this device first and is sent by itself when the app is open and has a connection again.\n\nOnly these need a connection: the road and satellite maps, WMS layers, history, invitations, imports, most exports, Excel reports and sending a contract.',
+            'Yes. Everything you read and save goes to this device first and is sent by itself when the app is open and has a connection again.\n\nThese need a connection: the road and satellite maps, WMS layers, history, signing in, invitations, imports, most exports, Excel reports, sending a contract and writing to support.',
           keywords: 'offline internet network reception',
         },
         download: {
