@@ -12,13 +12,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 const getServer = setUpServer();
 
-function post(path: string, body: object) {
+function postJson(path: string, body: object) {
   return request(getServer().url).post(path).send(body);
 }
 
 it('stores a bcrypt hash instead of the password', async () => {
   const registration = buildRegistration();
-  await post('/auth/register', registration);
+  await postJson('/auth/register', registration);
 
   const user = await findUserByEmail(
     getServer().context.database,
@@ -32,8 +32,8 @@ it('creates one account from two simultaneous registrations', async () => {
   const registration = buildRegistration();
 
   const responses = await Promise.all([
-    post('/auth/register', registration),
-    post('/auth/register', registration),
+    postJson('/auth/register', registration),
+    postJson('/auth/register', registration),
   ]);
 
   expect(responses.map(({ status }) => status).toSorted()).toEqual([201, 409]);
@@ -41,11 +41,12 @@ it('creates one account from two simultaneous registrations', async () => {
 
 it('refuses a password that matches only in its first 72 bytes', async () => {
   const { email, password } = buildRegistration({ password: 'a'.repeat(72) });
-  await post('/auth/register', buildRegistration({ email, password })).expect(
-    201,
-  );
+  await postJson(
+    '/auth/register',
+    buildRegistration({ email, password }),
+  ).expect(201);
 
-  const response = await post('/auth/login', {
+  const response = await postJson('/auth/login', {
     email,
     password: `${password}b`,
   });
@@ -55,7 +56,7 @@ it('refuses a password that matches only in its first 72 bytes', async () => {
 
 it('lists both companies of a user who joined a second one', async () => {
   const registration = buildRegistration();
-  const { body } = await post('/auth/register', registration);
+  const { body } = await postJson('/auth/register', registration);
   const company = await TestCompany.register(getServer());
   await addMember(getServer().context, {
     ...registration,
@@ -63,7 +64,7 @@ it('lists both companies of a user who joined a second one', async () => {
     roleId: company.getRoleId('forester'),
   });
 
-  const response = await post('/auth/login', registration);
+  const response = await postJson('/auth/login', registration);
 
   expect(new Set(response.body.companyIds)).toEqual(
     new Set([body.companyIds[0], company.id]),

@@ -47,7 +47,7 @@ async function writeSheets(
   const sheets = listReadableSheets(context);
   await writeSummarySheet(workbook, context, sheets);
   for (const sheet of sheets) {
-    await sheet.write(workbook);
+    await sheet.writeToWorkbook(workbook);
   }
   await workbook.commit();
 }

@@ -44,7 +44,7 @@ export interface TableSheet {
   name: string;
   source: RowSource;
   countRows(): Promise<number>;
-  write(workbook: stream.xlsx.WorkbookWriter): Promise<void>;
+  writeToWorkbook(workbook: stream.xlsx.WorkbookWriter): Promise<void>;
 }
 
 interface TableDefinition<Document, Extras> {
@@ -140,7 +140,9 @@ export function defineTableSheet<Document, Extras = unknown>(
     regionIds: scope.regions.map(({ id }) => id),
   };
 
-  async function write(workbook: stream.xlsx.WorkbookWriter): Promise<void> {
+  async function writeToWorkbook(
+    workbook: stream.xlsx.WorkbookWriter,
+  ): Promise<void> {
     const worksheet = workbook.addWorksheet(name, {
       views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
     });
@@ -179,5 +181,10 @@ export function defineTableSheet<Document, Extras = unknown>(
     worksheet.commit();
   }
 
-  return { name, source, countRows: () => countRows(executor, query), write };
+  return {
+    name,
+    source,
+    countRows: () => countRows(executor, query),
+    writeToWorkbook,
+  };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocument, usePermissions } from '../../store';
 import { Screen } from '../Screen';
-import { DeniedState, EmptyState, ErrorState, LoadingState } from '../States';
+import { UnavailableState } from '../States';
 
 interface ObjectLoaderProps {
   objectId: string;
@@ -21,21 +21,20 @@ export function ObjectLoader({
 }: ObjectLoaderProps): ReactElement {
   const { t } = useTranslation('objects');
   const { can } = usePermissions();
-  const { data: object, isError, refetch } = useDocument('geoObject', objectId);
-  if (object && can(object.type, action)) return children(object);
+  const query = useDocument('geoObject', objectId);
+  const object = query.data;
+  const isAllowed = !object || can(object.type, action);
+  if (object && isAllowed) return children(object);
 
-  function renderState(): ReactElement {
-    if (object) return <DeniedState />;
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (object === undefined) return <LoadingState />;
-    return (
-      <EmptyState
+  return (
+    <Screen title={t('detail.title')}>
+      <UnavailableState
+        isAllowed={isAllowed}
+        query={query}
         icon="help-circle-outline"
         title={t('detail.missingTitle')}
         message={t('detail.missingMessage')}
       />
-    );
-  }
-
-  return <Screen title={t('detail.title')}>{renderState()}</Screen>;
+    </Screen>
+  );
 }

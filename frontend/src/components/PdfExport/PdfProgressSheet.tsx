@@ -7,7 +7,7 @@ import { Sheet } from '../Sheet';
 import type { PdfExport } from './usePdfExport';
 
 export function PdfProgressSheet({
-  pdfExport: { progress, cancel },
+  pdfExport: { progress, cancelExport },
 }: {
   pdfExport: PdfExport;
 }): ReactElement {
@@ -16,11 +16,15 @@ export function PdfProgressSheet({
   return (
     <Sheet
       isOpen={progress !== null}
-      onClose={cancel}
+      onClose={cancelExport}
       title={t('progressTitle')}
       subtitle={t('progressMessage')}
       footer={
-        <Button label={t('common:cancel')} variant="outline" onPress={cancel} />
+        <Button
+          label={t('common:cancel')}
+          variant="outline"
+          onPress={cancelExport}
+        />
       }
     >
       <ProgressBar

@@ -17,7 +17,7 @@ export interface PdfExport {
   exportPdf: (name: string, render: RenderPdf) => Promise<void>;
   /** From 0 to 1; null while no export runs. */
   progress: number | null;
-  cancel: () => void;
+  cancelExport: () => void;
 }
 
 /** Renders, prints and shares a document. Show its state with `PdfProgressSheet`. */
@@ -30,7 +30,7 @@ export function usePdfExport(): PdfExport {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function cancel(): void {
+  function cancelExport(): void {
     controllerRef.current?.abort();
     setProgress(null);
   }
@@ -78,5 +78,5 @@ export function usePdfExport(): PdfExport {
     });
   }
 
-  return { exportPdf, progress, cancel };
+  return { exportPdf, progress, cancelExport };
 }

@@ -20,7 +20,7 @@ interface SupportFormState {
   control: Control<SupportMessage, unknown, SupportMessage>;
   isSending: boolean;
   submit: () => Promise<void>;
-  discard: () => Promise<void>;
+  discardDraft: () => Promise<void>;
 }
 
 /** Stores the draft on every change, so leaving the form needs no confirmation. */
@@ -61,7 +61,7 @@ export function useSupportForm(): SupportFormState {
     if (isSent) closeForm();
   });
 
-  async function discard(): Promise<void> {
+  async function discardDraft(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('support.discardTitle'),
       message: t('support.discardMessage'),
@@ -71,5 +71,5 @@ export function useSupportForm(): SupportFormState {
     if (isConfirmed) closeForm();
   }
 
-  return { control, isSending: formState.isSubmitting, submit, discard };
+  return { control, isSending: formState.isSubmitting, submit, discardDraft };
 }

@@ -30,7 +30,7 @@ export function SupportScreen(): ReactElement {
   const isOffline = useAppSelector(
     (state) => selectSyncStatus(state).kind === 'offline',
   );
-  const { control, isSending, submit, discard } = useSupportForm();
+  const { control, isSending, submit, discardDraft } = useSupportForm();
 
   return (
     <Screen
@@ -40,7 +40,7 @@ export function SupportScreen(): ReactElement {
           <IconButton
             icon="trash-outline"
             label={t('support.discard')}
-            onPress={discard}
+            onPress={discardDraft}
           />
         )
       }

@@ -36,7 +36,7 @@ export function PlanSheet(props: PlanSheetProps): ReactElement {
   const { stand, plan, otherPlans, onClose } = props;
   const { t } = useTranslation(['planting', 'common']);
   const format = useFormat();
-  const { control, isDirty, isSaving, preview, submit, remove } =
+  const { control, isDirty, isSaving, preview, submit, removePlan } =
     usePlanForm(props);
   const pattern = useWatch({ control, name: 'pattern' });
   const speciesOptions = listVocabularyOptions(
@@ -59,7 +59,7 @@ export function PlanSheet(props: PlanSheetProps): ReactElement {
               variant="danger"
               icon="trash-outline"
               label={t('common:remove')}
-              onPress={remove}
+              onPress={removePlan}
             />
           )}
           <Button

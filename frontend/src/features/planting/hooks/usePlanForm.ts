@@ -29,7 +29,7 @@ interface PlanForm {
   /** The entries, once they are all valid. */
   preview: PlanFields | undefined;
   submit: () => Promise<void>;
-  remove: () => Promise<void>;
+  removePlan: () => Promise<void>;
 }
 
 export function usePlanForm({
@@ -63,7 +63,7 @@ export function usePlanForm({
         };
   }
 
-  async function save(fields: PlanFields): Promise<void> {
+  async function savePlan(fields: PlanFields): Promise<void> {
     const result = await commit([toEdit(fields)], {
       successMessage: t('common:saved'),
       handledErrorCodes: ['PLANTING_SHARE_EXCEEDED'],
@@ -74,7 +74,7 @@ export function usePlanForm({
     }
   }
 
-  async function remove(): Promise<void> {
+  async function removePlan(): Promise<void> {
     if (!original) return;
     const result = await commit(
       [
@@ -98,7 +98,7 @@ export function usePlanForm({
     isDirty: formState.isDirty,
     isSaving: formState.isSubmitting,
     preview: schema.safeParse(values).data,
-    submit: handleSubmit(save),
-    remove,
+    submit: handleSubmit(savePlan),
+    removePlan,
   };
 }

@@ -3,13 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DeniedState,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-} from '../../../components';
+import { Screen, UnavailableState } from '../../../components';
 import { useDocument, usePermissions } from '../../../store';
 
 interface WorkflowLoaderProps {
@@ -26,21 +20,19 @@ export function WorkflowLoader({
   const { t } = useTranslation('workflows');
   const { id } = useLocalSearchParams<{ id: string }>();
   const isAllowed = usePermissions().can('workflow', action);
-  const { data: workflow, isError, refetch } = useDocument('workflow', id);
+  const query = useDocument('workflow', id);
+  const workflow = query.data;
   if (isAllowed && workflow && !workflow.deleted) return children(workflow);
 
-  function renderState(): ReactElement {
-    if (!isAllowed) return <DeniedState />;
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (workflow === undefined) return <LoadingState />;
-    return (
-      <EmptyState
+  return (
+    <Screen title={t('one')}>
+      <UnavailableState
+        isAllowed={isAllowed}
+        query={query}
         icon="help-circle-outline"
         title={t('detail.missingTitle')}
         message={t('detail.missingMessage')}
       />
-    );
-  }
-
-  return <Screen title={t('one')}>{renderState()}</Screen>;
+    </Screen>
+  );
 }

@@ -26,7 +26,7 @@ interface RenderOptions {
   companyName?: string;
 }
 
-async function render({
+async function renderMarkup({
   targets = [stand],
   neighbors = [],
   types = [...OBJECT_TYPES],
@@ -71,7 +71,7 @@ function buildRescuePoint(name: string, longitude: number): GeoObject {
 
 describe('renderWorkOrder', () => {
   it('lists a habitat tree 22 m from the outline, but not one at 44 m', async () => {
-    const markup = await render({
+    const markup = await renderMarkup({
       neighbors: [
         buildObject({
           type: 'habitatTree',
@@ -91,7 +91,7 @@ describe('renderWorkOrder', () => {
   });
 
   it('names the nearest rescue point, then the alternative', async () => {
-    const markup = await render({
+    const markup = await renderMarkup({
       neighbors: [
         buildRescuePoint('EG-1', 11.02),
         buildRescuePoint('EG-2', 11.01),
@@ -106,21 +106,24 @@ describe('renderWorkOrder', () => {
   it('shows a target that the role may not read as a count only', async () => {
     const parcel = buildObject({ type: 'parcel', name: 'Eichgrund 12/4' });
 
-    const markup = await render({ targets: [stand, parcel], types: ['stand'] });
+    const markup = await renderMarkup({
+      targets: [stand, parcel],
+      types: ['stand'],
+    });
 
     expect(markup).toContain('1 object is deleted or hidden from your role.');
     expect(markup).not.toContain('12/4');
   });
 
   it('does not claim that there are no habitat trees when the role cannot read them', async () => {
-    const markup = await render({ types: ['stand'] });
+    const markup = await renderMarkup({ types: ['stand'] });
 
     expect(markup).toContain('This list may be incomplete');
     expect(markup).not.toContain('None are recorded');
   });
 
   it('keeps neighbouring hunting facilities off the plates', async () => {
-    const markup = await render({
+    const markup = await renderMarkup({
       neighbors: [buildObject({ type: 'huntingFacility' })],
     });
 
@@ -129,12 +132,14 @@ describe('renderWorkOrder', () => {
 
   it('has no plate when every target is deleted', async () => {
     expect(
-      await render({ targets: [{ ...stand, deleted: true }] }),
+      await renderMarkup({ targets: [{ ...stand, deleted: true }] }),
     ).not.toContain('<figure');
   });
 
   it('keeps markup in the company name out of the page footer and the letterhead', async () => {
-    expect(await render({ companyName: '"</style><b>' })).not.toContain('<b>');
+    expect(await renderMarkup({ companyName: '"</style><b>' })).not.toContain(
+      '<b>',
+    );
   });
 });
 

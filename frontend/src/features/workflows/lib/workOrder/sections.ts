@@ -21,7 +21,10 @@ import {
   type RescuePoint,
 } from './siteQueries';
 
-function describe({ i18n, format }: PdfContext, object: GeoObject): string {
+function describeForPdf(
+  { i18n, format }: PdfContext,
+  object: GeoObject,
+): string {
   return describeObject(object, {
     t: i18n.getFixedT(null, 'objects'),
     format,
@@ -77,7 +80,7 @@ export function renderTargetTable(
     rows: targets.objects.map((target, index) => [
       index + 1,
       html`<strong>${target.name}</strong>`,
-      describe(context, target),
+      describeForPdf(context, target),
       plateNumbers.get(target.id),
       formatKeyFigure(target, format),
     ]),
@@ -113,7 +116,7 @@ export function renderProtectedTable(
     rows: protectedObjects.map((object) => [
       html`<strong>${object.name}</strong>`,
       [
-        describe(context, object),
+        describeForPdf(context, object),
         'marking' in object.attrs &&
           object.attrs.marking &&
           ` · ${object.attrs.marking}`,
