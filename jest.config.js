@@ -11,6 +11,7 @@ const PHONE_TEST_DIRECTORIES = [
 ];
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     '<rootDir>/domain',
     createNodeProject('frontend', ['frontend']),

@@ -15,7 +15,9 @@ export async function startHttpServer(
   port = 0,
   host = LOOPBACK_HOST,
 ): Promise<RunningHttpServer> {
-  const server = createServer(listener).listen(port, host);
+  // An idle timeout would reset a connection that a busy client is about to reuse.
+  const server = createServer({ keepAliveTimeout: 0 }, listener);
+  server.listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
