@@ -1,2 +1,1 @@
 export { startFakeServer, type FakeServer } from './fake-server';
-export type { Faults } from './faults';

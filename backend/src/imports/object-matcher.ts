@@ -46,7 +46,7 @@ function getExternalId(
   return typeof value === 'string' ? value : null;
 }
 
-function append(
+function appendCandidate(
   index: Map<string, Candidate[]>,
   key: string,
   candidate: Candidate,
@@ -69,9 +69,9 @@ export class ObjectMatcher {
     const externalId = getExternalId(object, this.mapping);
     const candidate = { id, name, externalId, isMatched: false };
     if (externalId !== null) {
-      append(this.candidatesById, `${type} ${externalId}`, candidate);
+      appendCandidate(this.candidatesById, `${type} ${externalId}`, candidate);
     }
-    append(
+    appendCandidate(
       this.candidatesByGeometry,
       `${type} ${hashGeometry(geometry)}`,
       candidate,

@@ -3,7 +3,6 @@ export * from './apiClient';
 export * from './apiErrors';
 export type * from './authApi';
 export type * from './documentsApi';
-export type { HttpClientOptions } from './httpClient';
 export type * from './membersApi';
 export type * from './importsApi';
 export type * from './syncApi';

@@ -4,7 +4,7 @@ export { formatDecimalInput, parseDecimal } from './decimalInput';
 export { getToday } from './getToday';
 export { toCountOptions } from './toCountOptions';
 export { resolveLanguage, type LanguagePreference } from './languages';
-export { isErrorCode, isExpectedError, translateError } from './translateError';
+export { isErrorCode, isExpectedError } from './translateError';
 export { useErrorMessage } from './useErrorMessage';
 export { translateIssue } from './translateIssue';
 export { useFormat } from './useFormat';

@@ -17,4 +17,3 @@ export type * from './viewCapture';
 export type * from './webView';
 export { ServicesContext, useServices } from './ServicesContext';
 export { toSafeFileName } from './toSafeFileName';
-export { CLUSTER_STEPS } from './clusterSteps';

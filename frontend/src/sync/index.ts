@@ -1,6 +1,5 @@
 export * from './createSyncClient';
 export * from './documentEdit';
-export type { SyncClientOptions } from './syncContext';
 export {
   exportUnsentWork,
   listChangeSetDocuments,

@@ -3,6 +3,6 @@ export { fontAssets } from './fontAssets';
 export type { MapColors } from './mapColors';
 export { getObjectIcon } from './objectAppearance';
 export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
-export { darkTheme, getSeriesColor, lightTheme, type Theme } from './themes';
+export { darkTheme, getSeriesColor, type Theme } from './themes';
 export type { TextVariant } from './typography';
 export { defineStyles, useStyles } from './useStyles';

@@ -94,18 +94,18 @@ export async function areAxesSwapped(
 /** Returns the position arrays inside `features`, not copies of them. */
 export function listPositions(features: RawFeature[]): Position[] {
   const positions: Position[] = [];
-  function visit(value: unknown): void {
+  function visitCoordinates(value: unknown): void {
     if (typeof value !== 'object' || value === null) return;
     if (!Array.isArray(value)) {
       const { coordinates, geometries } = value as Record<string, unknown>;
-      visit(coordinates ?? geometries);
+      visitCoordinates(coordinates ?? geometries);
     } else if (Number.isFinite(value[0]) && Number.isFinite(value[1])) {
       positions.push(value as Position);
     } else {
-      value.forEach(visit);
+      value.forEach(visitCoordinates);
     }
   }
-  features.forEach(({ geometry }) => visit(geometry));
+  features.forEach(({ geometry }) => visitCoordinates(geometry));
   return positions;
 }
 

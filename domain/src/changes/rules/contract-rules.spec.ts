@@ -55,7 +55,7 @@ interface WriteOptions {
 }
 
 /** Resolves to `applied` or the error code. */
-function write(
+function writeContract(
   next: DraftOf<'contract' | 'geoObject' | 'landUse'>,
   { stored, actor, tier = 'pro' }: WriteOptions = {},
 ): Promise<string> {
@@ -74,22 +74,29 @@ function write(
 
 describe('a draft', () => {
   it('can be signed on the device', async () => {
-    expect(await write(signed, { stored: draft })).toBe('applied');
+    expect(await writeContract(signed, { stored: draft })).toBe('applied');
   });
 
   it('cannot be marked as sent by a member', async () => {
-    expect(await write(sent, { stored: draft })).toBe('CONTRACT_SERVER_ONLY');
+    expect(await writeContract(sent, { stored: draft })).toBe(
+      'CONTRACT_SERVER_ONLY',
+    );
   });
 
   it('can be marked as sent by the server', async () => {
-    expect(await write(sent, { stored: draft, actor: SYSTEM })).toBe('applied');
+    expect(await writeContract(sent, { stored: draft, actor: SYSTEM })).toBe(
+      'applied',
+    );
   });
 
   it('cannot be sent without the e-mail address of the buyer', async () => {
     const parties = { ...sent.parties, buyer: { name: 'Valley Sawmill' } };
 
     expect(
-      await write({ ...sent, parties }, { stored: draft, actor: SYSTEM }),
+      await writeContract(
+        { ...sent, parties },
+        { stored: draft, actor: SYSTEM },
+      ),
     ).toBe('CONTRACT_EMAIL_MISSING');
   });
 
@@ -98,11 +105,13 @@ describe('a draft', () => {
     ['a signature', { ...signed, signature: null }],
     ['an image', { ...draft, ...buildSignedFields({ imageAttachment: null }) }],
   ])('cannot be signed without %s', async (_description, next) => {
-    expect(await write(next, { stored: draft })).toBe('CONTRACT_STATE_INVALID');
+    expect(await writeContract(next, { stored: draft })).toBe(
+      'CONTRACT_STATE_INVALID',
+    );
   });
 
   it('cannot carry a signature into the void status', async () => {
-    expect(await write(voided, { stored: draft })).toBe(
+    expect(await writeContract(voided, { stored: draft })).toBe(
       'CONTRACT_STATE_INVALID',
     );
   });
@@ -113,7 +122,9 @@ describe('a draft', () => {
       removalDeadline: '2027-02-28',
     };
 
-    expect(await write({ ...draft, ...deadlines })).toBe('VALIDATION_FAILED');
+    expect(await writeContract({ ...draft, ...deadlines })).toBe(
+      'VALIDATION_FAILED',
+    );
   });
 });
 
@@ -121,9 +132,9 @@ describe('a sent contract', () => {
   const signedByEmail = { ...sent, ...buildSignedFields({ method: 'email' }) };
 
   it('returns to draft when it is edited', async () => {
-    expect(await write({ ...draft, conditions: 'New' }, { stored: sent })).toBe(
-      'applied',
-    );
+    expect(
+      await writeContract({ ...draft, conditions: 'New' }, { stored: sent }),
+    ).toBe('applied');
   });
 
   it('cannot keep its PDF under other wording', async () => {
@@ -133,31 +144,37 @@ describe('a sent contract', () => {
       pdfAttachment: sent.pdfAttachment,
     };
 
-    expect(await write(next, { stored: sent })).toBe('CONTRACT_STATE_INVALID');
+    expect(await writeContract(next, { stored: sent })).toBe(
+      'CONTRACT_STATE_INVALID',
+    );
   });
 
   it('takes no e-mail signature from a member', async () => {
-    expect(await write(signedByEmail, { stored: sent })).toBe(
+    expect(await writeContract(signedByEmail, { stored: sent })).toBe(
       'CONTRACT_SERVER_ONLY',
     );
   });
 
   it('takes an e-mail signature even after the company has left Pro', async () => {
     expect(
-      await write(signedByEmail, { stored: sent, actor: SYSTEM, tier: 'free' }),
+      await writeContract(signedByEmail, {
+        stored: sent,
+        actor: SYSTEM,
+        tier: 'free',
+      }),
     ).toBe('applied');
   });
 
   it('cannot be deleted', async () => {
-    expect(await write({ ...sent, deleted: true }, { stored: sent })).toBe(
-      'CONTRACT_LOCKED',
-    );
+    expect(
+      await writeContract({ ...sent, deleted: true }, { stored: sent }),
+    ).toBe('CONTRACT_LOCKED');
   });
 });
 
 describe('a signed contract', () => {
   it('can be voided', async () => {
-    expect(await write(voided, { stored: signed })).toBe('applied');
+    expect(await writeContract(voided, { stored: signed })).toBe('applied');
   });
 
   it.each([
@@ -170,18 +187,22 @@ describe('a signed contract', () => {
     ],
     ['deletion', { ...signed, deleted: true }],
   ])('rejects %s', async (_description, next) => {
-    expect(await write(next, { stored: signed })).toBe('CONTRACT_LOCKED');
+    expect(await writeContract(next, { stored: signed })).toBe(
+      'CONTRACT_LOCKED',
+    );
   });
 
   it('stays void once it is voided', async () => {
-    expect(await write(signed, { stored: voided })).toBe('CONTRACT_LOCKED');
+    expect(await writeContract(signed, { stored: voided })).toBe(
+      'CONTRACT_LOCKED',
+    );
   });
 });
 
 describe('a free company', () => {
   it('cannot edit a stumpage draft', async () => {
     expect(
-      await write(
+      await writeContract(
         { ...draft, conditions: 'New' },
         { stored: draft, tier: 'free' },
       ),
@@ -189,15 +210,15 @@ describe('a free company', () => {
   });
 
   it('can void a stumpage contract', async () => {
-    expect(await write(voided, { stored: signed, tier: 'free' })).toBe(
+    expect(await writeContract(voided, { stored: signed, tier: 'free' })).toBe(
       'applied',
     );
   });
 
   it('can sign a usage contract', async () => {
-    expect(await write(signedLease, { stored: lease, tier: 'free' })).toBe(
-      'applied',
-    );
+    expect(
+      await writeContract(signedLease, { stored: lease, tier: 'free' }),
+    ).toBe('applied');
   });
 });
 
@@ -214,7 +235,7 @@ describe('a hunting lease', () => {
         ...buildSignedFields({ method }),
       };
 
-      expect(await write(next)).toBe(expectedOutcome);
+      expect(await writeContract(next)).toBe(expectedOutcome);
     },
   );
 });
@@ -226,7 +247,7 @@ describe('the subject of a contract', () => {
     ['a parcel with a signed lease', parcel, signedLease],
     ['a land use with a signed lease', landUse, signedLease],
   ])('cannot be deleted: %s', async (_description, subject, stored) => {
-    expect(await write({ ...subject, deleted: true }, { stored })).toBe(
+    expect(await writeContract({ ...subject, deleted: true }, { stored })).toBe(
       'CONTRACT_PREVENTS_DELETION',
     );
   });
@@ -234,7 +255,7 @@ describe('the subject of a contract', () => {
   it.each([draft, voided])(
     'can be deleted under a $status contract',
     async (stored) => {
-      expect(await write({ ...site, deleted: true }, { stored })).toBe(
+      expect(await writeContract({ ...site, deleted: true }, { stored })).toBe(
         'applied',
       );
     },
@@ -244,14 +265,14 @@ describe('the subject of a contract', () => {
     'keeps a land use from changing to %o while signed',
     async (fields) => {
       expect(
-        await write({ ...landUse, ...fields }, { stored: signedLease }),
+        await writeContract({ ...landUse, ...fields }, { stored: signedLease }),
       ).toBe('LAND_USE_LOCKED');
     },
   );
 
   it('frees a land use once its contract is void', async () => {
     expect(
-      await write(
+      await writeContract(
         { ...landUse, amount: 31 },
         { stored: { ...signedLease, status: 'void' } },
       ),

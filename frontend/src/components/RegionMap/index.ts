@@ -1,3 +1,2 @@
 export { GpsChip } from './GpsChip';
-export { MapChip } from './MapChip';
 export { RegionMap } from './RegionMap';

@@ -59,7 +59,7 @@ export function SigningFlow({
   useHandBackGuard(step !== 'done');
   useAndroidBack(() => setStep('read'), step === 'sign');
 
-  function submit(): Promise<unknown> {
+  function submitSignature(): Promise<unknown> {
     return form.handleSubmit((values) =>
       runAction(async () => {
         if (!inkRef.current)
@@ -107,7 +107,7 @@ export function SigningFlow({
             icon="mci:draw"
             label={t('sign.submit')}
             isLoading={form.formState.isSubmitting}
-            onPress={submit}
+            onPress={submitSignature}
           />
         }
       >
