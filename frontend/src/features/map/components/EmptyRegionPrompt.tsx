@@ -25,17 +25,18 @@ export function EmptyRegionPrompt({
 
   return (
     <View style={styles.prompt}>
-      <IconTile
-        icon={getObjectIcon('stand')}
-        tint={objectIconColors.stand}
-        size={56}
-      />
-      <Text variant="subheading" align="center">
-        {t('empty.prompt')}
-      </Text>
+      <View style={styles.message}>
+        <IconTile
+          icon={getObjectIcon('stand')}
+          tint={objectIconColors.stand}
+          size={56}
+        />
+        <Text variant="subheading" align="center">
+          {t('empty.prompt')}
+        </Text>
+      </View>
       <Button
         variant="outline"
-        style={styles.button}
         icon="mci:file-import-outline"
         label={t('imports:open')}
         onPress={() => router.push('/imports/new')}
