@@ -12,7 +12,7 @@ import { useSyncSummary } from './useSyncSummary';
 const HIT_SLOP = { top: 24, bottom: 8 };
 
 interface SyncBannerProps {
-  /** Precedes the status, for example the region's name. */
+  /** Precedes the status while synced. Other statuses need the whole line. */
   prefix?: string;
 }
 
@@ -31,7 +31,7 @@ export function SyncBanner({ prefix }: SyncBannerProps): ReactElement {
       style={styles.banner}
       testID="sync-banner"
     >
-      {prefix ? (
+      {prefix && status.kind === 'synced' ? (
         <Text
           variant="caption"
           color="textMuted"
