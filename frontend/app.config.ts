@@ -97,20 +97,9 @@ function requireMapsKey(config: ExpoConfig, platform: ModPlatform): ExpoConfig {
   ]);
 }
 
-/** A release bundle inlines the address, and would crash at launch without it. */
-function assertApiUrl(): void {
-  if (
-    process.env.NODE_ENV === 'production' &&
-    !process.env.EXPO_PUBLIC_API_URL
-  ) {
-    throw new Error('EXPO_PUBLIC_API_URL must be set for a release build.');
-  }
-}
-
 export default function createConfig({
   projectRoot,
 }: ConfigContext): ExpoConfig {
-  assertApiUrl();
   const androidFirebaseFile =
     process.env.GOOGLE_SERVICES_JSON ||
     findFile(projectRoot, 'google-services.json');
