@@ -16,6 +16,7 @@ import path from 'node:path';
 
 const CONFIG_FILES = [
   'app.config.ts',
+  'metro.config.js',
   'assets',
   'package.json',
   'react-native.config.js',
