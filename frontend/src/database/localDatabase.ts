@@ -42,12 +42,14 @@ export interface LocalDatabase {
 // The page size applies to new files only. Large pages hold whole outlines.
 // The 16 MB cache holds the indexes of 100,000 objects, which each pull page touches.
 // Each multi-row insert has a statement journal, which `temp_store` keeps off the disk.
+// Each pull page rewrites many index pages; a checkpoint per 64 MB copies them less often.
 export const CONNECTION_PRAGMAS = `
   PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16384;
   PRAGMA temp_store = MEMORY;
+  PRAGMA wal_autocheckpoint = 4000;
 `;
 
 export function getDatabaseName(userId: string): string {
