@@ -70,7 +70,7 @@ export async function startBackendProcess(
   const exited = once(child, 'exit');
   const sendCommand = createCommandSender(child);
 
-  async function close(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     if (child.connected) child.disconnect();
     await exited;
   }
@@ -88,14 +88,14 @@ export async function startBackendProcess(
       backUpCompany: (companyId) =>
         sendCommand({ name: 'backUpCompany', companyId }),
       restoreBackup: () => sendCommand({ name: 'restoreBackup' }),
-      close,
+      close: stopProcess,
       async kill() {
         child.kill('SIGKILL');
         await exited;
       },
     };
   } catch (error) {
-    await close();
+    await stopProcess();
     throw error;
   }
 }

@@ -56,7 +56,10 @@ export function createWorker(options: WorkerOptions): Worker {
     failure = classifyFailure(error);
     failureCount += 1;
     if (failure !== 'session' && options.shouldRetry()) {
-      retryTimer = setTimeout(() => void run(), getBackoffMs(failureCount));
+      retryTimer = setTimeout(
+        () => void requestRun(),
+        getBackoffMs(failureCount),
+      );
     }
   }
 
@@ -96,7 +99,7 @@ export function createWorker(options: WorkerOptions): Worker {
     options.onStateChange();
   }
 
-  function run(): Promise<void> {
+  function requestRun(): Promise<void> {
     isRequested = true;
     if (!activeLoop) {
       activeLoop = runLoop();
@@ -106,7 +109,7 @@ export function createWorker(options: WorkerOptions): Worker {
   }
 
   return {
-    run,
+    run: requestRun,
     async abort() {
       clearTimeout(retryTimer);
       isRequested = false;

@@ -62,7 +62,7 @@ export function useSigningActions(contract: Contract): SigningActions {
     await syncClient.syncNow();
   }
 
-  async function send(): Promise<void> {
+  async function confirmAndSendContract(): Promise<void> {
     if (!checkPermission(['contract'], 'u')) return;
     const { email } = contract.parties.buyer;
     if (email === null) {
@@ -95,5 +95,5 @@ export function useSigningActions(contract: Contract): SigningActions {
     setIsSending(false);
   }
 
-  return { signOnDevice, send, isSending };
+  return { signOnDevice, send: confirmAndSendContract, isSending };
 }
