@@ -1,3 +1,4 @@
+export * from './contract-changes';
 export type * from './contract-description';
 export * from './contract-drafts';
 export * from './contract-status';

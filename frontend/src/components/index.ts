@@ -16,6 +16,7 @@ export * from './FigureTile';
 export * from './Filters';
 export * from './ForgotPasswordLink';
 export * from './Form';
+export * from './History';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

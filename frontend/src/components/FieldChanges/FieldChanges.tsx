@@ -1,29 +1,23 @@
-import type { GeoObject } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Text } from '../Text';
 import { createStyles } from './FieldChanges.styles';
-import { useFieldChanges } from './useFieldChanges';
+import type { FieldChange } from './useFieldChanges';
 
-interface FieldChangesProps {
-  before: GeoObject;
-  after: GeoObject;
-}
-
-/** Shows each field in which two versions of an object differ. */
+/** Shows each field in which two versions of a document differ. */
 export function FieldChanges({
-  before,
-  after,
-}: FieldChangesProps): ReactElement {
+  changes,
+}: {
+  changes: FieldChange[];
+}): ReactElement {
   const { t } = useTranslation('history');
   const styles = useStyles(createStyles);
-  const listChanges = useFieldChanges();
 
   return (
     <>
-      {listChanges(before, after).map((change) => (
+      {changes.map((change) => (
         <View
           key={change.label}
           accessible

@@ -2,7 +2,7 @@ import type { GeoObject } from '@standbook/domain';
 import { listChangedFields } from '../../sync';
 import { useFieldText } from './useFieldText';
 
-type FieldChange = Record<'label' | 'before' | 'after', string>;
+export type FieldChange = Record<'label' | 'before' | 'after', string>;
 
 /** Returns a function that describes each field in which two versions of an object differ. */
 export function useFieldChanges(): (

@@ -1,8 +1,4 @@
-import {
-  describeContract,
-  type ContractContent,
-  type DocumentContent,
-} from '@standbook/domain';
+import { listContractChanges, type DocumentContent } from '@standbook/domain';
 import type { Formatter } from '../../../locales';
 import type { sync } from '../../../locales/en/sync';
 import type { SyncTranslator } from './describeDocument';
@@ -92,43 +88,6 @@ function getFieldTexts(
   }
 }
 
-function getSectionTexts(
-  contract: ContractContent,
-  { language }: Formatter,
-): Map<string, string> {
-  return new Map(
-    describeContract(contract, language).sections.map(
-      ({ heading, table, facts, paragraphs }) => [
-        heading,
-        [
-          ...(table?.rows ?? []).map((cells) => cells.join(' · ')),
-          ...facts.map(({ label, value }) => `${label}: ${value}`),
-          ...paragraphs,
-        ].join('\n'),
-      ],
-    ),
-  );
-}
-
-function listContractDifferences(
-  before: DocumentContent,
-  after: DocumentContent,
-  t: SyncTranslator,
-  format: Formatter,
-): FieldDifference[] {
-  if (before.entity !== 'contract' || after.entity !== 'contract') return [];
-  const beforeTexts = getSectionTexts(before, format);
-  const afterTexts = getSectionTexts(after, format);
-
-  return [...new Set([...beforeTexts.keys(), ...afterTexts.keys()])]
-    .map((label) => ({
-      label,
-      before: beforeTexts.get(label) ?? t('conflict.emptyValue'),
-      after: afterTexts.get(label) ?? t('conflict.emptyValue'),
-    }))
-    .filter((difference) => difference.before !== difference.after);
-}
-
 /** Lists the readable fields in which two versions of one document differ. */
 export function listFieldDifferences(
   before: DocumentContent,
@@ -143,6 +102,11 @@ export function listFieldDifferences(
   const beforeTexts = readTexts(before);
   const afterTexts = readTexts(after);
 
+  const contractChanges =
+    before.entity === 'contract' && after.entity === 'contract'
+      ? listContractChanges(before, after, format.language)
+      : [];
+
   return (Object.keys(beforeTexts) as FieldName[])
     .filter((name) => beforeTexts[name] !== afterTexts[name])
     .map((name) => ({
@@ -150,5 +114,5 @@ export function listFieldDifferences(
       before: beforeTexts[name] || t('conflict.emptyValue'),
       after: afterTexts[name] || t('conflict.emptyValue'),
     }))
-    .concat(listContractDifferences(before, after, t, format));
+    .concat(contractChanges);
 }

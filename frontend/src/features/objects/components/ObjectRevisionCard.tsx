@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
-  Badge,
   Button,
-  Card,
   FieldChanges,
-  ListRow,
   MiniMap,
+  RevisionCard,
   Text,
+  useFieldChanges,
   type IconName,
 } from '../../../components';
-import { useFormat } from '../../../locales';
 import type { RevisionEntry, RevisionEvent } from '../lib/revisionEntries';
 
 const EVENT_ICONS: Record<RevisionEvent, IconName> = {
@@ -22,46 +19,30 @@ const EVENT_ICONS: Record<RevisionEvent, IconName> = {
   restored: 'arrow-undo-outline',
 };
 
-interface RevisionCardProps {
+interface ObjectRevisionCardProps {
   entry: RevisionEntry;
   authorName: string;
   /** Absent when this version cannot be restored. */
   onRestore?: () => unknown;
 }
 
-export function RevisionCard({
-  entry,
+export function ObjectRevisionCard({
+  entry: { object, base, event, hasGeometryChanged, isCurrent, isLosing },
   authorName,
   onRestore,
-}: RevisionCardProps): ReactElement {
+}: ObjectRevisionCardProps): ReactElement {
   const { t } = useTranslation('history');
-  const format = useFormat();
-  const { object, base, event, hasGeometryChanged, isCurrent, isLosing } =
-    entry;
+  const listChanges = useFieldChanges();
 
   return (
-    <Card testID="revision">
-      <ListRow
-        icon={EVENT_ICONS[event]}
-        title={t(`event.${event}`, { author: authorName })}
-        subtitle={format.dateTime(object.updatedAt)}
-        trailing={
-          (isCurrent || isLosing) && (
-            <View>
-              <Badge
-                tone={isLosing ? 'warning' : 'success'}
-                label={t(isLosing ? 'conflict' : 'current')}
-              />
-            </View>
-          )
-        }
-      />
-      {isLosing && (
-        <Text variant="caption" color="warning">
-          {t('conflictMessage')}
-        </Text>
-      )}
-      {base && <FieldChanges before={base} after={object} />}
+    <RevisionCard
+      icon={EVENT_ICONS[event]}
+      title={t(`event.${event}`, { author: authorName })}
+      updatedAt={object.updatedAt}
+      isCurrent={isCurrent}
+      isLosing={isLosing}
+    >
+      {base && <FieldChanges changes={listChanges(base, object)} />}
       {base && hasGeometryChanged && (
         <>
           <MiniMap object={object} previousGeometry={base.geometry} />
@@ -73,6 +54,6 @@ export function RevisionCard({
       {onRestore && (
         <Button variant="outline" label={t('restore')} onPress={onRestore} />
       )}
-    </Card>
+    </RevisionCard>
   );
 }

@@ -1,7 +1,7 @@
-import type { GeoObject } from '@standbook/domain';
+import type { AnyDocument } from '@standbook/domain';
 import { useEffect, useState } from 'react';
-import type { DocumentsApi, HistoryPage } from '../../../api';
-import { selectSyncStatus, useApiClient, useAppSelector } from '../../../store';
+import type { DocumentsApi, HistoryPage } from '../../api';
+import { selectSyncStatus, useApiClient, useAppSelector } from '../../store';
 
 interface RevisionsState {
   /** All loaded pages as one. It survives a failed refresh. */
@@ -17,7 +17,7 @@ interface Revisions extends RevisionsState {
 
 async function fetchPages(
   documentsApi: DocumentsApi,
-  { companyId, id }: Pick<GeoObject, 'companyId' | 'id'>,
+  { companyId, id }: Pick<AnyDocument, 'companyId' | 'id'>,
   pageCount: number,
 ): Promise<HistoryPage> {
   let history = await documentsApi.getHistory(companyId, id);
@@ -32,8 +32,8 @@ async function fetchPages(
   return history;
 }
 
-/** Loads the object's history from the server, and again after each sync. */
-export function useRevisions({ companyId, id }: GeoObject): Revisions {
+/** Loads the document's history from the server, and again after each sync. */
+export function useRevisions({ companyId, id }: AnyDocument): Revisions {
   const api = useApiClient();
   const lastSyncedAt = useAppSelector(
     (state) => selectSyncStatus(state).lastSyncedAt,

@@ -1,0 +1,2 @@
+export { RevisionCard } from './RevisionCard';
+export { RevisionHistory } from './RevisionHistory';
