@@ -9,11 +9,13 @@ import { browserSecureStorage } from '../fakes/browserSecureStorage';
 import { browserViewCapture } from '../fakes/browserViewCapture';
 import { BrowserWebView } from '../fakes/BrowserWebView';
 import { createFakeDevices } from '../fakes/createFakeDevices';
+import { createFaultySqlite } from '../fakes/faultySqlite';
 import type { PreviewConfig } from './previewWindow';
 
 export function createPreviewServices(config: PreviewConfig): Services {
   const devices = createFakeDevices(browserHost, config.locationPermission);
   window.fakeDevices = devices;
+  window.sqlite = createFaultySqlite(nativeSqlite);
   window.addEventListener('online', () =>
     devices.connectivity.setConnected(true),
   );
@@ -30,7 +32,7 @@ export function createPreviewServices(config: PreviewConfig): Services {
     crypto: nativeCrypto,
     files: browserFiles,
     secureStorage: browserSecureStorage,
-    sqlite: nativeSqlite,
+    sqlite: window.sqlite,
     viewCapture: browserViewCapture,
     WebView: BrowserWebView,
   };
