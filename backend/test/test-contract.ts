@@ -1,4 +1,3 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import {
   computeSignatureHash,
   type ContractSignature,
@@ -7,29 +6,16 @@ import {
 import { buildStumpageDraft } from '@standbook/domain/src/testing';
 import type { ParsedMail } from 'mailparser';
 import { randomUUID } from 'node:crypto';
-import { PNG } from 'pngjs';
 import type { Test } from 'supertest';
 import { updateLicence } from '../src/companies/companies.service';
 import { computeSha256 } from '../src/media/media-storage';
+import { createPdf, createPng } from './contract-files';
 import type { TestClient } from './test-client';
 import { createTestEmail, TestCompany } from './test-company';
 import type { TestServer } from './test-server';
 import { waitUntil } from './wait-until';
 
 type StoredContract = DraftOf<'contract'> & { rev: string };
-
-/** Opaque black, or transparent if `isBlank`. */
-export function createPng({ width = 40, isBlank = false } = {}): Buffer {
-  const image = new PNG({ width, height: 20 });
-  image.data.fill(Buffer.of(0, 0, 0, isBlank ? 0 : 255));
-  return PNG.sync.write(image);
-}
-
-export async function createPdf(): Promise<Buffer> {
-  const pdf = await PDFDocument.create();
-  pdf.addPage().drawText('Stumpage contract');
-  return Buffer.from(await pdf.save());
-}
 
 /** A draft with its frozen PDF, in a Pro company of its own. */
 export class TestContract {

@@ -11,6 +11,7 @@ type NodeProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & {
 };
 
 export interface NodeProcess {
+  processId: number;
   /** Resolves with a description of the exit, for error messages. */
   exited: Promise<string>;
   /** Rejects when the process exits first. */
@@ -39,6 +40,7 @@ export function startNodeProcess(
   });
 
   return {
+    processId: child.pid ?? NaN,
     exited,
     async waitUntilResponding(url) {
       const deadline = Date.now() + START_TIMEOUT_MS;

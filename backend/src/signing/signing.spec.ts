@@ -2,7 +2,8 @@ import { UNSENT_DRAFT_FIELDS } from '@standbook/domain';
 import request, { type Test } from 'supertest';
 import { expireTokens } from '../../test/single-use-codes';
 import { setUpServer } from '../../test/suite-server';
-import { createPng, TestContract } from '../../test/test-contract';
+import { createPng } from '../../test/contract-files';
+import { TestContract } from '../../test/test-contract';
 
 const getServer = setUpServer();
 let contract: TestContract;

@@ -6,7 +6,7 @@ import {
   createTestId,
 } from '@standbook/domain/src/testing';
 import { pino } from 'pino';
-import { createPdf, createPng } from '../../../test/test-contract';
+import { createPdf, createPng } from '../../../test/contract-files';
 import type { ContractFile } from '../contract-files';
 import { renderSignedCopy } from './render-signed-copy';
 
