@@ -11,7 +11,7 @@ import { runNewCompanyTransaction } from '../documents/company-transaction';
 import type { NewSessionDto } from './dto/session.dto';
 import { hashPassword, verifyPassword } from './passwords';
 import { startSession } from './session.service';
-import { findUserByEmail } from './users.repository';
+import { findUserByEmail, findUserById } from './users.repository';
 import { createUser } from './users.service';
 
 export async function registerAccount(
@@ -52,5 +52,11 @@ export async function logIn(
   if (!user || !isValid) {
     throw new DomainError('INVALID_CREDENTIALS');
   }
-  return startSession(context, user);
+  const session = await startSession(context, user);
+  // A password change during the slow comparison could not revoke this session.
+  const currentUser = await findUserById(context.database, user.id);
+  if (currentUser?.passwordHash !== user.passwordHash) {
+    throw new DomainError('INVALID_CREDENTIALS');
+  }
+  return session;
 }

@@ -1,3 +1,4 @@
+import bcrypt from 'bcrypt';
 import request, { type Test } from 'supertest';
 import { expireTokens, waitForCodeMail } from '../../test/single-use-codes';
 import { setUpServer } from '../../test/suite-server';
@@ -124,6 +125,17 @@ describe('reset mails to one address', () => {
 });
 
 describe('a password change', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('refuses a sign-in that is comparing the old password meanwhile', async () => {
+    jest
+      .spyOn(bcrypt, 'compare')
+      .mockImplementationOnce(() => submitChange().then(({ ok }) => ok));
+
+    expect(await getLoginStatus(TEST_PASSWORD)).toBe(401);
+    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
+  });
+
   it('needs the current password', async () => {
     const { body } = await submitChange('not the password');
 
