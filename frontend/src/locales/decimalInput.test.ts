@@ -1,23 +1,33 @@
-import { parseDecimal } from './decimalInput';
+import { parseDecimalInput } from './decimalInput';
 
-describe('parseDecimal', () => {
+describe('parseDecimalInput', () => {
   it.each([
     ['12,5', 12.5],
     [' 12.5 ', 12.5],
     [',5', 0.5],
     ['-3', -3],
   ])('parses "%s" as %d', (text, expected) => {
-    expect(parseDecimal(text)).toBe(expected);
+    expect(parseDecimalInput(text, 'en')).toBe(expected);
   });
 
   it('returns null for blank text', () => {
-    expect(parseDecimal('  ')).toBeNull();
+    expect(parseDecimalInput('  ', 'en')).toBeNull();
   });
 
   it.each(['1.234,5', '12 ha', '1e3', '0x10', '-'])(
     'returns NaN for "%s"',
     (text) => {
-      expect(parseDecimal(text)).toBeNaN();
+      expect(parseDecimalInput(text, 'en')).toBeNaN();
     },
   );
+
+  it.each([
+    ['1,500', 'en', Number.NaN],
+    ['1.500', 'de', Number.NaN],
+    ['1.500', 'en', 1.5],
+    ['1,500', 'de', 1.5],
+    ['0.125', 'de', 0.125],
+  ] as const)('parses "%s" in %s as %d', (text, language, expected) => {
+    expect(parseDecimalInput(text, language)).toBe(expected);
+  });
 });

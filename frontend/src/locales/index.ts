@@ -1,6 +1,6 @@
 export { createFormatter, type Formatter } from '@standbook/domain';
 export { createI18n } from './createI18n';
-export { formatDecimalInput, parseDecimal } from './decimalInput';
+export { formatDecimalInput, parseDecimalInput } from './decimalInput';
 export { getToday } from './getToday';
 export { toCountOptions } from './toCountOptions';
 export { resolveLanguage, type LanguagePreference } from './languages';

@@ -16,7 +16,7 @@ describe('translateIssue', () => {
     ['Fill in this field.', z.string().trim().min(1), '  '],
     ['Fill in this field.', z.number(), null],
     ['Use at most 3 characters.', z.string().max(3), 'Beech'],
-    ['Enter a number.', z.number(), Number.NaN],
+    ['Enter a number, without thousands separators.', z.number(), Number.NaN],
     ['Enter a whole number.', z.int(), 1.5],
     ['Enter more than 0.', z.number().positive(), 0],
     ['Enter 10,000 or less.', z.number().max(10_000), 10_001],

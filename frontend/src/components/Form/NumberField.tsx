@@ -1,6 +1,11 @@
+import type { Language } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { formatDecimalInput, parseDecimal, useFormat } from '../../locales';
+import {
+  formatDecimalInput,
+  parseDecimalInput,
+  useFormat,
+} from '../../locales';
 import { Input } from '../Input';
 import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
@@ -19,8 +24,8 @@ interface NumberFieldProps<
   kind?: 'decimal' | 'integer' | 'money';
 }
 
-function parseCents(text: string): number | null {
-  const euros = parseDecimal(text);
+function parseCents(text: string, language: Language): number | null {
+  const euros = parseDecimalInput(text, language);
   if (euros === null) return null;
   // A third decimal is most likely a thousands separator; rounding would store a wrong amount.
   return /[.,]\d{3}/.test(text) ? Number.NaN : Math.round(euros * 100);
@@ -45,15 +50,17 @@ export function NumberField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [typedText, setTypedText] = useState('');
   const isMoney = kind === 'money';
-  const parseText = isMoney ? parseCents : parseDecimal;
+  const parseText = isMoney ? parseCents : parseDecimalInput;
   const formValue = typeof value === 'number' ? Number(value) : null;
-  const displayedValue =
-    isMoney && formValue !== null ? formValue / 100 : formValue;
+  const formattedValue =
+    isMoney && formValue !== null
+      ? formatDecimalInput(formValue / 100, language, 2)
+      : formatDecimalInput(formValue, language);
 
   // Typed text such as "1," is kept for as long as it still means the form value.
-  const text = Object.is(parseText(typedText), formValue)
+  const text = Object.is(parseText(typedText, language), formValue)
     ? typedText
-    : formatDecimalInput(displayedValue, language);
+    : formattedValue;
 
   return (
     <Field
@@ -69,7 +76,7 @@ export function NumberField<Values extends FieldValues, Output>({
         value={text}
         onChangeText={(nextText) => {
           setTypedText(nextText);
-          onChange(parseText(nextText));
+          onChange(parseText(nextText, language));
         }}
         onBlur={onBlur}
         editable={!isDisabled}

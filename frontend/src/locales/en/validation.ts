@@ -4,7 +4,7 @@ export const validation = {
   invalid: 'Check this entry.',
   email: 'Enter an e-mail address such as name@example.com.',
   url: 'Enter a web address that starts with https://.',
-  number: 'Enter a number.',
+  number: 'Enter a number, without thousands separators.',
   integer: 'Enter a whole number.',
   step: 'Use steps of {{step}}.',
   minLength: 'Use at least {{limit}} characters.',
