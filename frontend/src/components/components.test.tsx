@@ -4,19 +4,23 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
+  FormSheet,
   NumberField,
   OverlayProvider,
   SelectField,
   Sheet,
   Text,
+  TextField,
   useZodForm,
 } from '.';
 import { createI18n } from '../locales';
+import { fontAssets } from '../theme';
 
 const priceSchema = z.object({
   cents: z.int().min(0),
@@ -63,11 +67,14 @@ function pressButton(name: string): void {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+// Otherwise the first icon loads its font and updates after its test has ended.
+beforeAll(() => loadAsync(fontAssets));
+
 describe('form fields', () => {
   it('shows cents as euros', () => {
     renderWithProviders(<PriceForm onSave={jest.fn()} />);
 
-    expect(screen.getByLabelText('Price')).toHaveDisplayValue('54.5');
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('54.50');
   });
 
   it('saves euros typed with a decimal comma as cents', async () => {
@@ -88,7 +95,9 @@ describe('form fields', () => {
     fireEvent.changeText(screen.getByLabelText('Price'), '1.500');
     pressButton('Save');
 
-    expect(await screen.findByText('Enter a number.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Enter a number, without thousands separators.'),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.500');
   });
 
@@ -133,5 +142,41 @@ describe('a sheet with unsaved changes', () => {
       expect(screen.queryByText('Discard your changes?')).toBeNull(),
     );
     expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('a form sheet', () => {
+  function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
+    const { control, formState } = useZodForm(z.object({ name: z.string() }), {
+      name: '12 a',
+    });
+    return (
+      <FormSheet
+        title="Rename"
+        formState={formState}
+        onSubmit={jest.fn()}
+        onClose={onClose}
+      >
+        <TextField control={control} name="name" label="Name" />
+      </FormSheet>
+    );
+  }
+
+  it('closes at once while it is unedited', () => {
+    const onClose = jest.fn();
+    renderWithProviders(<NameSheet onClose={onClose} />);
+
+    pressButton('Close');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks before it discards an edit', async () => {
+    renderWithProviders(<NameSheet onClose={jest.fn()} />);
+    fireEvent.changeText(screen.getByLabelText('Name'), '12 b');
+
+    pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

@@ -9,8 +9,11 @@ export const syncSlice = createSlice({
     syncStatusChanged: (_state, { payload }: PayloadAction<SyncStatus>) =>
       payload,
   },
-  selectors: { selectSyncStatus: (state) => state },
+  selectors: {
+    selectSyncStatus: (state) => state,
+    selectIsOffline: ({ kind }) => kind === 'offline',
+  },
 });
 
 export const { syncStatusChanged } = syncSlice.actions;
-export const { selectSyncStatus } = syncSlice.selectors;
+export const { selectIsOffline, selectSyncStatus } = syncSlice.selectors;

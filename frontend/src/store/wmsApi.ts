@@ -10,7 +10,7 @@ import {
 } from '../wms';
 import { useAppSelector } from './hooks';
 import { localApi } from './localApi';
-import { selectSyncStatus } from './syncSlice';
+import { selectIsOffline } from './syncSlice';
 
 const CACHE_DURATION_S = 120;
 
@@ -45,10 +45,6 @@ export interface WmsResult<Data> {
   retry: () => void;
 }
 
-function useIsOffline(): boolean {
-  return useAppSelector((state) => selectSyncStatus(state).kind === 'offline');
-}
-
 function toWmsResult<Data>(
   query: {
     currentData?: Data;
@@ -81,7 +77,7 @@ function toWmsResult<Data>(
 export function useWmsCapabilities(
   address: WmsAddress | null,
 ): WmsResult<WmsCapabilities> {
-  const isOffline = useIsOffline();
+  const isOffline = useAppSelector(selectIsOffline);
   const query = useGetWmsCapabilitiesQuery(
     address && !isOffline
       ? { url: address.url, version: address.version }
@@ -92,7 +88,7 @@ export function useWmsCapabilities(
 
 /** `data` is a data URI. Requests like `useWmsCapabilities`. */
 export function useWmsImage(url: string | null): WmsResult<string> {
-  const isOffline = useIsOffline();
+  const isOffline = useAppSelector(selectIsOffline);
   const query = useGetWmsImageQuery(url && !isOffline ? url : skipToken);
   return toWmsResult(query, isOffline && url !== null);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toCountOptions, useFormat } from '../../locales';
-import { selectSyncStatus, useAppSelector } from '../../store';
+import { selectIsOffline, useAppSelector } from '../../store';
 import { useStyles } from '../../theme';
 import { Button } from '../Button';
 import { RadioCard } from '../RadioCard';
@@ -31,9 +31,7 @@ export function ExportSheet({
   const styles = useStyles(createStyles);
   const shareObjects = useShareObjects();
   const action = useCancellableAction();
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
   const [chosenFormat, setChosenFormat] = useState<ExportFormat>('geopackage');
   const format = isOffline ? 'geojson' : chosenFormat;
 

@@ -2,10 +2,14 @@ import { actualCostSchema, type ActualCost } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getToday, useFormat } from '../../locales';
-import { DateField, NumberField, TextField, useZodForm } from '../Form';
+import {
+  DateField,
+  FormSheet,
+  NumberField,
+  TextField,
+  useZodForm,
+} from '../Form';
 import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { RowSheetFooter } from './RowSheetFooter';
 import { useRowEditor, type RowSheetProps } from './useRowEditor';
 
 const costFormSchema = actualCostSchema.pick({
@@ -17,7 +21,7 @@ const costFormSchema = actualCostSchema.pick({
 
 export function CostSheet(props: RowSheetProps<ActualCost>): ReactElement {
   const { site, row, onClose } = props;
-  const { t } = useTranslation('fellingSites');
+  const { t } = useTranslation(['fellingSites', 'common']);
   const format = useFormat();
   const { rowKeys, saveRow, deleteRow } = useRowEditor(props);
   const { control, handleSubmit, formState } = useZodForm(
@@ -29,18 +33,17 @@ export function CostSheet(props: RowSheetProps<ActualCost>): ReactElement {
   );
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t(row ? 'costs.edit' : 'costs.add')}
       subtitle={site.name}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <RowSheetFooter
-          isSaving={formState.isSubmitting}
-          onSave={submit}
-          onDelete={row && (() => deleteRow(row.note || format.date(row.date)))}
-        />
+      formState={formState}
+      onSubmit={submit}
+      deleteAction={
+        row && {
+          label: t('common:delete'),
+          onPress: () => deleteRow(row.note || format.date(row.date)),
+        }
       }
     >
       <DateField control={control} name="date" label={t('costs.date')} />
@@ -66,6 +69,6 @@ export function CostSheet(props: RowSheetProps<ActualCost>): ReactElement {
         label={t('costs.note')}
         placeholder={t('costs.noteExample')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,11 +2,9 @@ import { labelSchema, type GeoObjectOf } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../Button';
 import { useFieldText } from '../FieldChanges/useFieldText';
-import { TextField, useZodForm } from '../Form';
+import { FormSheet, TextField, useZodForm } from '../Form';
 import { useDocumentEdit } from '../hooks/useDocumentEdit';
-import { Sheet } from '../Sheet';
 
 const referenceFormSchema = z.object({ eudrReference: labelSchema });
 
@@ -19,7 +17,7 @@ export function EudrReferenceSheet({
   site,
   onClose,
 }: EudrReferenceSheetProps): ReactElement {
-  const { t } = useTranslation(['fellingSites', 'common']);
+  const { t } = useTranslation('fellingSites');
   const { original, saveDocument } = useDocumentEdit(site, useFieldText());
   const { control, handleSubmit, formState } = useZodForm(referenceFormSchema, {
     eudrReference: original.attrs.eudrReference ?? '',
@@ -34,19 +32,12 @@ export function EudrReferenceSheet({
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t('eudr.title')}
       subtitle={site.name}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <Button
-          label={t('common:save')}
-          isLoading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      formState={formState}
+      onSubmit={submit}
     >
       <TextField
         control={control}
@@ -58,6 +49,6 @@ export function EudrReferenceSheet({
         returnKeyType="done"
         onSubmitEditing={() => void submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

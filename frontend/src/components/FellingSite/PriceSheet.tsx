@@ -1,10 +1,8 @@
 import { priceListItemSchema, type PriceListItem } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField, TextField, useZodForm } from '../Form';
+import { FormSheet, NumberField, TextField, useZodForm } from '../Form';
 import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { RowSheetFooter } from './RowSheetFooter';
 import { useRowEditor, type RowSheetProps } from './useRowEditor';
 
 const priceFormSchema = priceListItemSchema.pick({
@@ -15,7 +13,7 @@ const priceFormSchema = priceListItemSchema.pick({
 
 export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
   const { site, row, onClose } = props;
-  const { t } = useTranslation('fellingSites');
+  const { t } = useTranslation(['fellingSites', 'common']);
   const { rowKeys, saveRow, deleteRow } = useRowEditor(props);
   const { control, handleSubmit, formState } = useZodForm(
     priceFormSchema,
@@ -26,18 +24,17 @@ export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
   );
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t(row ? 'prices.edit' : 'prices.add')}
       subtitle={site.name}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <RowSheetFooter
-          isSaving={formState.isSubmitting}
-          onSave={submit}
-          onDelete={row && (() => deleteRow(row.assortment))}
-        />
+      formState={formState}
+      onSubmit={submit}
+      deleteAction={
+        row && {
+          label: t('common:delete'),
+          onPress: () => deleteRow(row.assortment),
+        }
       }
     >
       <TextField
@@ -62,6 +59,6 @@ export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
           placeholder={t('prices.optional')}
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -17,6 +17,7 @@ import {
 import { getObjectIcon, useStyles } from '../../theme';
 import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
+import { toggleValue } from '../OptionList';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -27,12 +28,6 @@ interface FilterSheetProps {
   isOpen: boolean;
   onClose: () => void;
   canShowDeleted?: boolean;
-}
-
-function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value)
-    ? values.filter((other) => other !== value)
-    : [...values, value];
 }
 
 function Section({

@@ -3,6 +3,7 @@ export { DateField } from './DateField';
 export { EmailField } from './EmailField';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
+export { FormSheet } from './FormSheet';
 export { NewPasswordField } from './NewPasswordField';
 export { NumberField } from './NumberField';
 export { PasswordField } from './PasswordField';

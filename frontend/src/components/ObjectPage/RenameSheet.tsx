@@ -2,9 +2,7 @@ import { nameSchema, type GeoObject } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../Button';
-import { TextField, useZodForm } from '../Form';
-import { Sheet } from '../Sheet';
+import { FormSheet, TextField, useZodForm } from '../Form';
 import { useObjectEdit } from './useObjectEdit';
 
 const renameSchema = z.object({ name: nameSchema });
@@ -29,18 +27,11 @@ export function RenameSheet({
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t('rename')}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <Button
-          label={t('save')}
-          isLoading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      formState={formState}
+      onSubmit={submit}
     >
       <TextField
         control={control}
@@ -50,6 +41,6 @@ export function RenameSheet({
         returnKeyType="done"
         onSubmitEditing={() => void submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

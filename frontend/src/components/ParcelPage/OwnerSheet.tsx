@@ -11,10 +11,7 @@ import { useErrorMessage } from '../../locales';
 import { useServices } from '../../platform';
 import { useCommit } from '../../store';
 import { createFieldUpdate } from '../../sync';
-import { Button } from '../Button';
-import { NumberField, TextField, useZodForm } from '../Form';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
+import { FormSheet, NumberField, TextField, useZodForm } from '../Form';
 
 const formSchema = ownerSchema.pick({ name: true, share: true });
 
@@ -80,28 +77,17 @@ export function OwnerSheet({
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={t(owner ? 'owner.edit' : 'owner.add')}
       subtitle={parcel.name}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <Row>
-          {owner && (
-            <Button
-              variant="outline"
-              icon="trash-outline"
-              label={t('common:remove')}
-              onPress={() => removeOwner(owner)}
-            />
-          )}
-          <Button
-            label={t('common:save')}
-            isLoading={formState.isSubmitting}
-            onPress={submit}
-          />
-        </Row>
+      formState={formState}
+      onSubmit={submit}
+      deleteAction={
+        owner && {
+          label: t('common:remove'),
+          onPress: () => removeOwner(owner),
+        }
       }
     >
       <TextField
@@ -116,6 +102,6 @@ export function OwnerSheet({
         label={t('owner.share')}
         unit="%"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

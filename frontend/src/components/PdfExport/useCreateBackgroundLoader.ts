@@ -5,7 +5,7 @@ import type { PdfContext } from '../../pdf';
 import { useServices } from '../../platform';
 import {
   selectLayerSettings,
-  selectSyncStatus,
+  selectIsOffline,
   useAppSelector,
   useVisibleWmsLayers,
 } from '../../store';
@@ -37,8 +37,7 @@ export function useCreateBackgroundLoader(): () => PdfContext['loadBackground'] 
   const visibleLayers = useVisibleWmsLayers();
   const isEnabled = useAppSelector(
     (state) =>
-      selectLayerSettings(state).printsWmsLayers &&
-      selectSyncStatus(state).kind !== 'offline',
+      selectLayerSettings(state).printsWmsLayers && !selectIsOffline(state),
   );
 
   return () => {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { isExpectedError } from '../../locales';
 import { useServices } from '../../platform';
 import { useSyncClient } from '../../store';
 import { getBackoffMs } from '../../sync/backoff';
@@ -13,7 +14,7 @@ export function useAttachment(
   companyId: string,
   attachmentId: string,
 ): AttachmentState & { retry: () => void } {
-  const { files } = useServices();
+  const { crashReporter, files } = useServices();
   const syncClient = useSyncClient();
   const [state, setState] = useState<AttachmentState>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
@@ -30,8 +31,10 @@ export function useAttachment(
         );
         const uri = await files.getUri(fileName);
         if (isCurrent) setState({ status: 'ready', fileName, uri });
-      } catch {
+      } catch (error) {
         if (!isCurrent) return;
+        if (failureCount === 0 && !isExpectedError(error))
+          crashReporter.reportError(error);
         setState({ status: 'missing' });
         // A photo's document syncs before its file, and no notification follows the upload.
         timer = setTimeout(
@@ -46,7 +49,7 @@ export function useAttachment(
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [attachmentId, companyId, files, retryCount, syncClient]);
+  }, [attachmentId, companyId, crashReporter, files, retryCount, syncClient]);
 
   return {
     ...state,

@@ -22,7 +22,7 @@ import {
 } from '../../platform';
 import {
   selectLayerSettings,
-  selectSyncStatus,
+  selectIsOffline,
   useAppSelector,
   useVisibleWmsLayers,
   useWorkspace,
@@ -84,9 +84,7 @@ function LoadedRegionMap({
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [area, setArea] = useState<LoadedArea | null>(null);
   const layers = useAppSelector(selectLayerSettings);
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
   const { baseMap, handleBaseMapLoad } = useBaseMap(layers.baseMap, isOffline);
   const camera = useRegionCamera({
     region,

@@ -2,8 +2,7 @@ import { updateProfileRequestSchema } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  Sheet,
+  FormSheet,
   showToast,
   SubmitError,
   TextField,
@@ -31,18 +30,11 @@ export function NameSheet({ name, onClose }: NameSheetProps): ReactElement {
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
-      hasUnsavedChanges={form.formState.isDirty}
+      formState={form.formState}
       title={t('name.title')}
-      footer={
-        <Button
-          label={t('common:save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
     >
       <TextField
         control={form.control}
@@ -55,6 +47,6 @@ export function NameSheet({ name, onClose }: NameSheetProps): ReactElement {
         onSubmitEditing={() => void submit()}
       />
       <SubmitError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

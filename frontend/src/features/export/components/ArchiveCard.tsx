@@ -14,7 +14,7 @@ import {
 import { getToday, useFormat } from '../../../locales';
 import { useServices } from '../../../platform';
 import {
-  selectSyncStatus,
+  selectIsOffline,
   useApiClient,
   useAppSelector,
   useSyncClient,
@@ -31,9 +31,7 @@ export function ArchiveCard({ company }: { company: Company }): ReactElement {
   const runAsAdministrator = useAdministratorGuard();
   const action = useCancellableAction();
   const [receivedMb, setReceivedMb] = useState(0);
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
 
   async function shareArchive(signal: AbortSignal): Promise<void> {
     setReceivedMb(0);

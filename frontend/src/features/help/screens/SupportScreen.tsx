@@ -14,7 +14,7 @@ import { useServices } from '../../../platform';
 import {
   selectHasSupportDraft,
   selectSession,
-  selectSyncStatus,
+  selectIsOffline,
   useAppSelector,
 } from '../../../store';
 import { useStyles } from '../../../theme';
@@ -27,9 +27,7 @@ export function SupportScreen(): ReactElement {
   const { appVersion } = useServices();
   const email = useAppSelector(selectSession)?.email;
   const hasDraft = useAppSelector(selectHasSupportDraft);
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
   const { control, isSending, submit, discardDraft } = useSupportForm();
 
   return (

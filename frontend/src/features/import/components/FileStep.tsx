@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components';
 import { useErrorMessage } from '../../../locales';
-import { selectSyncStatus, useAppSelector, useWorkspace } from '../../../store';
+import { selectIsOffline, useAppSelector, useWorkspace } from '../../../store';
 import { useStyles } from '../../../theme';
 import type { Activity } from '../hooks/useImportSource';
 import { EarlierImports } from './EarlierImports';
@@ -42,9 +42,7 @@ export function FileStep({
   const styles = useStyles(createStyles);
   const getErrorMessage = useErrorMessage();
   const { region } = useWorkspace();
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
 
   return (
     <Screen

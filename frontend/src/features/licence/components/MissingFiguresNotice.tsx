@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
-import { selectSyncStatus, useAppSelector } from '../../../store';
+import { selectIsOffline, useAppSelector } from '../../../store';
 import type { SnapshotRefresh } from '../hooks/useSnapshotRefresh';
 
 /** Explains why figures that only the server knows are missing. */
@@ -10,9 +10,7 @@ export function MissingFiguresNotice({
   retry,
 }: SnapshotRefresh): ReactElement {
   const { t } = useTranslation(['licence', 'common']);
-  const isOffline = useAppSelector(
-    (state) => selectSyncStatus(state).kind === 'offline',
-  );
+  const isOffline = useAppSelector(selectIsOffline);
 
   if (isOffline) {
     return (

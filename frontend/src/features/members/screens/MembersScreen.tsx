@@ -11,7 +11,7 @@ import {
   useAdministratorGuard,
 } from '../../../components';
 import {
-  selectSyncStatus,
+  selectIsOffline,
   useAppSelector,
   usePermissions,
   useWorkspace,
@@ -27,7 +27,7 @@ function MemberList({ team }: { team: Team }): ReactElement {
   const runAsAdministrator = useAdministratorGuard();
   const { isAdministrator } = usePermissions();
   const ownMemberId = useWorkspace().member?.id;
-  const isOffline = useAppSelector(selectSyncStatus).kind === 'offline';
+  const isOffline = useAppSelector(selectIsOffline);
   const [isInviting, setIsInviting] = useState(false);
   const [openMemberId, setOpenMemberId] = useState<string | null>(null);
   const { company, members, roles } = team;

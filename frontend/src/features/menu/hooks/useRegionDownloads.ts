@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useRunAction } from '../../../components';
 import { useFormat } from '../../../locales';
 import {
-  selectSyncStatus,
+  selectIsOffline,
   useAppSelector,
   useListRegionDownloadsQuery,
   useSyncClient,
@@ -27,7 +27,7 @@ export function useRegionDownloads(): RegionDownloads {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const syncClient = useSyncClient();
-  const isOffline = useAppSelector(selectSyncStatus).kind === 'offline';
+  const isOffline = useAppSelector(selectIsOffline);
   const { data: downloads = [], isLoading } = useListRegionDownloadsQuery();
 
   function findDownload(region: Region): RegionDownload | undefined {

@@ -2,7 +2,7 @@ import { nameSchema } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Sheet, TextField, useZodForm } from '../../../../components';
+import { FormSheet, TextField, useZodForm } from '../../../../components';
 import { useServices } from '../../../../platform';
 import { useCommit } from '../../../../store';
 import type { WorkspaceSheetProps } from './sheetProps';
@@ -38,18 +38,12 @@ export function AddOperationSheet({
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
       title={t('operation.add')}
-      footer={
-        <Button
-          label={t('operation.add')}
-          isLoading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
+      submitLabel={t('operation.add')}
     >
       <TextField
         control={control}
@@ -66,6 +60,6 @@ export function AddOperationSheet({
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { nameSchema, type Operation } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Sheet, TextField, useZodForm } from '../../../../components';
+import { FormSheet, TextField, useZodForm } from '../../../../components';
 import { useServices } from '../../../../platform';
 import { useCommit } from '../../../../store';
 import type { WorkspaceSheetProps } from './sheetProps';
@@ -31,19 +31,13 @@ export function AddRegionSheet({
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
       title={t('region.add')}
       subtitle={operation.name}
-      footer={
-        <Button
-          label={t('region.add')}
-          isLoading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      onSubmit={submit}
+      submitLabel={t('region.add')}
     >
       <TextField
         control={control}
@@ -52,6 +46,6 @@ export function AddRegionSheet({
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
