@@ -101,6 +101,13 @@ CREATE TABLE `memberships` (
 	CONSTRAINT `memberships_company_id_member_id_pk` PRIMARY KEY(`company_id`,`member_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `rate_limit_counters` (
+	`counter_key` varchar(150) NOT NULL,
+	`request_count` int NOT NULL,
+	`window_end` datetime(3) NOT NULL,
+	CONSTRAINT `rate_limit_counters_counter_key` PRIMARY KEY(`counter_key`)
+);
+--> statement-breakpoint
 CREATE TABLE `revisions` (
 	`company_id` char(36) NOT NULL,
 	`document_id` char(36) NOT NULL,

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
+import { startCleanupTimer } from './cleanup/cleanup.service';
 import type { Config } from './config/config';
 import type { AppContext } from './context';
 import { closeContext, createContext } from './create-context';
@@ -51,11 +52,13 @@ export async function startServer(
   const context = createContext({ ...config, port }, logger);
   server.on('request', createApp(context, ROUTES));
   const jobWorker = startJobWorker(context, JOBS);
+  const cleanupTimer = startCleanupTimer(context);
 
   return {
     url: `http://${config.host}:${port}`,
     context,
     async close() {
+      clearInterval(cleanupTimer);
       context.changeNotifier.close();
       await Promise.all([closeHttpServer(server), jobWorker.stop()]);
       await closeContext(context);

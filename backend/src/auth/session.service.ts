@@ -1,10 +1,12 @@
 import jwt from 'jsonwebtoken';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../context';
+import type { Executor } from '../database/database';
 import { listCompanyIds } from '../members/memberships.repository';
 import type { NewSessionDto, SessionDto, UserDto } from './dto/session.dto';
 import {
   deleteSession,
+  deleteSessionsUsedBefore,
   findSessionUsedAfter,
   insertSession,
   updateLastUse,
@@ -70,4 +72,11 @@ export function revokeSession(
   { id }: Session,
 ): Promise<void> {
   return deleteSession(database, id);
+}
+
+export function deleteExpiredSessions(executor: Executor): Promise<void> {
+  return deleteSessionsUsedBefore(
+    executor,
+    new Date(Date.now() - SESSION_IDLE_TIMEOUT_MS),
+  );
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, ne } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { sessions, users } from '../database/schema';
 import type { UserDto } from './dto/session.dto';
@@ -62,4 +62,11 @@ export async function deleteUserSessions(
         exceptId ? ne(sessions.id, exceptId) : undefined,
       ),
     );
+}
+
+export async function deleteSessionsUsedBefore(
+  executor: Executor,
+  usedBefore: Date,
+): Promise<void> {
+  await executor.delete(sessions).where(lt(sessions.lastUsedAt, usedBefore));
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { PACKAGE_DIRECTORY } from '../paths';
 
-function integerSchema(
+function createIntegerSchema(
   min: number,
   max: number,
   defaultValue: number,
@@ -31,22 +31,22 @@ const secretSchema = z
 
 const environmentSchema = z.object({
   DATABASE_URL: refusePlaceholder(z.url({ protocol: /^mysql$/ })),
-  DATABASE_POOL_SIZE: integerSchema(2, 1000, 20),
+  DATABASE_POOL_SIZE: createIntegerSchema(2, 1000, 20),
   JWT_SECRET: refusePlaceholder(secretSchema),
-  BCRYPT_COST: integerSchema(4, 16, 12),
+  BCRYPT_COST: createIntegerSchema(4, 16, 12),
   SMTP_URL: refusePlaceholder(z.url({ protocol: /^smtps?$/ })),
   MAIL_FROM: z.string().includes('@'),
   OPERATOR_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: integerSchema(0, 65_535, 3000),
+  PORT: createIntegerSchema(0, 65_535, 3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   CORS_ORIGINS: z.string().default(''),
-  TRUSTED_PROXY_COUNT: integerSchema(0, 10, 0),
-  AUTH_RATE_LIMIT: integerSchema(1, 1_000_000, 30),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10, 0),
+  AUTH_RATE_LIMIT: createIntegerSchema(1, 1_000_000, 30),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
-  JOB_POLL_INTERVAL_MS: integerSchema(10, 60_000, 1000),
-  LICENCE_NOTICE_DELAY_MS: integerSchema(0, 3_600_000, 30_000),
-  REPORT_ATTACHMENT_LIMIT_BYTES: integerSchema(0, 100_000_000, 7_000_000),
+  JOB_POLL_INTERVAL_MS: createIntegerSchema(10, 60_000, 1000),
+  LICENCE_NOTICE_DELAY_MS: createIntegerSchema(0, 3_600_000, 30_000),
+  REPORT_ATTACHMENT_LIMIT_BYTES: createIntegerSchema(0, 100_000_000, 7_000_000),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

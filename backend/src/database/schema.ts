@@ -39,6 +39,13 @@ export const sessions = mysqlTable('sessions', {
   lastUsedAt: datetime(INSTANT).notNull(),
 });
 
+/** Requests of one client address to one route, counted by all instances. */
+export const rateLimitCounters = mysqlTable('rate_limit_counters', {
+  counterKey: varchar({ length: 150 }).primaryKey(),
+  requestCount: int().notNull(),
+  windowEnd: datetime(INSTANT).notNull(),
+});
+
 /** One row. The epoch changes when the database is restored from a backup. */
 export const databaseEpoch = mysqlTable('database_epoch', {
   id: tinyint().primaryKey(),

@@ -1,21 +1,7 @@
-import { DomainError } from '@standbook/domain';
 import { Router, type RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
 import type { AppContext } from '../context';
+import { createRateLimiter } from '../rate-limits/rate-limiter';
 import type { ResponseWriter, Route } from './route';
-
-const RATE_LIMIT_WINDOW_MS = 15 * 60 * 1000;
-
-function createRateLimiter(limit: number): RequestHandler {
-  return rateLimit({
-    windowMs: RATE_LIMIT_WINDOW_MS,
-    limit,
-    standardHeaders: true,
-    legacyHeaders: false,
-    handler: (_request, _response, next) =>
-      next(new DomainError('RATE_LIMITED')),
-  });
-}
 
 function createRequestHandler(
   context: AppContext,
@@ -41,7 +27,7 @@ export function createRouter(context: AppContext, routes: Route[]): Router {
     router[route.method](
       route.path.replaceAll(/\{(\w+)\}/g, ':$1'),
       route.isRateLimited
-        ? [createRateLimiter(context.config.authRateLimit)]
+        ? [createRateLimiter(context, route.operationId)]
         : [],
       createRequestHandler(context, route),
     );

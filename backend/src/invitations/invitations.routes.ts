@@ -1,11 +1,10 @@
 import {
-  idSchema,
   invitationCodeRequestSchema,
   invitedRegisterRequestSchema,
   inviteRequestSchema,
 } from '@standbook/domain';
-import { z } from 'zod';
 import { newSessionDto } from '../auth/dto/session.dto';
+import { companyParamsDto } from '../http/common.dto';
 import { definePublicRoute, defineRoute } from '../http/route';
 import {
   acceptInvitation,
@@ -23,7 +22,7 @@ export const INVITATION_ROUTES = [
       operationId: 'inviteMember',
       summary: 'Mail an invitation code, which replaces any earlier one',
       isRateLimited: true,
-      params: z.object({ companyId: idSchema }),
+      params: companyParamsDto,
       body: inviteRequestSchema.meta({ id: 'InviteRequest' }),
       response: { status: 204, description: 'The mail is queued' },
       errors: [
