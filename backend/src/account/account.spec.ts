@@ -8,7 +8,9 @@ import {
   TEST_PASSWORD,
   TestCompany,
 } from '../../test/test-company';
+import type { UserDto } from '../auth/dto/session.dto';
 import { documents, revisions } from '../database/schema';
+import { updateProfile } from './profile.service';
 
 const getServer = setUpServer();
 let company: TestCompany;
@@ -41,6 +43,24 @@ it('shows a changed name to the company', async () => {
   await forester.patch('/account').send({ name: ' Ben Adler ' }).expect(200);
 
   expect((await company.getMember(forester)).name).toBe('Ben Adler');
+});
+
+it('keeps a name that changed while a language change was in progress', async () => {
+  const { administrator } = company;
+  const { body: earlierSession } = await administrator.get('/auth/session');
+  await administrator
+    .patch('/account')
+    .send({ name: 'Anna Adler' })
+    .expect(200);
+
+  await updateProfile(getServer().context, earlierSession.user as UserDto, {
+    language: 'de',
+  });
+
+  expect((await administrator.get('/auth/session')).body.user).toMatchObject({
+    name: 'Anna Adler',
+    language: 'de',
+  });
 });
 
 describe('deleting an account', () => {

@@ -27,10 +27,14 @@ export async function updateProfile(
   user: UserDto,
   request: UpdateProfileRequest,
 ): Promise<UserDto> {
-  const { name = user.name, language = user.language } = request;
-  await updateUser(context.database, user.id, { name, language });
-  if (request.name !== undefined) {
+  const { name, language } = request;
+  // Separate updates, because another device may be changing the other field.
+  if (language !== undefined) {
+    await updateUser(context.database, user.id, { language });
+  }
+  if (name !== undefined) {
+    await updateUser(context.database, user.id, { name });
     await renameMembers(context, user.id, name);
   }
-  return { ...user, name, language };
+  return { ...user, ...request };
 }
