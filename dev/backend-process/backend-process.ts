@@ -3,8 +3,9 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { ControllableServer } from '../network/controllable-server';
+import { getRepositoryPath } from '../repository-paths';
 
-const BACKEND_DIRECTORY = path.resolve(__dirname, '../../backend');
+const BACKEND_DIRECTORY = getRepositoryPath('backend');
 
 interface Reply {
   id: number;

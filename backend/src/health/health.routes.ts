@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { definePublicRoute } from '../http/route';
-import { checkHealth } from './health.service';
+import { probeDatabase } from './health.service';
 
 export const HEALTH_ROUTES = [
   definePublicRoute(
     {
       method: 'get',
       path: '/health',
-      operationId: 'checkHealth',
+      operationId: 'getHealth',
       summary: 'Check that the server can reach its database',
       response: {
         status: 200,
@@ -16,6 +16,6 @@ export const HEALTH_ROUTES = [
       },
       errors: ['SERVICE_UNAVAILABLE'],
     },
-    ({ context }) => checkHealth(context),
+    ({ context }) => probeDatabase(context),
   ),
 ];

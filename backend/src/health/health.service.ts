@@ -5,7 +5,7 @@ import { getEpoch } from '../sync/sync.repository';
 
 const HEALTH_TIMEOUT_MS = 2000;
 
-export async function checkHealth({
+export async function probeDatabase({
   database,
 }: AppContext): Promise<{ status: 'ok' }> {
   const epoch = await Promise.race([

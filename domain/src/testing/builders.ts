@@ -7,7 +7,12 @@ import {
   type Entity,
   type GeoObject,
 } from '../documents';
-import type { AreaGeometry, Geometry, PointGeometry } from '../geometry';
+import type {
+  AreaGeometry,
+  Bounds,
+  Geometry,
+  PointGeometry,
+} from '../geometry';
 import { GEOMETRY_KINDS_BY_TYPE } from '../objects';
 import { BUILTIN_ROLE_PERMISSIONS, type MemberActor } from '../permissions';
 import type { BuiltinRoleKey, ObjectType } from '../vocabulary';
@@ -26,13 +31,7 @@ export const TEST_REGION_ID = createTestId();
 export const TEST_USER_ID = createTestId();
 export const TEST_TIME = '2027-01-04T09:00:00.000Z';
 
-export function buildSquare({
-  west = 11,
-  south = 48,
-  sizeDeg = 0.001,
-} = {}): AreaGeometry {
-  const east = west + sizeDeg;
-  const north = south + sizeDeg;
+function buildRectangle([west, south, east, north]: Bounds): AreaGeometry {
   return {
     type: 'Polygon',
     coordinates: [
@@ -47,6 +46,14 @@ export function buildSquare({
   };
 }
 
+export function buildSquare({
+  west = 11,
+  south = 48,
+  sizeDeg = 0.001,
+} = {}): AreaGeometry {
+  return buildRectangle([west, south, west + sizeDeg, south + sizeDeg]);
+}
+
 const METRES_PER_DEGREE_EAST = 74_625.4;
 const METRES_PER_DEGREE_NORTH = 111_190.3;
 
@@ -55,18 +62,7 @@ export function buildStrip(areaHa: number, west = 11): AreaGeometry {
   const east = west + (areaHa * 100) / METRES_PER_DEGREE_EAST;
   const south = 48 - 50 / METRES_PER_DEGREE_NORTH;
   const north = 48 + 50 / METRES_PER_DEGREE_NORTH;
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ],
-  };
+  return buildRectangle([west, south, east, north]);
 }
 
 /** The default lies in the centre of the default square. */

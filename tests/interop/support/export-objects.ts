@@ -4,8 +4,11 @@ import type { GeoObject, Position } from '@standbook/domain';
 import { randomUUID } from 'node:crypto';
 
 function buildRing(west: number, south: number, sizeDeg: number): Position[] {
-  const round = (value: number): number => Number(value.toFixed(7));
-  const [east, north] = [round(west + sizeDeg), round(south + sizeDeg)];
+  const roundDegrees = (value: number): number => Number(value.toFixed(7));
+  const [east, north] = [
+    roundDegrees(west + sizeDeg),
+    roundDegrees(south + sizeDeg),
+  ];
   return [
     [west, south],
     [east, south],
