@@ -4,6 +4,7 @@ const CREAM = '#f6efe8';
 
 interface AppIcon {
   fileName: string;
+  sizePx: number;
   svg: string;
 }
 
@@ -40,9 +41,10 @@ function drawBackground(): string {
   return `<rect x="-512" y="-512" width="1024" height="1024" fill="${FOREST_GREEN}"/>${drawContourLines()}`;
 }
 
-function createIcon(fileName: string, content: string): AppIcon {
+function createIcon(fileName: string, content: string, sizePx = 1024): AppIcon {
   return {
     fileName,
+    sizePx,
     svg: `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">${content}</svg>`,
   };
 }
@@ -53,4 +55,5 @@ export const APP_ICONS: AppIcon[] = [
   createIcon('adaptive-icon-background.png', drawBackground()),
   createIcon('adaptive-icon-foreground.png', drawLogo(0.72, LEAF_GREEN)),
   createIcon('splash-icon.png', drawLogo(1.05, LEAF_GREEN)),
+  createIcon('logo.png', drawLogo(1.58, LEAF_GREEN), 288),
 ];

@@ -8,10 +8,9 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../frontend/assets/app');
 
 async function renderIcons(): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
-  const page = await browser.newPage({
-    viewport: { width: 1024, height: 1024 },
-  });
-  for (const { fileName, svg } of APP_ICONS) {
+  const page = await browser.newPage();
+  for (const { fileName, sizePx, svg } of APP_ICONS) {
+    await page.setViewportSize({ width: sizePx, height: sizePx });
     await page.setContent(
       `<body style="margin: 0; display: flex">${svg}</body>`,
     );

@@ -13,7 +13,7 @@ interface AppProps {
   services: Services;
 }
 
-/** `ExpoRoot` adds the safe area, and the root layout the sheets and toasts. */
+/** `ExpoRoot` adds the safe area, and the layouts the sheets and toasts. */
 export function App({ services }: AppProps): ReactElement {
   const [store] = useState(() => createAppStore(services));
 

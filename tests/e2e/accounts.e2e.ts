@@ -7,6 +7,7 @@ import {
   fillTextbox,
   inviteFieldWorker,
   readMailedCode,
+  revokeSessions,
 } from './support/accounts';
 import { getButton } from './support/controls';
 import { expect, test, type Device } from './support/fixtures';
@@ -110,6 +111,33 @@ test('a user resets the password with the mailed code, which works only once', a
   await device.openPath(`/reset-password?code=${code}`);
   await submitReset(device);
   await expect(device.page.getByText(CODE_REFUSAL)).toBeVisible();
+});
+
+test('a form in a sheet outlasts a revoked session and a password reset', async ({
+  company,
+  openDevice,
+  inbox,
+}) => {
+  const device = await openDevice(company.administrator, {
+    path: '/settings/members?sheet=invite',
+  });
+  const { page } = device;
+  const emailField = page.getByRole('textbox', { name: 'E-mail' });
+  await emailField.fill('mira@example.com');
+
+  await revokeSessions(device, company.administrator);
+  await expect(emailField).toBeHidden();
+  await page.getByRole('link', { name: 'Forgot it?' }).click();
+  await getButton(device, 'Send the code').click();
+  const code = await readMailedCode(inbox, company.administrator.email);
+  await fillTextbox(device, 'Code from the e-mail', code);
+  await submitReset(device);
+
+  await expect(emailField).toHaveValue('mira@example.com');
+  await getButton(device, 'Send invitation').click();
+  await expect(
+    page.getByText('Invitation sent to mira@example.com'),
+  ).toBeVisible();
 });
 
 test('expired invitation and reset codes are refused', async ({

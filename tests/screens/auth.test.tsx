@@ -46,6 +46,30 @@ describe('account setup', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the operation after the company', async () => {
+    app.createDevice().launch();
+    await pressButton('Set up a new company');
+
+    await fillField('Company', 'Mühlau');
+    await fillField('Company', 'Mühlau Forestry');
+
+    expect(screen.getByLabelText('First operation')).toHaveDisplayValue(
+      'Mühlau Forestry',
+    );
+  });
+
+  it('keeps an operation name that the user typed', async () => {
+    app.createDevice().launch();
+    await pressButton('Set up a new company');
+    await fillField('First operation', 'Valley estate');
+
+    await fillField('Company', 'Mühlau Forestry');
+
+    expect(screen.getByLabelText('First operation')).toHaveDisplayValue(
+      'Valley estate',
+    );
+  });
+
   it('asks before discarding what was typed', async () => {
     app.createDevice().launch();
     await pressButton('Set up a new company');

@@ -62,6 +62,18 @@ describe('side menu', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers no invitation shortcut once the company has a second member', async () => {
+    await app.openDevice(app.company.administrator);
+    await pressButton('Open menu');
+    await screen.findByText('Invite a member');
+
+    await app.company.addMember('forester');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Invite a member')).toBeNull(),
+    );
+  });
+
   it('removes an empty region', async () => {
     await app.company.addRegion('River woods');
     await openRegionSheet();

@@ -9,6 +9,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   confirmSignOut,
+  fillField,
   openPath,
   pressButton,
   renameRegion,
@@ -109,18 +110,76 @@ describe('a link that is opened while signed out', () => {
 });
 
 describe('a revoked session', () => {
-  it('returns to sign-in and sends the unsent work afterwards', async () => {
-    const device = await app.openDevice(app.company.administrator);
+  async function revokeToken(device: TestDevice): Promise<void> {
     const token = await readDeviceToken(device);
     await requestApi({ apiUrl: app.server.url, token }, '/auth/logout', {});
+  }
+
+  async function reconnectUntilRefused(): Promise<void> {
+    app.setOnline(true);
+    await screen.findByRole('heading', { name: 'Your session has ended' });
+  }
+
+  async function signInAgain(): Promise<void> {
+    await fillField('Password', app.company.administrator.password);
+    await pressButton('Sign in');
+  }
+
+  async function revokeSessionWhileTyping(text: string): Promise<TestDevice> {
+    const device = await app.openDevice(app.company.administrator, {
+      path: '/settings/address',
+    });
+    await fillField('Address', text);
+    await revokeToken(device);
+    app.setOnline(false);
+    await reconnectUntilRefused();
+    return device;
+  }
+
+  it('returns to sign-in and sends the unsent work afterwards', async () => {
+    const device = await app.openDevice(app.company.administrator);
+    await revokeToken(device);
     app.setOnline(false);
     await renameRegion('East range');
+    await reconnectUntilRefused();
 
-    app.setOnline(true);
-    await screen.findByText(/Your session has ended/);
-    await submitSignIn(app.company.administrator);
+    await signInAgain();
 
     await expectRegionNameOnServer('East range');
+  });
+
+  it('hides an open form until its user signs in again', async () => {
+    await revokeSessionWhileTyping('Mill Lane 4');
+    expect(screen.queryByDisplayValue('Mill Lane 4')).toBeNull();
+
+    await signInAgain();
+
+    expect(await screen.findByDisplayValue('Mill Lane 4')).toBeOnTheScreen();
+  });
+
+  it('discards an open form when another user signs in', async () => {
+    const forester = await app.company.addMember('forester');
+    await revokeSessionWhileTyping('Mill Lane 4');
+
+    await pressButton('Use another account');
+    await pressButton('Sign out');
+    await submitSignIn(forester);
+
+    await screen.findByLabelText('Map of North range');
+    expect(
+      screen.queryByDisplayValue('Mill Lane 4', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
+
+  it('is not restored by a restart', async () => {
+    const device = await revokeSessionWhileTyping('Mill Lane 4');
+    app.setOnline(false);
+
+    await device.restart();
+
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   });
 });
 

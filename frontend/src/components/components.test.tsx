@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   fireEvent,
   render,
@@ -58,7 +59,9 @@ function PriceForm({
 function renderWithProviders(element: ReactElement): void {
   render(
     <I18nextProvider i18n={createI18n('en')}>
-      <OverlayProvider>{element}</OverlayProvider>
+      <OverlayProvider>
+        <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+      </OverlayProvider>
     </I18nextProvider>,
   );
 }

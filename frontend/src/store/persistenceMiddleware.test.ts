@@ -43,11 +43,11 @@ describe('state persistence', () => {
     expect(await readSavedSlices(store, DEVICE_SCOPE)).toEqual({});
   });
 
-  it('clears a user slice from memory but not from disk when the session expires', async () => {
+  it('clears a user slice from memory but not from disk when the session ends', async () => {
     const store = createSignedInStore();
     store.dispatch(workspaceSelected(WORKSPACE));
 
-    store.dispatch(sessionEnded('expired'));
+    store.dispatch(sessionEnded());
 
     expect(store.getState().workspace.regionId).toBeNull();
     expect(await readSavedSlices(store, 'anna')).toEqual({
@@ -59,7 +59,7 @@ describe('state persistence', () => {
     const store = createSignedInStore();
     store.dispatch(preferencesChanged({ language: 'de' }));
 
-    store.dispatch(sessionEnded('signedOut'));
+    store.dispatch(sessionEnded());
 
     expect(store.getState().preferences.language).toBe('de');
   });

@@ -11,13 +11,11 @@ import { localApi } from './localApi';
 import { slicesRestored } from './rootReducer';
 import { deleteSession, type SavedSession } from './savedSession';
 import { selectDraftCount } from './selectDraftCount';
-import {
-  sessionEnded,
-  type SessionEndReason,
-  sessionUpdated,
-} from './sessionSlice';
+import { sessionEnded, sessionExpired, sessionUpdated } from './sessionSlice';
 import type { StoreContext, UserResources } from './storeContext';
 import { openWorkspace } from './workspaceThunks';
+
+type SessionEndReason = 'signedOut' | 'accountDeleted';
 
 /** Runs `transition` after all earlier ones, so that sessions never overlap. */
 export function enqueueTransition(transition: AppThunk): AppThunk {
@@ -28,11 +26,13 @@ export function enqueueTransition(transition: AppThunk): AppThunk {
   };
 }
 
+/** Leaves the user's resources open, for `startSession` to give them a new token. */
 function expireSession(token: string): AppThunk {
-  return enqueueTransition(async (dispatch, _getState, { user }) => {
+  return enqueueTransition(async (dispatch, _getState, context) => {
     // Another session can have started while this transition waited.
-    if (user?.credentials.token === token) {
-      await dispatch(endSession('expired'));
+    if (context.user?.credentials.token === token) {
+      dispatch(sessionExpired());
+      await deleteSession(context);
     }
   });
 }
@@ -117,8 +117,6 @@ async function shouldEraseData(
   switch (reason) {
     case 'accountDeleted':
       return true;
-    case 'expired':
-      return false;
     case 'signedOut':
       return draftCount === 0 && !(await database.read(hasUnsentWork));
   }
@@ -134,7 +132,7 @@ export function endSession(reason: SessionEndReason): AppThunk {
     user.unsubscribe();
     context.user = null;
     const draftCount = selectDraftCount(getState());
-    dispatch(sessionEnded(reason));
+    dispatch(sessionEnded());
     await user.syncClient.stop();
     if (await shouldEraseData(user, reason, draftCount)) {
       await eraseUserData(context, user);

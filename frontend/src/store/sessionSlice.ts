@@ -7,8 +7,6 @@ export interface Session {
   name: string;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
-
 interface PendingLink {
   pathname: string;
   params: Record<string, string | string[]>;
@@ -16,7 +14,7 @@ interface PendingLink {
 
 interface SessionState {
   current: Session | null;
-  /** True when the server ended the last session with a 401. */
+  /** True after a 401. `current` stays set, so that open screens keep their state. */
   isExpired: boolean;
   /** The deep link that was opened while signed out, to continue after sign-in. */
   pendingLink: PendingLink | null;
@@ -37,10 +35,10 @@ export const sessionSlice = createSlice({
       current: payload,
       isExpired: false,
     }),
-    sessionEnded: (_state, { payload }: PayloadAction<SessionEndReason>) => ({
-      ...initialState,
-      isExpired: payload === 'expired',
-    }),
+    sessionExpired(state) {
+      state.isExpired = true;
+    },
+    sessionEnded: () => initialState,
     pendingLinkSaved(state, { payload }: PayloadAction<PendingLink>) {
       state.pendingLink = payload;
     },
@@ -52,7 +50,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { pendingLinkSaved, sessionEnded, sessionUpdated } =
-  sessionSlice.actions;
+export const {
+  pendingLinkSaved,
+  sessionEnded,
+  sessionExpired,
+  sessionUpdated,
+} = sessionSlice.actions;
 export const { selectIsSessionExpired, selectPendingLink, selectSession } =
   sessionSlice.selectors;

@@ -1,4 +1,5 @@
-import { requestApi } from '@standbook/dev/company/account';
+import { expect } from '@playwright/test';
+import { requestApi, type Account } from '@standbook/dev/company/account';
 import type { CompanyClient } from '@standbook/dev/company/company-client';
 import type { Inbox } from '@standbook/dev/inbox';
 import type { Device } from './device';
@@ -28,6 +29,25 @@ export async function inviteFieldWorker(
     { email, roleId: role?.id, language: 'en' },
   );
   return readMailedCode(inbox, email);
+}
+
+/** Changes the password through the API, and waits until `device` has received its 401. */
+export async function revokeSessions(
+  device: Device,
+  account: Account,
+): Promise<void> {
+  await requestApi(account, '/auth/change-password', {
+    currentPassword: account.password,
+    newPassword: 'changed on another device',
+  });
+  // A reconnect makes the device send a request at once.
+  await device.goOffline();
+  await device.goOnline();
+  await expect(
+    device.page.getByRole('heading', {
+      name: device.t('auth:expiredSession.title'),
+    }),
+  ).toBeVisible();
 }
 
 export function fillTextbox(

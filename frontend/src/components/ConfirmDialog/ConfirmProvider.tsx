@@ -13,11 +13,16 @@ type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
-export function ConfirmProvider({
-  children,
-}: {
+interface ConfirmProviderProps {
+  /** Withholds an unanswered dialog, which would show above any other view. */
+  isHidden?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function ConfirmProvider({
+  isHidden = false,
+  children,
+}: ConfirmProviderProps): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
   const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
@@ -38,7 +43,9 @@ export function ConfirmProvider({
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
+      {options && !isHidden && (
+        <ConfirmDialog {...options} onAnswer={handleAnswer} />
+      )}
     </ConfirmContext>
   );
 }

@@ -38,7 +38,11 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[fill] }]}
+      style={[
+        styles.notice,
+        tone === 'neutral' && styles.neutral,
+        { backgroundColor: colors[fill] },
+      ]}
     >
       <Icon name={icon} size={20} color={content} />
       <View style={styles.texts}>

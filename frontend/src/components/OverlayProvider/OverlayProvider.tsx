@@ -1,10 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmProvider } from '../ConfirmDialog';
 import { ImageCompositorProvider } from '../ImageCompositor';
 import { ToastHost } from '../Toast';
 
-/** Hosts sheets, dialogs and toasts. Sheet content sees only the contexts above this provider. */
+/** Hosts dialogs, toasts and the image compositor. Sheets are hosted by the signed-in layout. */
 export function OverlayProvider({
   children,
 }: {
@@ -12,9 +11,7 @@ export function OverlayProvider({
 }): ReactElement {
   return (
     <ConfirmProvider>
-      <ImageCompositorProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </ImageCompositorProvider>
+      <ImageCompositorProvider>{children}</ImageCompositorProvider>
       <ToastHost />
     </ConfirmProvider>
   );

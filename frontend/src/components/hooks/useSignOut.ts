@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   selectDraftCount,
+  selectIsSessionExpired,
   selectSyncStatus,
   signOut,
   useAppDispatch,
@@ -17,10 +18,12 @@ export function useSignOut(): () => Promise<void> {
   const runAction = useRunAction();
   const { pendingCount, rejectedCount } = useAppSelector(selectSyncStatus);
   const draftCount = useAppSelector(selectDraftCount);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const unsentCount = pendingCount + rejectedCount;
 
   return async () => {
     const warnings = [
+      isSessionExpired && t('signOut.openForms'),
       unsentCount > 0 && t('signOut.unsent', { count: unsentCount }),
       draftCount > 0 && t('signOut.drafts', { count: draftCount }),
     ].filter(Boolean);

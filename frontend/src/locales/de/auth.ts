@@ -10,8 +10,12 @@ export const auth = {
     title: 'Anmelden',
     submit: 'Anmelden',
     setUp: 'Neues Unternehmen anlegen',
-    sessionExpired:
-      'Ihre Sitzung ist beendet. Melden Sie sich neu an; nicht Gesendetes bleibt erhalten.',
+  },
+  expiredSession: {
+    title: 'Ihre Sitzung ist beendet',
+    message:
+      'Melden Sie sich wieder als {{email}} an, um an derselben Stelle weiterzuarbeiten. Ihre Eingaben bleiben erhalten.',
+    switchAccount: 'Anderes Konto verwenden',
   },
   setup: {
     title: 'Neues Unternehmen anlegen',

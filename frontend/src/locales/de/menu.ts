@@ -70,6 +70,8 @@ export const menu = {
     title: 'Abmelden?',
     message:
       'Alles wurde gesendet. Ihre Daten werden von diesem Gerät entfernt und bei der nächsten Anmeldung neu geladen.',
+    openForms:
+      'Nicht gespeicherte Eingaben in einem offenen Formular werden verworfen.',
     drafts_one:
       '{{count}} Entwurf ist unfertig. Er bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden.',
     drafts_other:

@@ -10,8 +10,12 @@ export const auth = {
     title: 'Sign in',
     submit: 'Sign in',
     setUp: 'Set up a new company',
-    sessionExpired:
-      'Your session has ended. Sign in again; your unsent work is kept.',
+  },
+  expiredSession: {
+    title: 'Your session has ended',
+    message:
+      'Sign in again as {{email}} to go on where you left off. Nothing you entered is lost.',
+    switchAccount: 'Use another account',
   },
   setup: {
     title: 'Set up a new company',

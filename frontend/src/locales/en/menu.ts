@@ -70,6 +70,8 @@ export const menu = {
     title: 'Sign out?',
     message:
       'Everything has been sent. Your data is removed from this device and downloads again when you sign in.',
+    openForms:
+      'Anything you typed in an open form and did not save is discarded.',
     drafts_one:
       '{{count}} draft is unfinished. It stays on this device until you sign in here again.',
     drafts_other:

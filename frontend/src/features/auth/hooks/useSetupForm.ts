@@ -1,4 +1,5 @@
 import { registerRequestSchema } from '@standbook/domain';
+import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import {
@@ -22,6 +23,28 @@ const EMPTY_VALUES: SetupValues = {
   regionName: '',
 };
 
+/** Most companies have one operation, so its name follows the company's until it is edited. */
+function useOperationNameDefault({
+  subscribe,
+  setValue,
+}: UseFormReturn<SetupValues>): void {
+  useEffect(() => {
+    let previousName = '';
+    return subscribe({
+      name: 'companyName',
+      formState: { values: true },
+      callback({ values: { companyName, operationName } }) {
+        const isDefault = operationName === previousName;
+        previousName = companyName;
+        if (isDefault && operationName !== companyName)
+          setValue('operationName', companyName, {
+            shouldValidate: companyName !== '',
+          });
+      },
+    });
+  }, [setValue, subscribe]);
+}
+
 export function useSetupForm(): {
   form: UseFormReturn<SetupValues>;
   submit: () => Promise<void>;
@@ -31,6 +54,7 @@ export function useSetupForm(): {
   const form = useZodForm(setupSchema, EMPTY_VALUES);
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   useUnsavedChangesGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+  useOperationNameDefault(form);
 
   const submit = useRequestSubmit(
     form,

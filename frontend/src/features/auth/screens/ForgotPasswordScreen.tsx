@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AuthLayout,
   Button,
   EmailField,
   SubmitError,
@@ -10,7 +11,6 @@ import {
   useZodForm,
 } from '../../../components';
 import { useApiClient } from '../../../store';
-import { AuthLayout } from '../components/AuthLayout/AuthLayout';
 import { StepHeader } from '../components/StepHeader/StepHeader';
 
 export function ForgotPasswordScreen(): ReactElement {

@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AuthLayout,
   Button,
   NewPasswordField,
   showToast,
@@ -11,16 +12,15 @@ import {
   useZodForm,
 } from '../../../components';
 import { resetPassword, useAppDispatch } from '../../../store';
-import { AuthLayout } from '../components/AuthLayout/AuthLayout';
 import { CodeField } from '../components/CodeField';
 import { StepHeader } from '../components/StepHeader/StepHeader';
-import { useOpenMap } from '../hooks/useOpenMap';
+import { useEnterApp } from '../hooks/useEnterApp';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const dispatch = useAppDispatch();
-  const openMap = useOpenMap();
+  const enterApp = useEnterApp();
   const { code, email } = useLocalSearchParams<{
     code?: string;
     email?: string;
@@ -41,7 +41,7 @@ export function ResetPasswordScreen(): ReactElement {
     async (request) => {
       await dispatch(resetPassword(request));
       showToast({ message: t('resetPassword.success') });
-      openMap();
+      enterApp();
     },
     { TOKEN_INVALID: 'code' },
   );

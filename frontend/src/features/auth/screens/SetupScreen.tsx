@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import {
+  AuthLayout,
   Button,
   Divider,
   EmailField,
@@ -10,7 +11,6 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { AuthLayout } from '../components/AuthLayout/AuthLayout';
 import { StepHeader } from '../components/StepHeader/StepHeader';
 import { useSetupForm, type SetupValues } from '../hooks/useSetupForm';
 
@@ -40,6 +40,7 @@ export function SetupScreen(): ReactElement {
         control={control}
         name="name"
         label={t('setup.name')}
+        autoFocus
         autoComplete="name"
         autoCapitalize="words"
         {...getNextFieldProps('email')}
@@ -55,7 +56,6 @@ export function SetupScreen(): ReactElement {
         control={control}
         name="password"
         label={t('password')}
-
         {...getNextFieldProps('companyName')}
       />
       <Divider />
@@ -73,6 +73,7 @@ export function SetupScreen(): ReactElement {
         name="operationName"
         label={t('setup.operationName')}
         hint={t('setup.operationHint')}
+        selectTextOnFocus
         {...getNextFieldProps('regionName')}
       />
       <TextField

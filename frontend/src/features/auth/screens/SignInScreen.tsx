@@ -4,30 +4,23 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  AuthLayout,
+  BrandHeader,
   Button,
   EmailField,
   ForgotPasswordLink,
-  Notice,
   PasswordField,
   SubmitError,
   Text,
   useRequestSubmit,
   useZodForm,
 } from '../../../components';
-import {
-  selectIsSessionExpired,
-  signIn,
-  useAppDispatch,
-  useAppSelector,
-} from '../../../store';
-import { AuthLayout } from '../components/AuthLayout/AuthLayout';
-import { BrandHeader } from '../components/BrandHeader/BrandHeader';
+import { signIn, useAppDispatch } from '../../../store';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const dispatch = useAppDispatch();
-  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const form = useZodForm(loginRequestSchema, { email: '', password: '' });
   const { control, setFocus, formState } = form;
   const email = useWatch({ control, name: 'email' });
@@ -40,9 +33,6 @@ export function SignInScreen(): ReactElement {
       <Text variant="heading" role="heading">
         {t('signIn.title')}
       </Text>
-      {isSessionExpired && (
-        <Notice tone="info" message={t('signIn.sessionExpired')} />
-      )}
       <EmailField
         control={control}
         name="email"

@@ -10,7 +10,7 @@ interface MemberRowProps {
   member: Member;
   role: Role | undefined;
   isCurrentUser: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function MemberRow({
@@ -34,7 +34,7 @@ export function MemberRow({
         iconTint={isExpired ? colors.warning : colors.info}
         title={name}
         subtitle={`${roleName} · ${text}`}
-        hasChevron
+        hasChevron={onPress !== undefined}
         onPress={onPress}
       />
     );
@@ -44,7 +44,7 @@ export function MemberRow({
       leading={<Avatar name={name} size={40} />}
       title={isCurrentUser ? t('you', { name }) : name}
       subtitle={roleName}
-      hasChevron
+      hasChevron={onPress !== undefined}
       onPress={onPress}
     />
   );

@@ -1,15 +1,8 @@
 import type { Member } from '@standbook/domain';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Notice,
-  Screen,
-  useAdministratorGuard,
-} from '../../../components';
+import { Button, Card, EmptyState, Notice, Screen } from '../../../components';
 import {
   selectIsOffline,
   useAppSelector,
@@ -24,11 +17,13 @@ import { TeamLoader, type Team } from '../components/TeamLoader';
 function MemberList({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation('members');
   const router = useRouter();
-  const runAsAdministrator = useAdministratorGuard();
   const { isAdministrator } = usePermissions();
   const ownMemberId = useWorkspace().member?.id;
   const isOffline = useAppSelector(selectIsOffline);
-  const [isInviting, setIsInviting] = useState(false);
+  const { sheet } = useLocalSearchParams<{ sheet?: string }>();
+  const [isInviting, setIsInviting] = useState(
+    isAdministrator && sheet === 'invite',
+  );
   const [openMemberId, setOpenMemberId] = useState<string | null>(null);
   const { company, members, roles } = team;
   const activeMembers = members.filter(({ status }) => status === 'active');
@@ -37,17 +32,17 @@ function MemberList({ team }: { team: Team }): ReactElement {
 
   function renderRow(member: Member): ReactElement {
     const isCurrentUser = member.id === ownMemberId;
+    const selectMember = (): void =>
+      isCurrentUser
+        ? router.push('/settings/account')
+        : setOpenMemberId(member.id);
     return (
       <MemberRow
         key={member.id}
         member={member}
         role={roles.find(({ id }) => id === member.roleId)}
         isCurrentUser={isCurrentUser}
-        onPress={() =>
-          isCurrentUser
-            ? router.push('/settings/account')
-            : runAsAdministrator(() => setOpenMemberId(member.id))
-        }
+        onPress={isCurrentUser || isAdministrator ? selectMember : undefined}
       />
     );
   }
@@ -57,18 +52,20 @@ function MemberList({ team }: { team: Team }): ReactElement {
       title={t('title')}
       subtitle={company.name}
       footer={
-        <Button
-          label={t('invitation.create')}
-          icon="person-add-outline"
-          onPress={() => runAsAdministrator(() => setIsInviting(true))}
-        />
+        isAdministrator && (
+          <Button
+            label={t('invitation.create')}
+            icon="person-add-outline"
+            onPress={() => setIsInviting(true)}
+          />
+        )
       }
     >
       {!isAdministrator && (
-        <Notice tone="info" icon="lock-closed" message={t('readOnly')} />
+        <Notice tone="neutral" icon="lock-closed" message={t('readOnly')} />
       )}
       {isAdministrator && isOffline && (
-        <Notice tone="info" icon="cloud-offline" message={t('offline')} />
+        <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />
       )}
       <Card
         variant="list"

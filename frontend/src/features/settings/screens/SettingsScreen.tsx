@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactElement {
   const sections = SETTINGS_SECTIONS.map((section) => ({
     section,
     links: SETTINGS_LINKS.filter((link) => link.section === section),
-  })).filter(({ links }) => links.length > 0);
+  }));
 
   return (
     <Screen leading="menu" title={t('title')} subtitle={company?.name}>

@@ -4,21 +4,25 @@ import { AppState } from 'react-native';
 import { useServices } from '../../../platform';
 import {
   requestSync,
+  selectIsSessionExpired,
   startSync,
   stopSync,
   useAppDispatch,
+  useAppSelector,
 } from '../../../store';
 
 function isInForeground(): boolean {
   return AppState.currentState !== 'background';
 }
 
-/** Syncs while the app is in the foreground, and at once after a network change. */
+/** Syncs while the session is valid and the app is in the foreground, and at once after a network change. */
 export function useSyncLifecycle(): void {
   const dispatch = useAppDispatch();
   const { connectivity } = useServices();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
 
   useEffect(() => {
+    if (isSessionExpired) return;
     const appStateSubscription = AppState.addEventListener(
       'change',
       (state) => {
@@ -40,5 +44,5 @@ export function useSyncLifecycle(): void {
       unsubscribeFromConnectivity();
       dispatch(stopSync());
     };
-  }, [connectivity, dispatch]);
+  }, [connectivity, dispatch, isSessionExpired]);
 }

@@ -1,9 +1,10 @@
 import { Stack } from 'expo-router';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { selectSession, useAppSelector } from '../../../store';
 import { SignInRedirect } from '../components/SignInRedirect';
 import { LicenceRefresher } from '../components/LicenceRefresher/LicenceRefresher';
+import { SessionGate } from '../components/SessionGate/SessionGate';
 import { WorkspaceGate } from '../components/WorkspaceGate/WorkspaceGate';
 import { useRejectionToast } from '../hooks/useRejectionToast';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
@@ -40,9 +41,9 @@ export function SignedInLayout(): ReactElement {
     return <SignInRedirect shouldResumeLink={isOpenedSignedOut} />;
   }
   return (
-    <Fragment key={session.userId}>
+    <SessionGate key={session.userId} email={session.email}>
       <SessionStack />
       <LicenceRefresher />
-    </Fragment>
+    </SessionGate>
   );
 }

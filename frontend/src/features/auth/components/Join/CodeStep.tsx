@@ -2,6 +2,7 @@ import { invitationCodeRequestSchema } from '@standbook/domain';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AuthLayout,
   Button,
   SubmitError,
   Text,
@@ -10,7 +11,6 @@ import {
 } from '../../../../components';
 import { useApiClient } from '../../../../store';
 import type { OpenInvitation } from '../../lib/openInvitation';
-import { AuthLayout } from '../AuthLayout/AuthLayout';
 import { CodeField } from '../CodeField';
 import { StepHeader } from '../StepHeader/StepHeader';
 
@@ -48,6 +48,7 @@ export function CodeStep({ linkCode, onFound }: CodeStepProps): ReactElement {
         control={form.control}
         name="code"
         label={t('join.code')}
+        autoFocus={!linkCode}
         returnKeyType="go"
         onSubmitEditing={() => void submit()}
       />

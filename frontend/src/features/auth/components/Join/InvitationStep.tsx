@@ -1,10 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, ListRow, useRoleName } from '../../../../components';
-import { selectSession, useAppSelector } from '../../../../store';
-import { useOpenMap } from '../../hooks/useOpenMap';
+import {
+  AuthLayout,
+  Divider,
+  ListRow,
+  useRoleName,
+} from '../../../../components';
+import {
+  selectIsSessionExpired,
+  selectSession,
+  useAppSelector,
+} from '../../../../store';
+import { useEnterApp } from '../../hooks/useEnterApp';
 import type { OpenInvitation } from '../../lib/openInvitation';
-import { AuthLayout } from '../AuthLayout/AuthLayout';
 import { StepHeader } from '../StepHeader/StepHeader';
 import { AcceptForm } from './AcceptForm';
 import { OtherAccountNotice } from './OtherAccountNotice';
@@ -19,9 +27,12 @@ export function InvitationStep({
   const { t } = useTranslation('auth');
   const getRoleName = useRoleName();
   const session = useAppSelector(selectSession);
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   // Read once, so that a form stays mounted while it signs the user in.
-  const [isInviteeSignedIn] = useState(session?.email === invitation.email);
-  const formProps = { invitation, onJoined: useOpenMap() };
+  const [isInviteeSignedIn] = useState(
+    session?.email === invitation.email && !isSessionExpired,
+  );
+  const formProps = { invitation, onJoined: useEnterApp() };
 
   function renderForm(): ReactElement {
     if (session && session.email !== invitation.email) {

@@ -38,6 +38,7 @@ export function RegisterForm({
         control={form.control}
         name="name"
         label={t('setup.name')}
+        autoFocus
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="next"

@@ -1,12 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Text, useRoleName } from '../../../../components';
+import {
+  Avatar,
+  Icon,
+  Text,
+  Touchable,
+  useRoleName,
+} from '../../../../components';
 import { useWorkspace } from '../../../../store';
 import { useStyles } from '../../../../theme';
 import { createStyles } from './ProfileCard.styles';
 
-export function ProfileCard(): ReactElement | null {
+export function ProfileCard({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactElement | null {
   const { t } = useTranslation('menu');
   const styles = useStyles(createStyles);
   const getRoleName = useRoleName();
@@ -14,7 +24,7 @@ export function ProfileCard(): ReactElement | null {
   if (!company || !member || !role) return null;
 
   return (
-    <View accessible style={styles.card}>
+    <Touchable onPress={onPress} style={styles.card}>
       <Avatar name={member.name} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={1}>
@@ -24,6 +34,7 @@ export function ProfileCard(): ReactElement | null {
           {getRoleName(role)} · {t(`tier.${company.tier}`)}
         </Text>
       </View>
-    </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
   );
 }

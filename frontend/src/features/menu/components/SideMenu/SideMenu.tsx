@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { DrawerContentComponentProps } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useSignOut } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
 import { useIsMenuVisible } from '../../hooks/useIsMenuVisible';
 import { MENU_LINKS } from '../../lib/menuLinks';
+import { InviteRow } from '../MenuRow/InviteRow';
 import { MenuRow } from '../MenuRow/MenuRow';
 import { ProfileCard } from '../ProfileCard/ProfileCard';
 import { WorkspaceCard } from '../WorkspaceCard/WorkspaceCard';
@@ -20,6 +22,7 @@ export function SideMenu({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const router = useRouter();
   const requestSignOut = useSignOut();
   const isVisible = useIsMenuVisible();
 
@@ -36,6 +39,11 @@ export function SideMenu({
   function openRoute(routeName: string): void {
     navigation.navigate(routeName);
     navigation.closeDrawer();
+  }
+
+  function pushScreen(path: string): void {
+    navigation.closeDrawer();
+    router.push(path);
   }
 
   return (
@@ -61,13 +69,16 @@ export function SideMenu({
               onPress={() => openRoute(routeName)}
             />
           ))}
+          <InviteRow
+            onPress={() => pushScreen('/settings/members?sheet=invite')}
+          />
           <MenuRow
             icon="log-out-outline"
             label={t('signOut.action')}
             onPress={requestSignOut}
           />
         </View>
-        <ProfileCard />
+        <ProfileCard onPress={() => pushScreen('/settings/account')} />
       </ScrollView>
     </View>
   );

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text } from '../../../../components';
-import { useStyles } from '../../../../theme';
+import { Image, View } from 'react-native';
+import { useStyles } from '../../theme';
+import { Text } from '../Text';
 import { createStyles } from './BrandHeader.styles';
+
+/** Written by `npm run icons`, from the drawing of the app icon. */
+const LOGO_SOURCE = require('../../../assets/app/logo.png') as number;
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation('auth');
@@ -11,9 +14,7 @@ export function BrandHeader(): ReactElement {
 
   return (
     <View style={styles.header}>
-      <View style={styles.logo}>
-        <Icon name="mci:forest" size={36} color="brand" />
-      </View>
+      <Image aria-hidden source={LOGO_SOURCE} style={styles.logo} />
       <Text
         variant="display"
         color="onBrand"

@@ -1,4 +1,4 @@
-import { defineStyles } from '../../../../theme';
+import { defineStyles } from '../../theme';
 
 export const createStyles = defineStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.colors.brand },

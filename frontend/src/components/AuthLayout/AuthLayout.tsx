@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { G, Path } from 'react-native-svg';
-import { useStyles, useTheme } from '../../../../theme';
-import { CONTOUR_PATH } from '../../lib/contourPaths';
+import { useStyles, useTheme } from '../../theme';
+import { CONTOUR_PATH } from './contourPaths';
 import { createStyles } from './AuthLayout.styles';
 
 const SUMMIT = { right: 56, top: 96 };

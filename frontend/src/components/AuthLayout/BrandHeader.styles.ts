@@ -1,0 +1,11 @@
+import { defineStyles } from '../../theme';
+
+export const createStyles = defineStyles((theme) => ({
+  header: {
+    gap: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.md,
+    paddingVertical: theme.spacing.xl,
+  },
+  logo: { width: 72, height: 72, marginBottom: theme.spacing.sm },
+  tagline: { fontSize: 16, lineHeight: 24 },
+}));
