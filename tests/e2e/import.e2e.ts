@@ -58,6 +58,24 @@ test('imports a CSV file from the empty map, and undoes it', async ({
   await expect(page.getByText(device.t('table:empty.title'))).toBeVisible();
 });
 
+test('cancels the reading of a file without an error', async ({
+  company,
+  openDevice,
+}) => {
+  const device = await openDevice(company.administrator, {
+    path: '/imports/new',
+  });
+  const { page } = device;
+  await page.route('**/imports/*/read', () => {});
+  await chooseFiles(device, TREES_FILE);
+  await expect(page.getByText('Reading the file…')).toBeVisible();
+
+  await getButton(device, 'Cancel').click();
+
+  await expect(getButton(device, 'Choose files')).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('denies an import of a type that the role may not create', async ({
   company,
   openDevice,

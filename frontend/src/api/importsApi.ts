@@ -35,15 +35,22 @@ export type ImportReadResult =
   | { status: 'needsCrs'; fileName: string; suggestions: CrsSuggestion[] }
   | { status: 'ready'; layers: ImportLayer[] };
 
+interface UploadOptions {
+  byteCount: number;
+  signal: AbortSignal;
+  onProgress: (progress: number) => void;
+}
+
 export interface ImportsApi {
   upload(
     scope: ImportScope,
     files: UploadPart[],
-    options: { byteCount: number; onProgress: (progress: number) => void },
+    options: UploadOptions,
   ): Promise<Import>;
   read(
     id: string,
     request: ApiSchemas['ImportReadRequest'],
+    signal: AbortSignal,
   ): Promise<ImportReadResult>;
   forecast(
     id: string,
@@ -62,7 +69,11 @@ function getImportPath(id: string): string {
 
 export function createImportsApi(http: AxiosInstance): ImportsApi {
   return {
-    async upload({ companyId, regionId }, files, { byteCount, onProgress }) {
+    async upload(
+      { companyId, regionId },
+      files,
+      { byteCount, signal, onProgress },
+    ) {
       const form: MultipartForm = new FormData();
       form.append('companyId', companyId);
       form.append('regionId', regionId);
@@ -70,15 +81,16 @@ export function createImportsApi(http: AxiosInstance): ImportsApi {
       const response = await http.post<Import>('/imports', form, {
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: getTransferTimeoutMs(byteCount),
+        signal,
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       });
       return response.data;
     },
-    async read(id, request) {
+    async read(id, request, signal) {
       const response = await http.post<ImportReadResult>(
         `${getImportPath(id)}/read`,
         request,
-        { timeout: PROCESSING_TIMEOUT_MS },
+        { timeout: PROCESSING_TIMEOUT_MS, signal },
       );
       return response.data;
     },

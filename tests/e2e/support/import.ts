@@ -75,7 +75,7 @@ export async function mapRow(
   option: string,
 ): Promise<void> {
   await page
-    .getByRole('button', { name: `${title}: ` })
+    .getByRole('button', { name: new RegExp(`^${title} `) })
     .first()
     .click();
   const radio = page.getByRole('radio', { name: option, exact: true });

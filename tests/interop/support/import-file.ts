@@ -19,9 +19,10 @@ export async function importAllLayers(
   for (let layerIndex = 0; ; layerIndex++) {
     const { id } = await imports.upload({ companyId, regionId }, [file], {
       byteCount: file.size,
+      signal,
       onProgress: () => undefined,
     });
-    const result = await imports.read(id, { language: 'en' });
+    const result = await imports.read(id, { language: 'en' }, signal);
     const layers = result.status === 'ready' ? result.layers : [];
     const mapping = layers[layerIndex]?.mapping;
     if (!mapping)

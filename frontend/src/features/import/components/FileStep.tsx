@@ -27,16 +27,22 @@ const FORMAT_NAMES = [
   'CSV',
 ];
 
+const UPLOAD_PROGRESS_SHARE = 0.8;
+/** The server reports no progress while it reads. */
+const READING_PROGRESS = 0.9;
+
 interface FileStepProps {
   activity: Activity | null;
   error: unknown;
   onChooseFiles: () => Promise<void>;
+  onCancel: () => void;
 }
 
 export function FileStep({
   activity,
   error,
   onChooseFiles,
+  onCancel,
 }: FileStepProps): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
   const styles = useStyles(createStyles);
@@ -49,13 +55,20 @@ export function FileStep({
       title={t('title')}
       subtitle={region && t('file.destination', { region: region.name })}
       footer={
-        <Button
-          label={t('file.choose')}
-          icon="folder-open-outline"
-          isLoading={activity !== null}
-          isDisabled={isOffline}
-          onPress={onChooseFiles}
-        />
+        activity ? (
+          <Button
+            variant="outline"
+            label={t('common:cancel')}
+            onPress={onCancel}
+          />
+        ) : (
+          <Button
+            label={t('file.choose')}
+            icon="folder-open-outline"
+            isDisabled={isOffline}
+            onPress={onChooseFiles}
+          />
+        )
       }
     >
       {isOffline && (
@@ -80,7 +93,9 @@ export function FileStep({
           </Text>
           <ProgressBar
             progress={
-              activity.kind === 'uploading' ? activity.progress * 0.8 : 0.9
+              activity.kind === 'uploading'
+                ? activity.progress * UPLOAD_PROGRESS_SHARE
+                : READING_PROGRESS
             }
             accessibilityLabel={t(`file.${activity.kind}`)}
           />

@@ -55,7 +55,6 @@ export function LayerSteps({
           fileName={fileName}
           layer={layer}
           mapping={mapping}
-          isRemembered={layer.isMappingRemembered}
           onChange={(next) =>
             setEditedMappings({ ...editedMappings, [layerIndex]: next })
           }

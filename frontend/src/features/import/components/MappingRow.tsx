@@ -29,11 +29,7 @@ export function MappingRow<Value extends string | null>({
 
   return (
     <>
-      <Touchable
-        aria-label={`${title}: ${subtitle}: ${label}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.mappingRow}
-      >
+      <Touchable onPress={() => setIsOpen(true)} style={styles.mappingRow}>
         <View style={styles.mappingSource}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}

@@ -5,6 +5,7 @@ import {
 } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ImportLayer } from '../../../api';
 import { Button, Card, Notice, SwitchRow } from '../../../components';
 import { usePermissions } from '../../../store';
 import { describeValues } from '../lib/mappingEdits';
@@ -15,13 +16,12 @@ import { StepScreen, type StepProps } from './StepScreen';
 import { TypeCard, type MappingProps } from './TypeCard';
 
 interface MappingStepProps extends StepProps, MappingProps {
-  isRemembered: boolean;
+  layer: ImportLayer;
   onContinue: () => void;
 }
 
 export function MappingStep({
   fileName,
-  isRemembered,
   onBack,
   onContinue,
   ...mappingProps
@@ -63,7 +63,7 @@ export function MappingStep({
         </>
       }
     >
-      {isRemembered && (
+      {layer.isMappingRemembered && (
         <Notice
           tone="info"
           icon="time-outline"

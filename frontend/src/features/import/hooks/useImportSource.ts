@@ -3,7 +3,7 @@ import {
   IMPORT_LIMITS,
   type ReadOptions,
 } from '@standbook/domain';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ImportReadResult, ImportScope } from '../../../api';
 import { isExpectedError, useFormat } from '../../../locales';
 import { useServices, type PickedDocument } from '../../../platform';
@@ -28,6 +28,7 @@ interface ImportSource {
   error: unknown;
   chooseFiles: () => Promise<void>;
   answerQuestion: (answer: ReadOptions) => Promise<void>;
+  cancelActivity: () => void;
   /** Returns to the previous question, or to the choice of files. */
   goBack: () => void;
 }
@@ -44,13 +45,25 @@ export function useImportSource(scope: ImportScope): ImportSource {
   const [readings, setReadings] = useState<Reading[]>([]);
   const [activity, setActivity] = useState<Activity | null>(null);
   const [error, setError] = useState<unknown>();
+  const controllerRef = useRef<AbortController>(null);
   const reading = readings.at(-1);
 
-  async function runActivity(work: () => Promise<void>): Promise<void> {
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function cancelActivity(): void {
+    controllerRef.current?.abort();
+  }
+
+  async function runActivity(
+    work: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setError(undefined);
     try {
-      await work();
+      await work(signal);
     } catch (caughtError) {
+      if (signal.aborted) return;
       if (!isExpectedError(caughtError)) crashReporter.reportError(caughtError);
       setError(caughtError);
     } finally {
@@ -58,12 +71,19 @@ export function useImportSource(scope: ImportScope): ImportSource {
     }
   }
 
-  async function readFiles(request: Omit<Reading, 'result'>): Promise<void> {
+  async function readFiles(
+    request: Omit<Reading, 'result'>,
+    signal: AbortSignal,
+  ): Promise<void> {
     setActivity({ kind: 'reading' });
-    const result = await api.imports.read(request.importId, {
-      ...request.options,
-      language,
-    });
+    const result = await api.imports.read(
+      request.importId,
+      {
+        ...request.options,
+        language,
+      },
+      signal,
+    );
     const isSameQuestion = result.status === reading?.result.status;
     if (isSameQuestion) {
       throw new DomainError('IMPORT_FILE_DAMAGED', {
@@ -73,7 +93,7 @@ export function useImportSource(scope: ImportScope): ImportSource {
     setReadings([...readings, { ...request, result }]);
   }
 
-  async function uploadFiles(): Promise<void> {
+  async function uploadFiles(signal: AbortSignal): Promise<void> {
     const documents = await documentPicker.pickDocuments();
     if (documents.length === 0) return;
     const byteCount = countBytes(documents);
@@ -88,6 +108,7 @@ export function useImportSource(scope: ImportScope): ImportSource {
       documents.map(({ uploadPart }) => uploadPart),
       {
         byteCount,
+        signal,
         // axios throttles progress events, so the last one can follow the response.
         onProgress: (progress) =>
           setActivity((current) =>
@@ -95,7 +116,7 @@ export function useImportSource(scope: ImportScope): ImportSource {
           ),
       },
     );
-    await readFiles({ importId: id, fileName, options: {} });
+    await readFiles({ importId: id, fileName, options: {} }, signal);
   }
 
   return {
@@ -104,14 +125,19 @@ export function useImportSource(scope: ImportScope): ImportSource {
     error,
     chooseFiles: () => runActivity(uploadFiles),
     answerQuestion: (answer) =>
-      runActivity(async () => {
+      runActivity(async (signal) => {
         if (!reading) return;
-        await readFiles({
-          ...reading,
-          options: { ...reading.options, ...answer },
-        });
+        await readFiles(
+          {
+            ...reading,
+            options: { ...reading.options, ...answer },
+          },
+          signal,
+        );
       }),
+    cancelActivity,
     goBack() {
+      cancelActivity();
       setError(undefined);
       setReadings(readings.slice(0, -1));
     },

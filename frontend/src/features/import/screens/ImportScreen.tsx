@@ -13,8 +13,15 @@ import { useImportSource } from '../hooks/useImportSource';
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const { role } = usePermissions();
-  const { reading, activity, error, chooseFiles, answerQuestion, goBack } =
-    useImportSource(useImportScope());
+  const {
+    reading,
+    activity,
+    error,
+    chooseFiles,
+    answerQuestion,
+    cancelActivity,
+    goBack,
+  } = useImportSource(useImportScope());
 
   if (role && !canImport(role)) {
     return (
@@ -25,7 +32,12 @@ export function ImportScreen(): ReactElement {
   }
   if (!reading) {
     return (
-      <FileStep activity={activity} error={error} onChooseFiles={chooseFiles} />
+      <FileStep
+        activity={activity}
+        error={error}
+        onChooseFiles={chooseFiles}
+        onCancel={cancelActivity}
+      />
     );
   }
 
