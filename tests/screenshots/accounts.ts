@@ -93,6 +93,12 @@ test('forgotten password', async ({ openDevice, capture }) => {
   await sendButton.click();
   await expect(getButton(device, t('auth:resetPassword.submit'))).toBeVisible();
   await capture(device, 'reset-password');
+
+  await fillTextbox(device, t('auth:resetPassword.code'), '7KQ4-M9XD-3HTW');
+  await fillTextbox(device, t('auth:newPassword'), 'a new pass phrase');
+  await getButton(device, t('auth:resetPassword.submit')).click();
+  await expect(page.getByText(t('errors:TOKEN_INVALID'))).toBeVisible();
+  await capture(device, 'reset-password-refused');
 });
 
 test('account', { tag: '@main' }, async ({ company, openDevice, capture }) => {
@@ -122,79 +128,36 @@ test('account', { tag: '@main' }, async ({ company, openDevice, capture }) => {
   await capture(device, 'change-name');
 });
 
-test('leaving', async ({ company, openDevice, capture }) => {
-  const device = await openDevice(await company.addMember('forester'), {
-    path: '/settings/members',
+test('account changes offline', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(company.administrator, {
+    path: '/settings/account/password',
   });
   const { page, t } = device;
-  await expect(page.getByText(t('members:readOnly'))).toBeVisible();
-  await capture(device, 'members-read-only');
+  await device.goOffline();
+  await fillTextbox(
+    device,
+    t('account:password.current'),
+    'the old pass phrase',
+  );
+  await fillTextbox(device, t('auth:newPassword'), 'a new pass phrase');
+  await getButton(device, t('account:password.title')).click();
 
-  await page.getByRole('button', { name: /^Jonas Keller/ }).click();
+  await expect(page.getByRole('alert')).toHaveText(
+    new RegExp(t('needsConnection')),
+  );
+  await capture(device, 'change-password-offline');
+});
+
+test('leaving', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(await company.addMember('forester'), {
+    path: '/settings/account',
+  });
+  const { page, t } = device;
   await getButton(device, t('account:leave.action')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture(device, 'leave');
+
   await confirmDialog(device, t('account:leave.action'));
   await expect(getButton(device, t('auth:join.link'))).toBeVisible();
   await capture(device, 'no-company');
-});
-
-test(
-  'members',
-  { tag: '@main' },
-  async ({ company, inbox, openDevice, capture }) => {
-    const device = await openDevice(company.administrator, {
-      path: '/settings/members',
-    });
-    const { page, t } = device;
-    await expect(page.getByText(t('members:empty.title'))).toBeVisible();
-    await capture(device, 'members-alone');
-
-    const email = createUniqueEmail();
-    await company.addMember('forester');
-    await company.addMember('contractor', { name: 'Tomasz Wolski' });
-    await inviteFieldWorker(company, inbox, email);
-    await expect(page.getByText(email)).toBeVisible();
-    await device.goOffline();
-    await expect(page.getByText(t('members:offline'))).toBeVisible();
-    await capture(device, 'members-offline');
-
-    const sheets = {
-      invite: t('members:invitation.create'),
-      member: 'Jonas Keller',
-      invitation: email,
-    };
-    for (const [captureName, name] of Object.entries(sheets)) {
-      await page.getByRole('button', { name }).click();
-      await expect(page.getByRole('dialog')).toBeVisible();
-      await capture(device, captureName);
-      await getButton(device, t('close')).click();
-      await expect(page.getByRole('dialog')).toBeHidden();
-    }
-  },
-);
-
-test('roles', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
-  const device = await openDevice(demo.accounts.administrator, {
-    path: '/settings/roles',
-  });
-  const { page, t } = device;
-  const customRole = page.getByRole('button', { name: /^Hunting tenant/ });
-  await expect(customRole).toBeVisible();
-  await capture(device, 'roles');
-
-  await page
-    .getByRole('button', {
-      name: new RegExp(`^${t('terms:builtinRole.fieldWorker')}`),
-    })
-    .click();
-  await expect(page.getByText(t('members:role.builtinHint'))).toBeVisible();
-  await capture(device, 'role-built-in');
-
-  await getButton(device, t('back')).click();
-  await customRole.click();
-  await expect(getButton(device, t('edit'))).toBeVisible();
-  await capture(device, 'role-custom');
-
-  await getButton(device, t('edit')).click();
-  await expect(getButton(device, t('save'))).toBeVisible();
-  await capture(device, 'role-edit');
 });

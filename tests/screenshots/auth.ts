@@ -1,3 +1,5 @@
+import { revokeSessions } from '../e2e/support/accounts';
+import { getButton } from '../e2e/support/controls';
 import { expect, test } from './support/fixtures';
 
 test('sign-in', { tag: '@main' }, async ({ openDevice, capture }) => {
@@ -18,7 +20,34 @@ test('sign-in', { tag: '@main' }, async ({ openDevice, capture }) => {
   await submitButton.click();
   await expect(page.getByText(t('errors:INVALID_CREDENTIALS'))).toBeVisible();
   await capture(device, 'sign-in-refused');
+
+  await device.goOffline();
+  await submitButton.click();
+  await expect(page.getByText(t('needsConnection'))).toBeVisible();
+  await capture(device, 'sign-in-offline');
+
+  await page.route('**/auth/login', () => {});
+  await submitButton.click();
+  await expect(submitButton).toBeDisabled();
+  await capture(device, 'sign-in-loading');
 });
+
+test(
+  'expired session',
+  { tag: '@main' },
+  async ({ company, openDevice, capture }) => {
+    const device = await openDevice(company.administrator);
+    await revokeSessions(device, company.administrator);
+    await capture(device, 'session-expired');
+
+    await getButton(
+      device,
+      device.t('auth:expiredSession.switchAccount'),
+    ).click();
+    await expect(device.page.getByRole('alertdialog')).toBeVisible();
+    await capture(device, 'session-expired-sign-out');
+  },
+);
 
 test('setup', { tag: '@main' }, async ({ openDevice, capture }) => {
   const device = await openDevice();

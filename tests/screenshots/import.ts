@@ -1,56 +1,31 @@
+import { createPermissionMatrix } from '@standbook/domain';
+import type { Import } from '@standbook/frontend/src/api';
+import { randomUUID } from 'node:crypto';
 import { getButton } from '../e2e/support/controls';
 import {
   chooseFiles,
   confirmStep,
   createTextFile,
   getFigure,
+  reviewImport,
   runImport,
   waitForStep,
 } from '../e2e/support/import';
-import { expect, test } from './support/fixtures';
+import { INVENTORY_FILE } from '../e2e/support/inventory-file';
+import { expect, test, type Device } from './support/fixtures';
 
-const GRID_SIZE = 6;
-const SPECIES_CODES = ['Fi', 'Bu', 'Ei', 'Dgl', 'Bu'];
-
-function getCorner(column: number, row: number): [number, number] {
-  return [
-    8.4 + column * 0.003 + Math.sin(row * 1.3 + column) * 0.0007,
-    48.6 + row * 0.002 + Math.cos(column * 1.7 + row) * 0.0005,
-  ];
+/** Overrides fields of the import's record, because a small import finishes at once. */
+async function overrideImport(
+  { page }: Device,
+  fields: Partial<Import>,
+): Promise<void> {
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.route(/\/imports\/[\da-f-]{36}$/, async (route) => {
+    const response = await route.fetch();
+    const record = (await response.json()) as Import;
+    await route.fulfill({ response, json: { ...record, ...fields } });
+  });
 }
-
-function buildInventoryFeature(index: number): object {
-  const column = index % GRID_SIZE;
-  const row = Math.floor(index / GRID_SIZE);
-  const ring = [
-    getCorner(column, row),
-    getCorner(column + 1, row),
-    getCorner(column + 1, row + 1),
-    getCorner(column, row + 1),
-    getCorner(column, row),
-  ];
-  return {
-    type: 'Feature',
-    geometry: index === 5 ? null : { type: 'Polygon', coordinates: [ring] },
-    properties: {
-      NAME: `${row + 1} ${'abcdef'.charAt(column)}`,
-      TYP: index % 11 === 7 ? 'Wildwiese' : 'Bestand',
-      BAUMART: SPECIES_CODES[index % SPECIES_CODES.length],
-      ALTER: 20 + ((index * 17) % 120),
-      STANDORT: 'mäßig frischer Sandhang',
-    },
-  };
-}
-
-const INVENTORY_FILE = createTextFile(
-  'Inventory 2026.geojson',
-  JSON.stringify({
-    type: 'FeatureCollection',
-    features: Array.from({ length: GRID_SIZE ** 2 }, (_item, index) =>
-      buildInventoryFeature(index),
-    ),
-  }),
-);
 
 test('import', { tag: '@main' }, async ({ company, openDevice, capture }) => {
   const device = await openDevice(company.administrator);
@@ -67,7 +42,7 @@ test('import', { tag: '@main' }, async ({ company, openDevice, capture }) => {
   await capture(device, 'mapping');
   await page.getByRole('switch').scrollIntoViewIfNeeded();
   await capture(device, 'mapping-end');
-  await page.getByRole('button', { name: /^BAUMART: [^:]*$/ }).click();
+  await page.getByRole('button', { name: /^BAUMART: / }).click();
   await capture(device, 'codes');
   await getButton(device, t('done')).click();
 
@@ -78,6 +53,7 @@ test('import', { tag: '@main' }, async ({ company, openDevice, capture }) => {
   await capture(device, 'result');
 
   await getButton(device, t('undo')).click();
+  await capture(device, 'undo');
   await getButton(device, t('imports:undo.action')).click();
   await expect(page.getByText(t('imports:result.undone'))).toBeVisible();
   await capture(device, 'undone');
@@ -118,4 +94,94 @@ test('import questions and failures', async ({
   await device.goOffline();
   await expect(page.getByText(t('imports:file.offline'))).toBeVisible();
   await capture(device, 'offline');
+});
+
+test('import in progress', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(company.administrator, {
+    path: '/imports/new',
+  });
+  const { page, t } = device;
+  await page.route('**/imports/*/read', () => {}, { times: 1 });
+  await chooseFiles(device, INVENTORY_FILE);
+  await expect(page.getByText(t('imports:file.reading'))).toBeVisible();
+  await capture(device, 'reading');
+  await getButton(device, t('cancel')).click();
+
+  await page.route('**/imports/*/forecast', () => {}, { times: 1 });
+  await chooseFiles(device, INVENTORY_FILE);
+  await confirmStep(device, 'preview');
+  await confirmStep(device, 'mapping');
+  await expect(page.getByText(t('imports:review.checking'))).toBeVisible();
+  await capture(device, 'review-loading');
+
+  await getButton(device, t('back')).click();
+  await device.goOffline();
+  await confirmStep(device, 'mapping');
+  await expect(getButton(device, t('retry'))).toBeVisible();
+  await capture(device, 'review-offline');
+  await device.goOnline();
+  await getButton(device, t('retry')).click();
+
+  await overrideImport(device, { status: 'running', featureCount: 90 });
+  await getButton(
+    device,
+    t('imports:review.start', { count: 35, formattedCount: '35' }),
+  ).click();
+  await expect(getFigure(device, 'result', 'storedCount')).toHaveText(/35/);
+  await capture(device, 'running');
+
+  await overrideImport(device, {
+    status: 'failed',
+    error: { code: 'INTERNAL_ERROR', details: {} },
+  });
+  await expect(page.getByText(t('imports:result.failed'))).toBeVisible();
+  await capture(device, 'stopped');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await device.openPath('/imports/new');
+  await chooseFiles(device, INVENTORY_FILE);
+  await reviewImport(device);
+  await capture(device, 'review-nothing');
+
+  await device.openPath(`/imports/${randomUUID()}`);
+  await expect(getButton(device, t('retry'))).toBeVisible();
+  await capture(device, 'result-missing');
+});
+
+test('import of a forbidden type', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(await company.addMember('fieldWorker'), {
+    path: '/imports/new',
+  });
+  await chooseFiles(device, INVENTORY_FILE);
+  await confirmStep(device, 'preview');
+  await waitForStep(device, 'mapping');
+  await capture(device, 'mapping-denied');
+
+  await device.page.getByRole('button', { name: /^Bestand / }).click();
+  await expect(device.page.getByRole('dialog')).toBeVisible();
+  await capture(device, 'mapping-types');
+});
+
+test('import by a role that creates nothing', async ({
+  company,
+  openDevice,
+  capture,
+}) => {
+  const roleId = randomUUID();
+  await company.push([
+    {
+      entity: 'role',
+      id: roleId,
+      name: 'Reader',
+      perms: createPermissionMatrix((_subject, action) => action === 'r'),
+    },
+  ]);
+  const device = await openDevice(await company.addMember(roleId), {
+    path: '/imports/new',
+  });
+
+  await expect(
+    device.page.getByText(device.t('state.deniedTitle')),
+  ).toBeVisible();
+  await capture(device, 'denied');
 });

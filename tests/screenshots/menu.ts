@@ -1,3 +1,4 @@
+import { getButton } from '../e2e/support/controls';
 import { openSideMenu } from '../e2e/support/side-menu';
 import { expect, test } from './support/fixtures';
 
@@ -47,4 +48,29 @@ test('operations', async ({ company, openDevice, capture }) => {
   await addButton.click();
   await expect(page.getByLabel(t('menu:operation.name'))).toBeVisible();
   await capture(device, 'add-operation');
+});
+
+test('adding a region', async ({ company, openDevice, capture }) => {
+  const device = await openDevice(company.administrator);
+  const { page, t } = device;
+  await openSideMenu(device);
+  await getButton(device, t('menu:region.switch')).click();
+  await getButton(device, t('menu:region.add')).click();
+
+  await expect(page.getByLabel(t('menu:region.name'))).toBeVisible();
+  await capture(device, 'add-region');
+});
+
+test('renaming without administration', async ({
+  demo,
+  openDevice,
+  capture,
+}) => {
+  const device = await openDevice(demo.accounts.fieldWorker);
+  const { page, t } = device;
+  await openSideMenu(device);
+  await getButton(device, t('menu:company.rename')).click();
+
+  await expect(page.getByText(t('errors:PERMISSION_DENIED'))).toBeVisible();
+  await capture(device, 'denied');
 });

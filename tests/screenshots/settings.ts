@@ -2,6 +2,7 @@ import { buildStrip } from '@standbook/domain/src/testing';
 import { getButton } from '../e2e/support/controls';
 import { invoiceHundredHectares } from '../e2e/support/licence';
 import { expect, test } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
 
 test('settings', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   const device = await openDevice(demo.accounts.administrator, {
@@ -79,6 +80,20 @@ test('licence before the first invoice', async ({
   await capture(device, 'pro-requested');
 });
 
+test('licence loading and failure', async ({
+  demo,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const device = await openDevice(demo.accounts.administrator);
+
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: '/settings/licence',
+    name: 'licence',
+  });
+});
+
 test('licence without server figures', async ({
   company,
   openDevice,
@@ -90,8 +105,13 @@ test('licence without server figures', async ({
     route.abort('connectionrefused'),
   );
   await device.signIn(company.administrator);
-  await device.goOffline();
   await device.openPath('/settings/licence');
+  await expect(
+    device.page.getByText(device.t('licence:missing.failed')),
+  ).toBeVisible();
+  await capture(device, 'figures-failed');
+
+  await device.goOffline();
   await expect(
     device.page.getByText(device.t('licence:missing.offline')),
   ).toBeVisible();
