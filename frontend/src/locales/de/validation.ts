@@ -4,7 +4,7 @@ export const validation = {
   invalid: 'Prüfen Sie diese Eingabe.',
   email: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
   url: 'Geben Sie eine Webadresse ein, die mit https:// beginnt.',
-  number: 'Geben Sie eine Zahl ein, ohne Tausendertrennzeichen.',
+  number: 'Geben Sie eine Zahl ein, ohne Tausenderpunkt.',
   integer: 'Geben Sie eine ganze Zahl ein.',
   step: 'Verwenden Sie Schritte von {{step}}.',
   minLength: 'Verwenden Sie mindestens {{limit}} Zeichen.',
