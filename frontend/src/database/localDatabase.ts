@@ -34,6 +34,8 @@ export interface LocalDatabase {
     work: (transaction: Transaction) => PromiseLike<T>,
     options?: WriteOptions,
   ): Promise<T>;
+  /** True while a `read` or `write` is queued behind the running one. */
+  hasWaitingTasks(): boolean;
   /** Returns a function that unsubscribes. */
   subscribe(listener: (topics: ChangeTopic[]) => void): () => void;
   close(): Promise<void>;
@@ -90,11 +92,18 @@ function createLocalDatabase(connection: SqliteConnection): LocalDatabase {
   const reader = createReader(connection);
   const listeners = new Set<(topics: ChangeTopic[]) => void>();
   let queueTail: Promise<unknown> = Promise.resolve();
+  let waitingTaskCount = 0;
 
   function enqueueTask<T>(task: () => PromiseLike<T>): Promise<T> {
-    const result = queueTail.then(task).catch((error: unknown) => {
-      throw toStorageError(error);
-    });
+    waitingTaskCount += 1;
+    const result = queueTail
+      .then(() => {
+        waitingTaskCount -= 1;
+        return task();
+      })
+      .catch((error: unknown) => {
+        throw toStorageError(error);
+      });
     queueTail = Promise.allSettled([result]);
     return result;
   }
@@ -116,6 +125,7 @@ function createLocalDatabase(connection: SqliteConnection): LocalDatabase {
       }
       return result;
     },
+    hasWaitingTasks: () => waitingTaskCount > 0,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
