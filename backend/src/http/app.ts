@@ -18,6 +18,15 @@ import { createRequestLogger } from './request-logger';
 import type { Route } from './route';
 import { createRouter } from './router';
 
+// Higher levels shrink a pull page by a tenth and double the time to serve it.
+const COMPRESSION_OPTIONS: compression.CompressionOptions = {
+  level: zlibConstants.Z_BEST_SPEED,
+  chunkSize: 64 * 1024,
+  brotli: {
+    chunkSize: 64 * 1024,
+    params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 },
+  },
+};
 const CORS_MAX_AGE_SECONDS = 3600;
 
 const setCommonHeaders: RequestHandler = (_request, response, next) => {
@@ -58,7 +67,7 @@ export function createApp(context: AppContext, routes: Route[]): Express {
         maxAge: CORS_MAX_AGE_SECONDS,
       }),
     )
-    .use(compression({ level: zlibConstants.Z_BEST_SPEED }))
+    .use(compression(COMPRESSION_OPTIONS))
     .use(createRouter(context, routes))
     .use(createSigningAssetRouter())
     .use(createDocsRouter(routes))
