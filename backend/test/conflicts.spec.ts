@@ -240,3 +240,28 @@ it('pages a long history without gaps', async () => {
     [...firstPage.revisions, ...secondPage.revisions].map(({ rev }) => rev),
   ).toEqual([...edits.map(({ id }) => id).toReversed(), stand.rev]);
 });
+
+it('records the base revision of each new, winning and losing change of one change set', async () => {
+  const edited = await anna.save(company.buildObject());
+  const created = company.buildObject();
+  await ben.push(buildEdit(stand.rev, 3, { name: 'Ben' }));
+  const changeSet = buildChangeSet(
+    [created, { ...stand, name: 'Anna' }, { ...edited, name: 'Edited' }],
+    { editedAt: getTimeAtHour(2) },
+  );
+
+  await anna.push(changeSet);
+
+  const histories = await Promise.all(
+    [created, stand, edited].map(({ id }) => anna.getHistory(id)),
+  );
+  expect(
+    histories.map(({ revisions }) =>
+      revisions.find(({ rev }) => rev === changeSet.id),
+    ),
+  ).toMatchObject([
+    { baseRev: null, isCurrent: true },
+    { baseRev: stand.rev, isCurrent: false, document: { name: 'Anna' } },
+    { baseRev: edited.rev, isCurrent: true, document: { name: 'Edited' } },
+  ]);
+});

@@ -16,7 +16,11 @@ import {
 import type { CompanyTransaction } from './company-transaction';
 import { allocateSequences } from './counters.repository';
 import { createDocumentReader, upsertDocuments } from './documents.repository';
-import { insertRevisions, listRevisionEntries } from './revisions.repository';
+import {
+  copyRevisions,
+  insertRevisions,
+  listRevisionEntries,
+} from './revisions.repository';
 
 function createHistoryReader(transaction: CompanyTransaction): HistoryReader {
   return {
@@ -48,7 +52,20 @@ async function storePlan(
     sequenceCount,
   );
   await upsertDocuments(executor, plan.documents, firstSequence);
-  await insertRevisions(executor, plan.revisions, firstSequence);
+  const storedDocuments = new Set(plan.documents);
+  const isStored = ({ next }: DocumentChange): boolean =>
+    storedDocuments.has(next);
+  await copyRevisions(
+    executor,
+    companyId,
+    plan.revisions.filter(isStored),
+    firstSequence,
+  );
+  await insertRevisions(
+    executor,
+    plan.revisions.filter((change) => !isStored(change)),
+    firstSequence,
+  );
   await insertChangeSetResult(transaction, {
     changeSetId: plan.changeSetId,
     error: null,

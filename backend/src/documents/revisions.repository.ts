@@ -3,10 +3,10 @@ import type {
   DocumentChange,
   RevisionEntry,
 } from '@standbook/domain';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { upsertRows } from '../database/bulk-insert';
 import type { Executor, Transaction } from '../database/database';
-import { revisions } from '../database/schema';
+import { documents, revisions } from '../database/schema';
 import { parseBody, serialiseBody } from './documents.repository';
 
 export async function insertRevisions(
@@ -23,6 +23,24 @@ export async function insertRevisions(
     ...serialiseBody(next),
   }));
   await upsertRows(transaction, revisions, rows);
+}
+
+/** Like `insertRevisions` for changes that are stored as current, without sending their bodies again. */
+export async function copyRevisions(
+  transaction: Transaction,
+  companyId: string,
+  changes: DocumentChange[],
+  sequence: number,
+): Promise<void> {
+  const rev = changes[0]?.next.rev;
+  if (!rev) return;
+  const ids = sql.param(changes.map(({ next }) => next.id));
+  const baseRevs = sql.param(changes.map(({ baseRev }) => baseRev));
+  await transaction.execute(sql`
+    INSERT INTO ${revisions} (company_id, document_id, sequence, rev, base_rev, size_bytes, body)
+    SELECT company_id, id, ${sequence}, ${rev}, elt(field(id, ${ids}), ${baseRevs}), size_bytes, body
+    FROM ${documents} FORCE INDEX (PRIMARY)
+    WHERE company_id = ${companyId} AND id IN (${ids})`);
 }
 
 /** Lists the latest arrival first. */

@@ -1,4 +1,4 @@
-import { arePositionsEqual, getSegments } from './geometry-parts';
+import { arePositionsEqual } from './geometry-parts';
 import type { Position } from './geometry-schema';
 import {
   findCrossingFraction,
@@ -46,46 +46,57 @@ function comparePositions(first: Position, second: Position): number {
   return first[0] - second[0] || first[1] - second[1];
 }
 
-function createRingEdges(ring: Position[], isShell: boolean): SweepEdge[] {
-  const isCounterClockwise = getSignedRingArea(ring) > 0;
-  const eastwardDelta = isCounterClockwise === isShell ? 1 : -1;
-  return getSegments(ring)
-    .filter(([from, to]) => !arePositionsEqual(from, to))
-    .map(([from, to]) => {
-      const isEastward = comparePositions(from, to) < 0;
-      return {
-        start: isEastward ? from : to,
-        end: isEastward ? to : from,
-        windingDelta: isEastward ? eastwardDelta : -eastwardDelta,
-        windingAbove: 0,
-      };
-    });
-}
-
 interface SweepEvent {
   vertex: Position;
   startingEdges: SweepEdge[];
 }
 
+/** Appends one event for each position of `ring`, with the edges that lead east from it. */
+function appendRingEvents(
+  events: SweepEvent[],
+  ring: Position[],
+  isShell: boolean,
+): void {
+  const isCounterClockwise = getSignedRingArea(ring) > 0;
+  const eastwardDelta = isCounterClockwise === isShell ? 1 : -1;
+  let previous: SweepEvent | undefined;
+  for (const vertex of ring) {
+    if (previous && arePositionsEqual(previous.vertex, vertex)) continue;
+    const current: SweepEvent = { vertex, startingEdges: [] };
+    if (previous) {
+      const isEastward = comparePositions(previous.vertex, vertex) < 0;
+      const west = isEastward ? previous : current;
+      west.startingEdges.push({
+        start: west.vertex,
+        end: isEastward ? vertex : previous.vertex,
+        windingDelta: isEastward ? eastwardDelta : -eastwardDelta,
+        windingAbove: 0,
+      });
+    }
+    events.push(current);
+    previous = current;
+  }
+}
+
 /** One event per distinct vertex, from west to east. */
 function createEvents(polygons: Position[][][]): SweepEvent[] {
-  const endpoints = polygons
-    .flatMap((rings) =>
-      rings.flatMap((ring, index) => createRingEdges(ring, index === 0)),
-    )
-    .flatMap((edge): SweepEvent[] => [
-      { vertex: edge.start, startingEdges: [edge] },
-      { vertex: edge.end, startingEdges: [] },
-    ])
-    .sort((first, second) => comparePositions(first.vertex, second.vertex));
+  const ringEvents: SweepEvent[] = [];
+  for (const rings of polygons) {
+    rings.forEach((ring, index) =>
+      appendRingEvents(ringEvents, ring, index === 0),
+    );
+  }
+  ringEvents.sort((first, second) =>
+    comparePositions(first.vertex, second.vertex),
+  );
 
   const events: SweepEvent[] = [];
-  for (const endpoint of endpoints) {
+  for (const event of ringEvents) {
     const previous = events[events.length - 1];
-    if (previous && arePositionsEqual(previous.vertex, endpoint.vertex)) {
-      previous.startingEdges.push(...endpoint.startingEdges);
+    if (previous && arePositionsEqual(previous.vertex, event.vertex)) {
+      previous.startingEdges.push(...event.startingEdges);
     } else {
-      events.push(endpoint);
+      events.push(event);
     }
   }
   return events;
@@ -104,10 +115,15 @@ function advanceSweep(
   const edgeBelow = activeEdges[lowerIndex - 1];
   const edgeAbove = activeEdges[upperIndex];
   const incoming = activeEdges.slice(lowerIndex, upperIndex);
-  const outgoing = incoming
-    .filter((edge) => !arePositionsEqual(edge.end, vertex))
-    .concat(startingEdges)
-    .sort((first, second) => getOrientation(vertex, second.end, first.end));
+  const outgoing = incoming.filter(
+    (edge) => !arePositionsEqual(edge.end, vertex),
+  );
+  for (const edge of startingEdges) outgoing.push(edge);
+  if (outgoing.length > 1) {
+    outgoing.sort((first, second) =>
+      getOrientation(vertex, second.end, first.end),
+    );
+  }
 
   if (hasCollinearPair(vertex, outgoing)) return vertex;
   const windingBelow = edgeBelow?.windingAbove ?? 0;
@@ -150,16 +166,21 @@ function propagateWinding(
   incoming: SweepEdge[],
   outgoing: SweepEdge[],
 ): number {
-  const windings = new Set(incoming.map((edge) => edge.windingAbove));
   let winding = windingBelow;
-  windings.add(winding);
+  let minimum = winding;
+  let maximum = winding;
+  // An edge that passes through the vertex is in both lists, so this loop comes first.
+  for (const { windingAbove } of incoming) {
+    minimum = Math.min(minimum, windingAbove);
+    maximum = Math.max(maximum, windingAbove);
+  }
   for (const edge of outgoing) {
     winding += edge.windingDelta;
     edge.windingAbove = winding;
-    windings.add(winding);
+    minimum = Math.min(minimum, winding);
+    maximum = Math.max(maximum, winding);
   }
-  // Adjacent sectors differ by exactly 1, so the values are consecutive.
-  return windings.size - 1;
+  return maximum - minimum;
 }
 
 function findCrossing(first?: SweepEdge, second?: SweepEdge): Position | null {
