@@ -5,6 +5,7 @@ import {
 } from '@standbook/frontend/src/sync';
 import { selectDocuments } from '@standbook/frontend/src/database';
 import { setUpSyncFixture } from './support/fixture';
+import { arrangeDownload, injectRegionFault } from './support/region-download';
 import { registerTestCompany } from './support/test-company';
 import type { TestDevice } from './support/test-device';
 import {
@@ -12,16 +13,9 @@ import {
   dropResponse,
   limitToRequest,
   respondWith,
-  type Fault,
 } from './support/transport';
 
 const fixture = setUpSyncFixture();
-
-function injectRegionFault(device: TestDevice, fault: Fault): void {
-  device.transport.injectFault('/sync/pull', (exchange) =>
-    'regionId' in exchange.config.params ? fault(exchange) : exchange.send(),
-  );
-}
 
 function countRegionRequests(device: TestDevice): number {
   return device.transport
@@ -29,20 +23,11 @@ function countRegionRequests(device: TestDevice): number {
     .filter(({ params }) => 'regionId' in params).length;
 }
 
-/** Returns a device that is about to download a region of `objectCount` objects. */
-async function arrangeDownload(objectCount: number): Promise<TestDevice> {
-  await fixture.company.push(fixture.buildTreeDrafts(objectCount));
-  const device = await fixture.createDevice();
-  await device.sync();
-  await device.client.downloadRegion(fixture.company.regionId);
-  return device;
-}
-
 describe('downloading regions', () => {
   it('downloads only the regions that were opened', async () => {
     const southRegion = await fixture.company.addRegion('South range');
     await southRegion.addObjects([{ name: 'South 1' }]);
-    const device = await arrangeDownload(1);
+    const device = await arrangeDownload(fixture, 1);
 
     await device.sync();
 
@@ -53,7 +38,7 @@ describe('downloading regions', () => {
   });
 
   it('resumes at the last stored page after a dropped connection and a restart', async () => {
-    const device = await arrangeDownload(1001);
+    const device = await arrangeDownload(fixture, 1001);
     injectRegionFault(device, limitToRequest(3, dropResponse));
     await device.sync();
     await device.restart();
@@ -72,7 +57,7 @@ describe('downloading regions', () => {
   });
 
   it('pushes an edit before a long download has ended', async () => {
-    const device = await arrangeDownload(501);
+    const device = await arrangeDownload(fixture, 501);
     const hold = createResponseHold();
     injectRegionFault(device, limitToRequest(1, hold.fault));
     let pageCountAtPush = 0;
@@ -91,7 +76,7 @@ describe('downloading regions', () => {
   });
 
   it('discards a page that arrives after the region was removed', async () => {
-    const device = await arrangeDownload(1);
+    const device = await arrangeDownload(fixture, 1);
     const hold = createResponseHold();
     injectRegionFault(device, hold.fault);
     const sync = device.sync();
@@ -105,7 +90,7 @@ describe('downloading regions', () => {
   });
 
   it('removes a downloaded region from the device', async () => {
-    const device = await arrangeDownload(1);
+    const device = await arrangeDownload(fixture, 1);
     await device.sync();
 
     await device.client.removeRegion(fixture.company.regionId);

@@ -46,12 +46,12 @@ export interface LocalDatabase {
 // Each multi-row insert has a statement journal, which `temp_store` keeps off the disk.
 // Each pull page rewrites many index pages; a checkpoint per 64 MB copies them less often.
 export const CONNECTION_PRAGMAS = `
-  PRAGMA page_size = 16384;
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16384;
   PRAGMA temp_store = MEMORY;
-  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA wal_autocheckpoint = 8000;
 `;
 
 export function getDatabaseName(userId: string): string {

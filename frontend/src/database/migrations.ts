@@ -6,7 +6,8 @@ const INSERT_WORKFLOW_TARGETS = `
   FROM json_each(new.body, '$.objectIds') WHERE NOT new.deleted;`;
 
 // `body` is the last column, so that reading the others skips its overflow pages.
-// Each index on `documents` slows the first sync of a region.
+// Each index on `documents` slows the first sync of a region, least so if it grows
+// at its end: that is why `documents_by_active_area` includes `updated_at`.
 const INITIAL_SCHEMA = `
   CREATE TABLE documents (
     id TEXT PRIMARY KEY NOT NULL,
@@ -37,7 +38,7 @@ const INITIAL_SCHEMA = `
   CREATE INDEX documents_by_size ON documents (region_id, entity, area_m2);
   CREATE INDEX documents_by_edit_time ON documents (region_id, entity, updated_at);
   CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
-  CREATE INDEX documents_by_active_area ON documents (region_id, area_hundredths)
+  CREATE INDEX documents_by_active_area ON documents (region_id, updated_at, area_hundredths)
     WHERE active_forest = 1 AND deleted = 0 AND archived = 0;
   CREATE INDEX documents_by_owner ON documents (owner_id) WHERE owner_id IS NOT NULL;
 

@@ -10,7 +10,7 @@ import { TestDevice } from './test-device';
 
 const TEST_TIMEOUT_MS = 60_000;
 
-class SyncFixture {
+export class SyncFixture {
   server!: FakeServer;
   company!: CompanyClient;
   devices: TestDevice[] = [];

@@ -109,7 +109,7 @@ CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key, search
 CREATE INDEX documents_by_size ON documents (region_id, entity, area_m2);
 CREATE INDEX documents_by_edit_time ON documents (region_id, entity, updated_at);
 CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
-CREATE INDEX documents_by_active_area ON documents (region_id, area_hundredths)
+CREATE INDEX documents_by_active_area ON documents (region_id, updated_at, area_hundredths)
     WHERE active_forest = 1 AND deleted = 0 AND archived = 0;
 CREATE INDEX documents_by_owner ON documents (owner_id) WHERE owner_id IS NOT NULL;
 CREATE INDEX workflow_targets_by_workflow ON workflow_targets (workflow_id);
