@@ -1,8 +1,9 @@
 import type { Geometry } from '@standbook/domain';
-import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { TEST_COMPANY_ID } from '@standbook/domain/src/testing';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { runGeodataTask } from '../src/geodata/run-geodata-task';
+import { withTemporaryDirectory } from '../src/temporary-directory';
 import type { TestFile } from './import-client';
 
 export interface TestFeature {
@@ -11,7 +12,7 @@ export interface TestFeature {
 }
 
 /** The square at `index` in a row along the equator. With the default size it has 1.23 ha. */
-export function buildSquare(index: number, sizeDeg = 0.001): Geometry {
+export function buildRowSquare(index: number, sizeDeg = 0.001): Geometry {
   const west = index / 100;
   const east = west + sizeDeg;
   return {
@@ -42,17 +43,6 @@ export function buildGeoJsonFile(features: TestFeature[]): TestFile {
   );
 }
 
-export async function withTemporaryDirectory<Result>(
-  work: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'standbook-test-'));
-  try {
-    return await work(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
-
 /** Returns the files that ogr2ogr writes for `features` with `options`, named `stands.*`. */
 export function buildGdalFiles(
   features: TestFeature[],
@@ -61,9 +51,18 @@ export function buildGdalFiles(
   return withTemporaryDirectory(async (directory) => {
     const inputPath = path.join(directory, 'input.geojson');
     await writeFile(inputPath, buildGeoJsonFile(features).bytes);
-    await runGeodataTask('convertFiles', [
-      { inputPath, outputDirectory: directory, outputName: 'stands', options },
-    ]);
+    await runGeodataTask(
+      'convertFiles',
+      [
+        {
+          inputPath,
+          outputDirectory: directory,
+          outputName: 'stands',
+          options,
+        },
+      ],
+      { companyId: TEST_COMPANY_ID },
+    );
     await rm(inputPath);
     return Promise.all(
       (await readdir(directory)).map(async (name) => ({

@@ -1,6 +1,7 @@
 import type { MemberActor } from '@standbook/domain';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { iteratePagesById } from '../database/pages';
 import { documents, media } from '../database/schema';
 import { matchReadable } from '../documents/documents.repository';
 import type { MediaRow } from '../media/media.repository';
@@ -13,9 +14,8 @@ export async function* readDocumentLines(
   companyId: string,
   actor: MemberActor,
 ): AsyncGenerator<string> {
-  let lastId = '';
-  for (;;) {
-    const rows = await executor
+  const pages = iteratePagesById((lastId) =>
+    executor
       .select({ id: documents.id, body: documents.body })
       .from(documents)
       .where(
@@ -26,10 +26,9 @@ export async function* readDocumentLines(
         ),
       )
       .orderBy(documents.id)
-      .limit(PAGE_SIZE);
-    const lastRow = rows.at(-1);
-    if (!lastRow) return;
-    lastId = lastRow.id;
+      .limit(PAGE_SIZE),
+  );
+  for await (const rows of pages) {
     yield rows.map(({ body }) => `${body}\n`).join('');
   }
 }

@@ -34,17 +34,18 @@ export const EXPORT_ROUTES = [
         'GEODATA_OUT_OF_MEMORY',
       ],
     },
-    async ({ context, session, params, body }) => {
-      const bytes = await exportObjects(
-        context,
-        session.user.id,
-        params.companyId,
-        body,
-      );
-      return (response) => {
-        response.type(EXPORT_FILE_TYPES[body.format].mimeType).send(bytes);
-      };
-    },
+    async ({ context, session, params, body }) =>
+      (response) =>
+        exportObjects(
+          context,
+          session.user.id,
+          { ...body, ...params },
+          (content) =>
+            pipeline(
+              content,
+              response.type(EXPORT_FILE_TYPES[body.format].mimeType),
+            ),
+        ),
   ),
   defineRoute(
     {

@@ -1,29 +1,27 @@
-import {
-  canReadDocument,
-  createExportFeatures,
-  DomainError,
-  loadExportObjects,
-  type ExportRequest,
-} from '@standbook/domain';
+import type { ExportRequest } from '@standbook/domain';
+import { createReadStream } from 'node:fs';
+import type { Readable } from 'node:stream';
 import type { AppContext } from '../context';
-import { createDocumentReader } from '../documents/documents.repository';
 import { getCompanyAccess } from '../members/memberships.service';
+import { withTemporaryDirectory } from '../temporary-directory';
+import { openExportSource } from './export-source';
 import { writeExportFile } from './write-export-file';
 
-/** Exports all of `objectIds` or nothing, so that a file is never silently incomplete. */
+/** Calls `sendFile` only once the file is complete, so that a failure can still be answered. */
 export async function exportObjects(
   { database }: AppContext,
   userId: string,
-  companyId: string,
-  { format, objectIds }: ExportRequest,
-): Promise<Buffer> {
+  { companyId, format, objectIds }: ExportRequest & { companyId: string },
+  sendFile: (content: Readable) => Promise<void>,
+): Promise<void> {
   const { actor } = await getCompanyAccess(database, userId, companyId);
-  const reader = createDocumentReader(database, companyId);
-  const objects = await loadExportObjects(reader, objectIds, (object) =>
-    canReadDocument(actor, object),
+  const source = await openExportSource(
+    database,
+    { companyId, actor },
+    objectIds,
   );
-  if (objects.length < new Set(objectIds).size) {
-    throw new DomainError('EXPORT_OBJECTS_MISSING');
-  }
-  return writeExportFile(format, await createExportFeatures(reader, objects));
+  await withTemporaryDirectory(async (directory) => {
+    const filePath = await writeExportFile(format, source, directory);
+    await sendFile(createReadStream(filePath));
+  });
 }

@@ -3,23 +3,23 @@ import {
   OBJECT_COLUMNS,
   type ExportFeature,
 } from '@standbook/domain';
+import {
+  fitsTextField,
+  truncateToField,
+  type LongText,
+} from '../geodata/long-texts';
 
-const MAX_TEXT_BYTES = 254;
 const VALID_COLUMN_NAME = /^[a-z]\w{0,9}$/i;
 const OWN_COLUMNS = new Set<string>([
   ...Object.values(OBJECT_COLUMNS),
   ...Object.values(ATTRIBUTE_COLUMNS),
 ]);
 
-function fitsTextField(value: unknown): boolean {
-  return Buffer.byteLength(String(value)) <= MAX_TEXT_BYTES;
-}
-
 /** Gives extra details their own columns where their JSON would exceed a text field. */
-export function spreadLongExtraDetails(feature: ExportFeature): ExportFeature {
+function spreadLongExtraDetails(feature: ExportFeature): ExportFeature {
   const { [OBJECT_COLUMNS.extraDetails]: json = '', ...properties } =
     feature.properties;
-  if (fitsTextField(json)) return feature;
+  if (fitsTextField(String(json))) return feature;
 
   const remainingDetails: Record<string, string> = {};
   const details = JSON.parse(String(json)) as Record<string, string>;
@@ -32,16 +32,22 @@ export function spreadLongExtraDetails(feature: ExportFeature): ExportFeature {
   return { ...feature, properties };
 }
 
-/** The complete values that the Shapefile cuts off, or empty. */
-export function listLongTexts(features: ExportFeature[]): string {
-  return features
-    .flatMap(({ properties }) =>
-      Object.entries(properties)
-        .filter(([, value]) => !fitsTextField(value))
-        .map(
-          ([column, value]) =>
-            `${properties[OBJECT_COLUMNS.name]} (${properties[OBJECT_COLUMNS.id]}), ${column}:\n${value}\n`,
-        ),
-    )
-    .join('\n');
+/** Truncates the values that exceed a text field, and returns them in full as `longTexts`. */
+export function fitIntoFields(feature: ExportFeature): {
+  feature: ExportFeature;
+  longTexts: LongText[];
+} {
+  const { properties } = spreadLongExtraDetails(feature);
+  const id = String(properties[OBJECT_COLUMNS.id]);
+  const name = String(properties[OBJECT_COLUMNS.name]);
+  const longTexts = Object.entries(properties)
+    .map(([column, value]) => ({ id, name, column, text: String(value) }))
+    .filter(({ text }) => !fitsTextField(text));
+  const truncatedValues = Object.fromEntries(
+    longTexts.map(({ column, text }) => [column, truncateToField(text)]),
+  );
+  return {
+    feature: { ...feature, properties: { ...properties, ...truncatedValues } },
+    longTexts,
+  };
 }

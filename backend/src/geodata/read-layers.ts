@@ -21,11 +21,11 @@ import { readCsv } from './readers/read-csv';
 import {
   getStem,
   readGeoPackage,
-  readGpx,
   readShapefile,
   SHAPEFILE_SIDECAR_EXTENSIONS,
 } from './readers/read-gdal-formats';
 import { readGeoJson } from './readers/read-geojson';
+import { readGpx } from './readers/read-gpx';
 import { readKml } from './readers/read-kml';
 import {
   checkFeatureCount,

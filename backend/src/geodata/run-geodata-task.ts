@@ -1,6 +1,7 @@
 import { DomainError } from '@standbook/domain';
 import { fork, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
+import limitConcurrency from 'p-limit';
 import { KeyedMutex } from '../database/keyed-mutex';
 import { PACKAGE_DIRECTORY } from '../paths';
 import type {
@@ -11,10 +12,14 @@ import type {
   TaskResult,
 } from './geodata-tasks';
 
-export interface TaskLimits {
+interface TaskLimits {
   timeoutMs: number;
   /** Applies to the JavaScript heap and to GDAL's WebAssembly memory, each. */
   memoryMb: number;
+}
+
+export interface TaskOptions extends Partial<TaskLimits> {
+  companyId: string;
 }
 
 const DEFAULT_LIMITS: TaskLimits = { timeoutMs: 180_000, memoryMb: 1024 };
@@ -26,8 +31,9 @@ const EXTENSION = path.extname(__filename);
 const WORKER_PATH = path.join(__dirname, `geodata-worker${EXTENSION}`);
 const LOADER_ARGUMENTS = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 
-const processSlots = new KeyedMutex();
-let taskCount = 0;
+const runInProcessSlot = limitConcurrency(MAX_PROCESS_COUNT);
+/** A company holds one slot at a time, which leaves a slot for the others. */
+const companyMutex = new KeyedMutex();
 
 function startWorker({ memoryMb }: TaskLimits): ChildProcess {
   return fork(WORKER_PATH, {
@@ -78,11 +84,12 @@ async function requestTask(
 export async function runGeodataTask<Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
-  limits: Partial<TaskLimits> = {},
+  { companyId, ...limits }: TaskOptions,
 ): Promise<TaskResult<Name>> {
-  const slot = String(taskCount++ % MAX_PROCESS_COUNT);
-  const response = await processSlots.runExclusive(slot, () =>
-    requestTask({ name, input }, { ...DEFAULT_LIMITS, ...limits }),
+  const response = await companyMutex.runExclusive(companyId, () =>
+    runInProcessSlot(() =>
+      requestTask({ name, input }, { ...DEFAULT_LIMITS, ...limits }),
+    ),
   );
   switch (response.status) {
     case 'succeeded':

@@ -10,8 +10,8 @@ import {
 import type { Executor } from '../database/database';
 import type { ImportScopeDto } from './dto/import.dto';
 import type { OpenedLayer } from './import-files';
-import { iterateObjects } from './imports.repository';
 import { ObjectMatcher } from './object-matcher';
+import { iterateObjects } from './objects.repository';
 
 /** A batch holds the company's write lock, so it stays small. */
 const MAX_BATCH_FEATURE_COUNT = 200;

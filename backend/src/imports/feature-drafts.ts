@@ -8,17 +8,32 @@ import type {
 } from '@standbook/domain';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { isTruncationOf } from '../geodata/long-texts';
 import { hashGeometry } from './object-matcher';
 
 type LandUse = DocumentOf<'landUse'>;
+
+/** A text that a Shapefile truncated does not replace its complete form. */
+function mergeValues(
+  current: Record<string, unknown>,
+  imported: Record<string, unknown>,
+): Record<string, unknown> {
+  const entries = Object.entries(imported).filter(
+    ([key, value]) => !isTruncationOf(value, current[key]),
+  );
+  return { ...current, ...Object.fromEntries(entries) };
+}
 
 function mergeAttributes(
   { attrs, extraDetails }: ImportedObject,
   current: GeoObject['attrs'] = {},
 ): Record<string, unknown> {
-  const details = { ...current.extraDetails, ...extraDetails };
+  const details = mergeValues(current.extraDetails ?? {}, extraDetails);
   const hasDetails = Object.keys(details).length > 0;
-  return { ...current, ...attrs, ...(hasDetails && { extraDetails: details }) };
+  return {
+    ...mergeValues(current, attrs),
+    ...(hasDetails && { extraDetails: details }),
+  };
 }
 
 /** Keeps the row of each type that stays, because a contract may refer to it. */

@@ -1,8 +1,6 @@
 import {
-  getActiveForestHa,
-  isEntity,
+  getActiveAreaChangeHa,
   sumDecimals,
-  type AnyDocument,
   type DocumentChange,
   type ImportAccount,
   type ImportedObject,
@@ -48,10 +46,6 @@ export function recordSkip(
   }
 }
 
-function getActiveHa(document: AnyDocument | null): number {
-  return isEntity(document, 'geoObject') ? getActiveForestHa(document) : 0;
-}
-
 function recordStoredType(
   account: ImportAccount,
   { type }: ImportedObject,
@@ -76,8 +70,6 @@ export function recordWrite(
   ).length;
   account.activeAreaChangeHa = sumDecimals([
     account.activeAreaChangeHa,
-    ...changes.map(
-      ({ previous, next }) => getActiveHa(next) - getActiveHa(previous),
-    ),
+    ...changes.map(getActiveAreaChangeHa),
   ]);
 }

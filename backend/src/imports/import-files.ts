@@ -51,7 +51,7 @@ export async function storeUploads(
 /** Each reading has its own directory, so it never alters the files of a running import. */
 export async function readUploads(
   config: Config,
-  { id, fileNames }: ImportRecord,
+  { id, companyId, fileNames }: ImportRecord,
   readingId: string,
   options: ReadOptions,
 ): Promise<ReadLayersResult> {
@@ -61,7 +61,10 @@ export async function readUploads(
     name,
     path: getUploadPath(config, id, index),
   }));
-  const result = await readSourceFiles({ ...options, files, outputDirectory });
+  const result = await readSourceFiles(
+    { ...options, files, outputDirectory },
+    { companyId },
+  );
   if (result.status === 'ready') {
     await writeFile(
       path.join(outputDirectory, SUMMARY_FILE_NAME),

@@ -2,7 +2,7 @@ import { DomainError, idSchema } from '@standbook/domain';
 import { z } from 'zod';
 import type { AppContext } from '../context';
 import { isTransientError } from '../database/database-errors';
-import { defineJob } from '../jobs/job';
+import { defineJob, type TypedJob } from '../jobs/job';
 import { removeImportFiles } from './import-files';
 import { runImportTransaction } from './import-transaction';
 import {
@@ -16,40 +16,51 @@ import { undoImport } from './undo-import';
 /** `userId` is the member who writes. */
 const payloadSchema = z.object({ importId: idSchema, userId: idSchema });
 
-/** Only a database outage is retried. Any other failure ends the import with what it has written. */
-async function runOrFail(
+type Payload = z.infer<typeof payloadSchema>;
+
+/** Ends the import with what it has written. */
+function markFailed(
   context: AppContext,
-  { importId, userId }: z.infer<typeof payloadSchema>,
-  run: typeof runImport,
+  { importId }: Payload,
+  { code, details } = new DomainError('INTERNAL_ERROR'),
 ): Promise<void> {
-  try {
-    await run(context, importId, userId);
-  } catch (error) {
-    if (isTransientError(error)) throw error;
-    context.logger.error({ error, importId }, 'Import failed');
-    const { code, details } =
-      error instanceof DomainError ? error : new DomainError('INTERNAL_ERROR');
-    await runImportTransaction(context, importId, ({ executor }, record) =>
-      updateImport(executor, {
-        ...record,
-        status: 'failed',
-        error: { code, details },
-      }),
-    );
-  }
+  return runImportTransaction(context, importId, ({ executor }, record) =>
+    updateImport(executor, {
+      ...record,
+      status: 'failed',
+      error: { code, details },
+    }),
+  );
 }
 
-export const runImportJob = defineJob({
-  kind: 'runImport',
-  payloadSchema,
-  run: (context, payload) => runOrFail(context, payload, runImport),
-});
+/** Only a database outage is retried. */
+function defineImportJob(
+  kind: string,
+  run: typeof runImport,
+): TypedJob<Payload> {
+  return defineJob({
+    kind,
+    payloadSchema,
+    async run(context, payload) {
+      const { importId, userId } = payload;
+      try {
+        await run(context, importId, userId);
+      } catch (error) {
+        if (isTransientError(error)) throw error;
+        context.logger.error({ error, importId }, 'Import failed');
+        await markFailed(
+          context,
+          payload,
+          error instanceof DomainError ? error : undefined,
+        );
+      }
+    },
+    onFinalFailure: markFailed,
+  });
+}
 
-export const undoImportJob = defineJob({
-  kind: 'undoImport',
-  payloadSchema,
-  run: (context, payload) => runOrFail(context, payload, undoImport),
-});
+export const runImportJob = defineImportJob('runImport', runImport);
+export const undoImportJob = defineImportJob('undoImport', undoImport);
 
 /** Removes the uploaded files, and the import itself if it was never started. */
 export const expireImportJob = defineJob({

@@ -1,25 +1,17 @@
 import type {
   AnyDocument,
   Bounds,
-  GeoObject,
   ImportAccount,
   ImportError,
   ImportMapping,
-  ObjectType,
 } from '@standbook/domain';
-import { and, desc, eq, gt, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import {
-  documents,
-  importBatches,
-  imports,
-  revisions,
-} from '../database/schema';
+import { importBatches, imports, revisions } from '../database/schema';
 import { parseBody } from '../documents/documents.repository';
 import type { ImportChoiceDto, ImportScopeDto } from './dto/import.dto';
 
 const LISTED_IMPORT_COUNT = 20;
-const OBJECT_PAGE_SIZE = 1000;
 
 export interface ImportState {
   fileNames: string[];
@@ -199,51 +191,4 @@ export async function listBaseRevisions(
   return rows
     .map((row) => parseBody(row))
     .filter(({ id, rev }) => baseRevsById.get(id) === rev);
-}
-
-function matchObjects(
-  { companyId, regionId }: ImportScopeDto,
-  types: ObjectType[],
-): SQL | undefined {
-  return and(
-    eq(documents.companyId, companyId),
-    eq(documents.entity, 'geoObject'),
-    eq(documents.regionId, regionId),
-    inArray(documents.subject, types),
-    eq(documents.deleted, false),
-  );
-}
-
-export async function* iterateObjects(
-  executor: Executor,
-  scope: ImportScopeDto,
-  types: ObjectType[],
-): AsyncGenerator<GeoObject> {
-  let lastId: string | undefined = '';
-  while (lastId !== undefined) {
-    const rows: { id: string; body: string }[] = await executor
-      .select({ id: documents.id, body: documents.body })
-      .from(documents)
-      .where(and(matchObjects(scope, types), gt(documents.id, lastId)))
-      .orderBy(documents.id)
-      .limit(OBJECT_PAGE_SIZE);
-    yield* rows.map((row) => parseBody<GeoObject>(row));
-    lastId = rows.at(OBJECT_PAGE_SIZE - 1)?.id;
-  }
-}
-
-export async function listObjectBounds(
-  executor: Executor,
-  scope: ImportScopeDto,
-  types: ObjectType[],
-): Promise<{ id: string; bounds: Bounds }[]> {
-  const { id, west, south, east, north } = documents;
-  const rows = await executor
-    .select({ id, west, south, east, north })
-    .from(documents)
-    .where(matchObjects(scope, types));
-  return rows.map((row) => ({
-    id: row.id,
-    bounds: [row.west, row.south, row.east, row.north] as Bounds,
-  }));
 }

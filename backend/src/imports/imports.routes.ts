@@ -1,6 +1,6 @@
 import { createJsonParser } from '../http/body-parsers';
 import { idParamsDto } from '../http/common.dto';
-import { defineRoute } from '../http/route';
+import { defineRoute, type RouteDeclaration } from '../http/route';
 import {
   importChoiceDto,
   importDto,
@@ -23,6 +23,16 @@ import {
 import { listUploads, UPLOAD_PARSER } from './upload-parser';
 
 const CHOICE_PARSER = createJsonParser(1024 * 1024);
+
+const JOB_OUTCOMES = {
+  response: { status: 202, description: 'The import', schema: importDto },
+  errors: [
+    'NOT_FOUND',
+    'PERMISSION_DENIED',
+    'IMPORT_STATUS_CONFLICT',
+    'IMPORT_ALREADY_RUNNING',
+  ],
+} satisfies Partial<RouteDeclaration>;
 
 export const IMPORT_ROUTES = [
   defineRoute(
@@ -143,13 +153,7 @@ export const IMPORT_ROUTES = [
       params: idParamsDto,
       body: importChoiceDto,
       bodyParser: CHOICE_PARSER,
-      response: { status: 202, description: 'The import', schema: importDto },
-      errors: [
-        'NOT_FOUND',
-        'PERMISSION_DENIED',
-        'IMPORT_STATUS_CONFLICT',
-        'IMPORT_ALREADY_RUNNING',
-      ],
+      ...JOB_OUTCOMES,
     },
     ({ context, session, params, body }) =>
       startImport(context, session.user.id, params.id, body),
@@ -162,13 +166,7 @@ export const IMPORT_ROUTES = [
       summary:
         'Revert an import in the background; objects edited since are kept',
       params: idParamsDto,
-      response: { status: 202, description: 'The import', schema: importDto },
-      errors: [
-        'NOT_FOUND',
-        'PERMISSION_DENIED',
-        'IMPORT_STATUS_CONFLICT',
-        'IMPORT_ALREADY_RUNNING',
-      ],
+      ...JOB_OUTCOMES,
     },
     ({ context, session, params }) =>
       startUndo(context, session.user.id, params.id),

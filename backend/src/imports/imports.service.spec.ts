@@ -1,19 +1,20 @@
-import { isEntity, type DocumentOf, type Entity } from '@standbook/domain';
-import {
-  buildGeoJsonFile,
-  buildSquare,
-  type TestFeature,
-} from '../../test/geodata-files';
+import { buildGeoJsonFile, type TestFeature } from '../../test/geodata-files';
 import {
   importFiles,
   prepareImport,
   uploadFiles,
-  waitForImport,
-  type ImportSettings,
 } from '../../test/import-client';
+import {
+  importFeatures,
+  listDocuments,
+  listNames,
+  MOVED_STAND,
+  STANDS,
+} from '../../test/import-fixtures';
 import { setUpServer } from '../../test/suite-server';
 import { buildRole, TestCompany } from '../../test/test-company';
 import type { ImportDto } from './dto/import.dto';
+import { runImportJob } from './import-jobs';
 import { runImportTransaction } from './import-transaction';
 import { updateImport } from './imports.repository';
 import { runImport } from './run-import';
@@ -21,66 +22,9 @@ import { runImport } from './run-import';
 const getServer = setUpServer();
 let company: TestCompany;
 
-const STANDS: TestFeature[] = [
-  {
-    geometry: buildSquare(0),
-    properties: { uuid: 'stand-0001', name: '1 a', baumart: 'Fichte' },
-  },
-  {
-    geometry: buildSquare(1),
-    properties: { uuid: 'stand-0002', name: '1 b', baumart: 'Buche' },
-  },
-];
-
-const MOVED_STAND: TestFeature = {
-  geometry: buildSquare(5, 0.002),
-  properties: { uuid: 'stand-0001', name: '1 c', baumart: 'Fichte' },
-};
-
 beforeEach(async () => {
   company = await TestCompany.register(getServer());
 });
-
-function importFeatures(
-  features: TestFeature[],
-  settings?: ImportSettings,
-): Promise<ImportDto> {
-  return importFiles(
-    company.administrator,
-    [buildGeoJsonFile(features)],
-    settings,
-  );
-}
-
-async function undoImport({ id }: ImportDto): Promise<ImportDto> {
-  await company.administrator.post(`/imports/${id}/undo`).expect(202);
-  return waitForImport(company.administrator, id);
-}
-
-async function listDocuments<E extends Entity>(
-  entity: E,
-): Promise<DocumentOf<E>[]> {
-  const { documents } = await company.administrator.pull('region');
-  return documents
-    .filter(({ deleted }) => !deleted)
-    .filter((document) => isEntity(document, entity));
-}
-
-async function listNames(): Promise<string[]> {
-  return (await listDocuments('geoObject')).map(({ name }) => name).sort();
-}
-
-function buildParcel(landUses: string): TestFeature {
-  return {
-    geometry: buildSquare(0),
-    properties: {
-      gemarkung: 'Berk',
-      flur: 2,
-      flurstueck: '7',
-      tntxt: landUses,
-    },
-  };
-}
 
 describe('an import', () => {
   it('stores objects as the member who starts it', async () => {
@@ -88,7 +32,7 @@ describe('an import', () => {
 
     await importFiles(forester, [buildGeoJsonFile(STANDS.slice(0, 1))]);
 
-    expect(await listDocuments('geoObject')).toMatchObject([
+    expect(await listDocuments(company, 'geoObject')).toMatchObject([
       {
         type: 'stand',
         name: '1 a',
@@ -115,7 +59,7 @@ describe('an import', () => {
       },
     };
 
-    const { account } = await importFeatures([
+    const { account } = await importFeatures(company, [
       { geometry: null },
       ...STANDS,
       bowTie,
@@ -134,7 +78,7 @@ describe('an import', () => {
         { reason: 'noGeometry', count: 2, featureNumbers: [1, 5] },
       ],
     });
-    expect(await listNames()).toEqual(['1 a', '1 b']);
+    expect(await listNames(company)).toEqual(['1 a', '1 b']);
   });
 
   it('forecasts the change in active area without storing anything', async () => {
@@ -150,16 +94,16 @@ describe('an import', () => {
       currentActiveHa: 0,
       account: { activeAreaChangeHa: 2.46 },
     });
-    expect(await listNames()).toEqual([]);
+    expect(await listNames(company)).toEqual([]);
   });
 
   it('makes a stand the parent of a point that precedes it in the file', async () => {
-    await importFeatures([
+    await importFeatures(company, [
       { geometry: { type: 'Point', coordinates: [0.0005, 0.0005] } },
       ...STANDS,
     ]);
 
-    const objects = await listDocuments('geoObject');
+    const objects = await listDocuments(company, 'geoObject');
     expect(objects.find(({ type }) => type !== 'stand')?.parentId).toBe(
       objects.find(({ name }) => name === '1 a')?.id,
     );
@@ -171,7 +115,7 @@ describe('an import', () => {
       line: null,
       area: 'fellingSite',
     } as const;
-    await importFeatures(STANDS, { mapping: { typesByGeometry } });
+    await importFeatures(company, STANDS, { mapping: { typesByGeometry } });
 
     const { choice } = await prepareImport(company.administrator, [
       buildGeoJsonFile([MOVED_STAND]),
@@ -221,7 +165,24 @@ describe('an import', () => {
       runImport(context, id, administrator.userId),
     ]);
 
-    expect(await listNames()).toHaveLength(250);
+    expect(await listNames(company)).toHaveLength(250);
+  });
+
+  it('is marked as failed once its job has no attempts left', async () => {
+    const { administrator } = company;
+    const { id } = (
+      await uploadFiles(administrator, [buildGeoJsonFile(STANDS)])
+    ).body as ImportDto;
+
+    await runImportJob.onFinalFailure(getServer().context, {
+      importId: id,
+      userId: administrator.userId,
+    });
+
+    expect((await administrator.get(`/imports/${id}`)).body).toMatchObject({
+      status: 'failed',
+      error: { code: 'INTERNAL_ERROR' },
+    });
   });
 
   it('refuses files of more than 100 MB together', async () => {
@@ -235,105 +196,6 @@ describe('an import', () => {
     expect(response.body).toMatchObject({
       error: { code: 'IMPORT_TOO_LARGE' },
     });
-  });
-});
-
-describe('matching', () => {
-  it('adds nothing for identical geometries, whatever their winding', async () => {
-    const ring: [number, number][] = [
-      [0, 0],
-      [0.001, 0],
-      [0, 0.001],
-      [0, 0],
-    ];
-    await importFeatures([
-      { geometry: { type: 'Polygon', coordinates: [ring] } },
-    ]);
-
-    const { account } = await importFeatures([
-      {
-        geometry: { type: 'MultiPolygon', coordinates: [[ring.toReversed()]] },
-      },
-    ]);
-
-    expect(account).toMatchObject({
-      storedCount: 0,
-      skippedGroups: [{ reason: 'unchanged' }],
-    });
-  });
-
-  it('updates an object that has the same id and a new outline', async () => {
-    await importFeatures(STANDS);
-
-    const { account } = await importFeatures([MOVED_STAND]);
-
-    expect(account).toMatchObject({
-      updatedCount: 1,
-      activeAreaChangeHa: 3.69,
-    });
-    expect(await listNames()).toEqual(['1 b', '1 c']);
-  });
-
-  it('leaves a match alone if told to skip', async () => {
-    await importFeatures(STANDS);
-
-    await importFeatures([MOVED_STAND], { mapping: { onMatch: 'skip' } });
-
-    expect(await listNames()).toEqual(['1 a', '1 b']);
-  });
-
-  it('stores a repeated feature once, but keeps different points at one position', async () => {
-    const features = ['Oak', 'Oak', 'Beech'].map<TestFeature>((name) => ({
-      geometry: { type: 'Point', coordinates: [8, 48] },
-      properties: { name },
-    }));
-
-    await importFeatures(features);
-
-    expect(await listNames()).toEqual(['Beech', 'Oak']);
-  });
-});
-
-describe('undoing an import', () => {
-  it('deletes what it stored and restores what it updated', async () => {
-    await importFeatures(STANDS);
-    const second = await importFeatures([
-      MOVED_STAND,
-      { geometry: buildSquare(9) },
-    ]);
-
-    expect(await undoImport(second)).toMatchObject({
-      status: 'undone',
-      revertedCount: 2,
-    });
-    expect(await listNames()).toEqual(['1 a', '1 b']);
-  });
-
-  it('restores the land uses that it replaced', async () => {
-    await importFeatures([buildParcel('Wald;9000|Weg;3000')]);
-
-    await undoImport(
-      await importFeatures([buildParcel('Wald;5000|Moor;7000')]),
-    );
-
-    const rows = (await listDocuments('landUse')).map(
-      ({ useType, amount }) => `${useType} ${amount}`,
-    );
-    expect(rows.sort()).toEqual(['forest 0.9', 'track 0.3']);
-  });
-
-  it('keeps an object that was edited since', async () => {
-    const result = await importFeatures(STANDS);
-    const stands = await listDocuments('geoObject');
-    for (const stand of stands.filter(({ name }) => name === '1 a')) {
-      await company.administrator.save({ ...stand, name: 'Edited' });
-    }
-
-    expect(await undoImport(result)).toMatchObject({
-      revertedCount: 1,
-      keptCount: 1,
-    });
-    expect(await listNames()).toEqual(['Edited']);
   });
 });
 
@@ -355,7 +217,7 @@ describe('permissions', () => {
     expect(response.body).toMatchObject({
       error: { code: 'PERMISSION_DENIED', details: { type: 'stand' } },
     });
-    expect(await listNames()).toEqual([]);
+    expect(await listNames(company)).toEqual([]);
   });
 
   it('denies an undo to a role that may not delete', async () => {

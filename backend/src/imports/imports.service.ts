@@ -59,15 +59,6 @@ async function checkRegionExists(
   }
 }
 
-async function checkRegionIsIdle(
-  executor: Executor,
-  scope: ImportScopeDto,
-): Promise<void> {
-  if (await hasWritingImport(executor, scope)) {
-    throw new DomainError('IMPORT_ALREADY_RUNNING');
-  }
-}
-
 /** Refuses the whole import if the role lacks one of its types. */
 async function authoriseChoice(
   { config }: AppContext,
@@ -143,62 +134,68 @@ export async function forecastImport(
   return { account, currentActiveHa: figures.activeHa };
 }
 
-export async function startImport(
+/** Applies the changes that `prepare` returns and queues `job`, if no import writes to the region. */
+async function startJob(
   context: AppContext,
-  userId: string,
-  importId: string,
-  choice: ImportChoiceDto,
+  payload: { userId: string; importId: string },
+  job: typeof runImportJob,
+  prepare: (
+    record: ImportRecord,
+    actor: MemberActor,
+  ) => Promise<Partial<ImportRecord>>,
 ): Promise<ImportDto> {
+  const { userId, importId } = payload;
   const { actor } = await getImportAccess(context, userId, importId);
   return runImportTransaction(
     context,
     importId,
     async ({ executor }, record) => {
-      const layer = await authoriseChoice(context, record, actor, choice);
-      await checkRegionIsIdle(executor, record);
-      const startedRecord: ImportRecord = {
-        ...record,
-        status: 'running',
-        choice,
-        layerSignature: createLayerSignature(layer),
-        featureCount: layer.featureCount,
-        bounds: layer.bounds,
-      };
+      const startedRecord = { ...record, ...(await prepare(record, actor)) };
+      if (await hasWritingImport(executor, record)) {
+        throw new DomainError('IMPORT_ALREADY_RUNNING');
+      }
       await updateImport(executor, startedRecord);
-      await runImportJob.enqueue(executor, { importId, userId });
+      await job.enqueue(executor, payload);
       return toDto(startedRecord);
     },
   );
 }
 
-export async function startUndo(
+export function startImport(
+  context: AppContext,
+  userId: string,
+  importId: string,
+  choice: ImportChoiceDto,
+): Promise<ImportDto> {
+  const payload = { userId, importId };
+  return startJob(context, payload, runImportJob, async (record, actor) => {
+    const layer = await authoriseChoice(context, record, actor, choice);
+    return {
+      status: 'running',
+      choice,
+      layerSignature: createLayerSignature(layer),
+      featureCount: layer.featureCount,
+      bounds: layer.bounds,
+    };
+  });
+}
+
+export function startUndo(
   context: AppContext,
   userId: string,
   importId: string,
 ): Promise<ImportDto> {
-  const { actor } = await getImportAccess(context, userId, importId);
-  return runImportTransaction(
-    context,
-    importId,
-    async ({ executor }, record) => {
-      checkStatus(record, ['finished', 'failed']);
-      const forbidden = record.account.storedByType.find(
-        ({ type }) => !hasPermission(actor.role, type, 'd'),
-      );
-      if (forbidden) {
-        throw new DomainError('PERMISSION_DENIED', { type: forbidden.type });
-      }
-      await checkRegionIsIdle(executor, record);
-      const undoingRecord: ImportRecord = {
-        ...record,
-        status: 'undoing',
-        error: null,
-      };
-      await updateImport(executor, undoingRecord);
-      await undoImportJob.enqueue(executor, { importId, userId });
-      return toDto(undoingRecord);
-    },
-  );
+  const payload = { userId, importId };
+  return startJob(context, payload, undoImportJob, async (record, actor) => {
+    checkStatus(record, ['finished', 'failed']);
+    const forbidden = record.account.storedByType.find(
+      ({ type }) => !hasPermission(actor.role, type, 'd'),
+    );
+    if (forbidden) {
+      throw new DomainError('PERMISSION_DENIED', { type: forbidden.type });
+    }
+    return { status: 'undoing', error: null };
+  });
 }
 
 export async function getImport(

@@ -1,11 +1,9 @@
 import {
-  doBoundsIntersect,
   DomainError,
   findDefaultParent,
   getBounds,
   isEntity,
   validateGeometry,
-  type Bounds,
   type DocumentDraft,
   type DocumentReader,
   type GeoObject,
@@ -18,6 +16,7 @@ import type { FeatureBatch, MatchedFeature } from './feature-batches';
 import { createInsertDrafts, createUpdateDrafts } from './feature-drafts';
 import { recordSkip, recordWrite } from './import-accounting';
 import type { FeatureWrite } from './imports.repository';
+import type { ParentIndex } from './parent-index';
 import { writeGroups, type DraftWriter } from './write-groups';
 
 export interface BatchContext {
@@ -25,8 +24,7 @@ export interface BatchContext {
   onMatch: ImportMapping['onMatch'];
   reader: DocumentReader;
   write: DraftWriter;
-  /** The areas that can become parents. */
-  parentAreas: { id: string; bounds: Bounds }[];
+  parentIndex: ParentIndex;
 }
 
 type DraftBuilder = (feature: MatchedFeature) => DocumentDraft[] | SkipReason;
@@ -43,17 +41,14 @@ async function getObjects(
 
 function getParentCandidates(
   features: MatchedFeature[],
-  { reader, parentAreas }: BatchContext,
+  { reader, parentIndex }: BatchContext,
 ): Promise<GeoObject[]> {
-  const featureBounds = features
+  const ids = features
     .filter(({ matchId }) => matchId === null)
-    .map(({ object }) => getBounds(object.geometry));
-  const ids = parentAreas
-    .filter((area) =>
-      featureBounds.some((bounds) => doBoundsIntersect(area.bounds, bounds)),
-    )
-    .map(({ id }) => id);
-  return getObjects(reader, ids);
+    .flatMap(({ object }) =>
+      parentIndex.listIntersectingIds(getBounds(object.geometry)),
+    );
+  return getObjects(reader, [...new Set(ids)]);
 }
 
 function findParentId(

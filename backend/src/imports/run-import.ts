@@ -3,11 +3,7 @@ import type { AppContext } from '../context';
 import { createDocumentReader } from '../documents/documents.repository';
 import { getCompanyAccess } from '../members/memberships.service';
 import type { ImportChoiceDto } from './dto/import.dto';
-import {
-  iterateFeatureBatches,
-  PARENT_TYPES,
-  type FeatureBatch,
-} from './feature-batches';
+import { iterateFeatureBatches, type FeatureBatch } from './feature-batches';
 import {
   countProcessedFeatures,
   createEmptyAccount,
@@ -16,10 +12,10 @@ import { openLayer, removeImportFiles } from './import-files';
 import { getImportRecord, runImportTransaction } from './import-transaction';
 import {
   insertBatch,
-  listObjectBounds,
   updateImport,
   type ImportRecord,
 } from './imports.repository';
+import { loadParentIndex, ParentIndex } from './parent-index';
 import { processBatch, type BatchContext } from './process-batch';
 import { createDryRunWriter, createMemberWriter } from './write-groups';
 
@@ -50,13 +46,14 @@ export async function forecastAccount(
       reader,
       onMatch: choice.mapping.onMatch,
       write: createDryRunWriter({ companyId, actor, reader }),
-      parentAreas: [],
+      // Parents do not change the account.
+      parentIndex: new ParentIndex(),
     });
   }
   return account;
 }
 
-interface PendingBatch extends Pick<BatchContext, 'onMatch' | 'parentAreas'> {
+interface PendingBatch extends Pick<BatchContext, 'onMatch' | 'parentIndex'> {
   importId: string;
   userId: string;
   batch: FeatureBatch;
@@ -102,18 +99,14 @@ export async function runImport(
 
   let featureOffset = 0;
   let passType: FeatureBatch['passType'] | undefined;
-  let parentAreas: BatchContext['parentAreas'] = [];
+  let parentIndex = new ParentIndex();
   for await (const batch of readBatches(context, record, record.choice)) {
     if (batch.passType !== passType) {
       passType = batch.passType;
-      parentAreas = await listObjectBounds(
-        context.database,
-        record,
-        PARENT_TYPES,
-      );
+      parentIndex = await loadParentIndex(context.database, record);
     }
     const position = { importId, userId, featureOffset };
-    await storeBatch(context, { ...position, batch, onMatch, parentAreas });
+    await storeBatch(context, { ...position, batch, onMatch, parentIndex });
     featureOffset += batch.features.length;
   }
   await runImportTransaction(

@@ -1,10 +1,8 @@
 import {
   findDueNotice,
-  getActiveForestHa,
+  getActiveAreaChangeHa,
   idSchema,
   isAdministrator,
-  isEntity,
-  type AnyDocument,
   type DocumentChange,
   type LicenceNoticeKind,
 } from '@standbook/domain';
@@ -87,17 +85,13 @@ export const licenceNoticeJob: TypedJob<{ companyId: string }> = defineJob({
     runCompanyTransaction(context, companyId, sendDueNotice),
 });
 
-function getCountedHa(document: AnyDocument | null): number {
-  return isEntity(document, 'geoObject') ? getActiveForestHa(document) : 0;
-}
-
 /** A write listener. The delay lets one notice cover a burst of edits. */
 export async function scheduleLicenceNotice(
   { context, executor, companyId }: CompanyTransaction,
   changes: DocumentChange[],
 ): Promise<void> {
   const hasAreaChanged = changes.some(
-    ({ previous, next }) => getCountedHa(previous) !== getCountedHa(next),
+    (change) => getActiveAreaChangeHa(change) !== 0,
   );
   if (!hasAreaChanged) return;
   const { lastInvoiceDate } = await getCompany(executor, companyId);

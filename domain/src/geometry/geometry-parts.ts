@@ -7,8 +7,10 @@ import type {
 
 export type Segment = [start: Position, end: Position];
 
-export function getGeometryKind(geometry: Geometry): GeometryKind {
-  switch (geometry.type) {
+export function getGeometryKind({
+  type,
+}: Pick<Geometry, 'type'>): GeometryKind {
+  switch (type) {
     case 'Point':
       return 'point';
     case 'LineString':

@@ -108,7 +108,7 @@ function readExtraDetails(cell: Cell, { values }: ReadContext): CellOutcome {
     }
     return 'used';
   } catch {
-    // A Shapefile cuts text at 254 bytes; what remains is kept as it is.
+    // A Shapefile can truncate the JSON; what remains is kept as it is.
     return 'unread';
   }
 }

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema, type GeoObject } from '../documents';
+import type { DocumentChange } from '../changes';
+import {
+  idSchema,
+  isEntity,
+  timestampSchema,
+  type AnyDocument,
+  type GeoObject,
+} from '../documents';
 import { getActiveForestHa, sumDecimals } from '../objects';
 import { OBJECT_TYPES } from '../vocabulary';
 
@@ -65,4 +72,15 @@ export function compareAreaChanges(a: AreaChange, b: AreaChange): number {
     Math.abs(b.changeHa) - Math.abs(a.changeHa) ||
     a.objectId.localeCompare(b.objectId)
   );
+}
+
+function getCountedHa(document: AnyDocument | null): number {
+  return isEntity(document, 'geoObject') ? getActiveForestHa(document) : 0;
+}
+
+export function getActiveAreaChangeHa({
+  previous,
+  next,
+}: DocumentChange): number {
+  return sumDecimals([getCountedHa(next), -getCountedHa(previous)]);
 }

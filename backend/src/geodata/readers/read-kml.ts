@@ -1,5 +1,4 @@
 import { kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { convert } from 'html-to-text';
 import { z } from 'zod';
 import type {
@@ -8,12 +7,8 @@ import type {
   ReadContext,
   SourceFile,
 } from './raw-layer';
-import {
-  checkFeatureCount,
-  createDamagedError,
-  getBaseName,
-  readText,
-} from './source-files';
+import { getBaseName, readText } from './source-files';
+import { parseElements } from './xml-elements';
 
 /** What togeojson adds to describe a placemark's appearance. */
 const STYLE_PROPERTY =
@@ -36,19 +31,20 @@ function toPlainValue(value: unknown): unknown {
   });
 }
 
-function parsePlacemarks(
+function* readPlacemarks(
   text: string,
   file: SourceFile,
-): ReturnType<typeof kml>['features'] {
-  try {
-    const parser = new DOMParser({ onError: onErrorStopParsing });
-    const document = parser.parseFromString(text.trim(), 'text/xml');
-    return kml(document, { skipNullGeometry: false }).features.filter(
-      // Ground overlays and network links are no objects.
-      ({ properties }) => !properties?.['@geometry-type'],
-    );
-  } catch {
-    throw createDamagedError(file);
+): Generator<RawFeature> {
+  for (const placemark of parseElements(text, 'Placemark', file)) {
+    const { features } = kml(placemark, { skipNullGeometry: false });
+    yield* features.map(({ properties, geometry }) => ({
+      properties: Object.fromEntries(
+        Object.entries(properties ?? {})
+          .filter(([name]) => !STYLE_PROPERTY.test(name))
+          .map(([name, value]) => [name, toPlainValue(value)]),
+      ),
+      geometry,
+    }));
   }
 }
 
@@ -57,15 +53,6 @@ export async function readKml(
   file: SourceFile,
   context: ReadContext,
 ): Promise<RawLayer[]> {
-  const placemarks = parsePlacemarks(await readText(file, context), file);
-  checkFeatureCount(placemarks.length);
-  const features = placemarks.map(({ properties, geometry }): RawFeature => ({
-    properties: Object.fromEntries(
-      Object.entries(properties ?? {})
-        .filter(([name]) => !STYLE_PROPERTY.test(name))
-        .map(([name, value]) => [name, toPlainValue(value)]),
-    ),
-    geometry,
-  }));
+  const features = readPlacemarks(await readText(file, context), file);
   return [{ name: getBaseName(file), features }];
 }
