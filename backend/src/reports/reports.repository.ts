@@ -3,6 +3,7 @@ import type {
   Entity,
   ListedObject,
   MemberActor,
+  ObjectType,
   PermissionSubject,
 } from '@standbook/domain';
 import {
@@ -19,9 +20,12 @@ import {
 import { alias } from 'drizzle-orm/mysql-core';
 import type { Executor } from '../database/database';
 import { documents } from '../database/schema';
+import { splitIntoPages } from '../database/pages';
 import { matchReadable } from '../documents/documents.repository';
+import type { ReportTexts } from './report-texts';
 
-const BATCH_ROW_COUNT = 250;
+const ROW_PAGE_SIZE = 100;
+const TARGET_PAGE_SIZE = 1000;
 const SORT_KEY_LENGTH = 160;
 
 const ownerDocuments = alias(documents, 'owner_documents');
@@ -31,18 +35,19 @@ const IS_OWNER = and(
   eq(ownerDocuments.id, documents.ownerId),
 );
 
-export interface RowSource {
-  entity: Entity;
-  /** For objects, their type. */
-  subject: PermissionSubject;
+type SheetKey = keyof ReportTexts['sheet'];
+
+export type RowSource = {
   /** The field that orders the rows within one owning object. */
   sortField: string;
-}
+} & (
+  | { entity: 'geoObject'; subject: ObjectType }
+  | { entity: Entity & SheetKey; subject: PermissionSubject }
+);
 
-export interface RowQuery extends RowSource {
-  companyId: string;
-  regionIds: string[];
-}
+export type RowQuery = RowSource & { companyId: string; regionIds: string[] };
+
+export type Target = Pick<ListedObject, 'name' | 'sortKey' | 'areaHa'>;
 
 /** Objects have no geometry here. */
 export interface StoredRow<Document = AnyDocument> {
@@ -139,42 +144,52 @@ async function getRows(
     }));
 }
 
-/** Yields region by region. Holds one region's ids and one batch of documents at a time. */
-export async function* iterateRows(
+/** Yields region by region. Holds one region's ids and one page of documents at a time. */
+export async function* iterateRowPages(
   executor: Executor,
   query: RowQuery,
-): AsyncGenerator<StoredRow> {
+): AsyncGenerator<StoredRow[]> {
   for (const regionId of query.regionIds) {
     const ids = await listSortedIds(executor, {
       ...query,
       regionIds: [regionId],
     });
-    for (let index = 0; index < ids.length; index += BATCH_ROW_COUNT) {
-      yield* await getRows(
-        executor,
-        query.companyId,
-        ids.slice(index, index + BATCH_ROW_COUNT),
-      );
+    for (const pageIds of splitIntoPages(ids, ROW_PAGE_SIZE)) {
+      yield await getRows(executor, query.companyId, pageIds);
     }
   }
 }
 
 /** Omits deleted objects and those that `actor` may not read. */
-export async function listReadableObjects(
+export async function getReadableTargets(
   executor: Executor,
   { companyId, actor }: { companyId: string; actor: MemberActor },
   ids: string[],
-): Promise<ListedObject[]> {
-  const rows = await executor
-    .select({ body: selectWithoutGeometry<string>(documents.body) })
-    .from(documents)
-    .where(
-      and(
-        eq(documents.companyId, companyId),
-        inArray(documents.id, ids),
-        eq(documents.deleted, false),
-        matchReadable(actor),
-      ),
-    );
-  return rows.map(({ body }) => JSON.parse(body) as ListedObject);
+): Promise<Map<string, Target>> {
+  const targetsById = new Map<string, Target>();
+  for (const pageIds of splitIntoPages(ids, TARGET_PAGE_SIZE)) {
+    const rows = await executor
+      .select({
+        id: documents.id,
+        values: sql<string>`cast(json_extract(${documents.body}, '$.name', '$.sortKey', '$.areaHa') as char)`,
+      })
+      .from(documents)
+      .where(
+        and(
+          eq(documents.companyId, companyId),
+          inArray(documents.id, pageIds),
+          eq(documents.deleted, false),
+          matchReadable(actor),
+        ),
+      );
+    for (const { id, values } of rows) {
+      const [name, sortKey, areaHa] = JSON.parse(values) as [
+        string,
+        string,
+        number,
+      ];
+      targetsById.set(id, { name, sortKey, areaHa });
+    }
+  }
+  return targetsById;
 }

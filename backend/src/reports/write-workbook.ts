@@ -4,33 +4,26 @@ import type { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { ReportContext } from './report-context';
 import {
-  createContractSheet,
-  createCostSheet,
-  createPriceSheet,
+  CONTRACT_SHEET,
+  COST_SHEET,
+  PRICE_SHEET,
 } from './sheets/contract-sheets';
 import { createObjectSheet } from './sheets/object-sheets';
-import { createLandUseSheet, createOwnerSheet } from './sheets/parcel-sheets';
+import { LAND_USE_SHEET, OWNER_SHEET } from './sheets/parcel-sheets';
 import { writeSummarySheet } from './sheets/summary-sheet';
 import type { TableSheet } from './sheets/table-sheet';
-import {
-  createPlantingPlanSheet,
-  createWorkflowSheet,
-} from './sheets/work-sheets';
+import { PLANTING_PLAN_SHEET, WORKFLOW_SHEET } from './sheets/work-sheets';
 
-function listReadableSheets(context: ReportContext): TableSheet[] {
-  return [
-    ...OBJECT_TYPES.map((type) => createObjectSheet(context, type)),
-    createLandUseSheet(context),
-    createOwnerSheet(context),
-    createWorkflowSheet(context),
-    createPlantingPlanSheet(context),
-    createContractSheet(context),
-    createPriceSheet(context),
-    createCostSheet(context),
-  ].filter(({ source }) =>
-    hasPermission(context.actor.role, source.subject, 'r'),
-  );
-}
+const TABLE_SHEETS: TableSheet[] = [
+  ...OBJECT_TYPES.map(createObjectSheet),
+  LAND_USE_SHEET,
+  OWNER_SHEET,
+  WORKFLOW_SHEET,
+  PLANTING_PLAN_SHEET,
+  CONTRACT_SHEET,
+  PRICE_SHEET,
+  COST_SHEET,
+];
 
 async function writeSheets(
   context: ReportContext,
@@ -44,10 +37,12 @@ async function writeSheets(
   });
   workbook.creator = 'Standbook';
   workbook.lastModifiedBy = 'Standbook';
-  const sheets = listReadableSheets(context);
+  const sheets = TABLE_SHEETS.filter(({ source }) =>
+    hasPermission(context.actor.role, source.subject, 'r'),
+  );
   await writeSummarySheet(workbook, context, sheets);
   for (const sheet of sheets) {
-    await sheet.writeToWorkbook(workbook);
+    await sheet.write(workbook, context);
   }
   await workbook.commit();
 }

@@ -1,4 +1,5 @@
 import {
+  ACTIVE_AREA_TYPES,
   formatAttributeValue,
   GEOMETRY_KINDS_BY_TYPE,
   getActiveForestHa,
@@ -10,17 +11,15 @@ import {
   type ListedObject,
   type ObjectType,
 } from '@standbook/domain';
-import type { ReportContext } from '../report-context';
 import type { StoredRow } from '../reports.repository';
 import type { CellKind } from './cell-formats';
 import {
-  addTotal,
-  createColumnFactory,
-  createRegionColumn,
-  defineTableSheet,
+  createColumn,
+  createTotalledColumn,
+  REGION_COLUMN,
   type Column,
-  type TableSheet,
-} from './table-sheet';
+} from './columns';
+import { defineTableSheet, type TableSheet } from './table-sheet';
 
 type ObjectRow = StoredRow<ListedObject>;
 
@@ -46,85 +45,67 @@ const TOTALLED_ATTRIBUTES = [
 ];
 
 function createAttributeColumn(
-  { format }: ReportContext,
   definition: AttributeDefinition,
 ): Column<ObjectRow> {
-  const label = definition.label[format.language];
   const unit = definition.kind === 'decimal' && definition.unit;
-  const formatter = {
-    language: format.language,
-    formatNumber: format.number,
-    formatDate: format.date,
-  };
   return {
-    header: unit ? `${label} (${unit})` : label,
+    getHeader: ({ format }) =>
+      definition.label[format.language] + (unit ? ` (${unit})` : ''),
     kind: CELL_KINDS[definition.kind],
     hasTotal: TOTALLED_ATTRIBUTES.includes(definition.key),
-    getValue: ({ document }) => {
+    getValue: ({ document }, { format }) => {
       const value = getAttributeValue(document, definition);
       if (value === undefined || typeof value === 'number') return value;
       return definition.kind === 'date'
         ? (value as string)
-        : formatAttributeValue(definition, value, formatter);
+        : formatAttributeValue(definition, value, {
+            language: format.language,
+            formatNumber: format.number,
+            formatDate: format.date,
+          });
     },
   };
 }
 
-function listMeasurementColumns(
-  context: ReportContext,
-  type: ObjectType,
-): Column<ObjectRow>[] {
-  const createColumn = createColumnFactory<ObjectRow>(context);
+function listMeasurementColumns(type: ObjectType): Column<ObjectRow>[] {
   const kinds = GEOMETRY_KINDS_BY_TYPE[type];
   if (kinds.includes('line')) {
     return [
-      addTotal(
-        createColumn(
-          'length',
-          'integer',
-          ({ document }) => document.perimeterM,
-        ),
+      createTotalledColumn(
+        'length',
+        'integer',
+        ({ document }) => document.perimeterM,
       ),
     ];
   }
   if (!kinds.includes('area')) {
     return [];
   }
-  const activeAreaColumn = createColumn(
+  const activeAreaColumn = createTotalledColumn<ObjectRow>(
     'activeArea',
     'decimal',
     ({ document }) => getActiveForestHa(document),
   );
   return [
-    addTotal(
-      createColumn('area', 'decimal', ({ document }) => document.areaHa),
-    ),
-    ...(type === 'stand' || type === 'otherArea'
-      ? [addTotal(activeAreaColumn)]
+    createTotalledColumn('area', 'decimal', ({ document }) => document.areaHa),
+    ...(ACTIVE_AREA_TYPES.some((activeType) => activeType === type)
+      ? [activeAreaColumn]
       : []),
     createColumn('perimeter', 'integer', ({ document }) => document.perimeterM),
   ];
 }
 
-export function createObjectSheet(
-  context: ReportContext,
-  type: ObjectType,
-): TableSheet {
-  const { texts } = context;
-  const createColumn = createColumnFactory<ObjectRow>(context);
-  return defineTableSheet<ListedObject>(context, {
-    name: texts.sheet[type],
+export function createObjectSheet(type: ObjectType): TableSheet {
+  return defineTableSheet<ListedObject>({
     source: { entity: 'geoObject', subject: type, sortField: 'sortKey' },
     columns: [
       createColumn('name', 'text', ({ document }) => document.name),
-      createRegionColumn(context),
-      createColumn('status', 'text', ({ document }) =>
+      REGION_COLUMN,
+      createColumn('status', 'text', ({ document }, { texts }) =>
         document.archived ? texts.archived : texts.active,
       ),
-      ...listMeasurementColumns(context, type),
-      ...listAttributeDefinitions(type).map((definition) =>
-        createAttributeColumn(context, definition),
-      ),
+      ...listMeasurementColumns(type),
+      ...listAttributeDefinitions(type).map(createAttributeColumn),
       createColumn('extraDetails', 'longText', ({ document }) =>
         Object.entries(document.attrs.extraDetails ?? {})
           .map(([label, value]) => `${label}: ${value}`)

@@ -5,6 +5,7 @@ import {
   type CompanyLicence,
 } from '../../licence/licence.service';
 import type { ReportContext } from '../report-context';
+import { countRows } from '../reports.repository';
 import {
   getNumberFormat,
   HEADER_STYLE,
@@ -13,7 +14,7 @@ import {
   type CellKind,
   type RawValue,
 } from './cell-formats';
-import type { TableSheet } from './table-sheet';
+import { createRowQuery, getSheetName, type TableSheet } from './table-sheet';
 
 const COLUMN_WIDTHS = [44, 32];
 
@@ -75,8 +76,9 @@ async function listSections(
   const { executor, companyId, scope, texts } = context;
   const licence = await getLicenceFigures(executor, companyId);
   const contentLines: Line[] = [];
-  for (const sheet of sheets) {
-    contentLines.push([sheet.name, 'integer', await sheet.countRows()]);
+  for (const { source } of sheets) {
+    const rowCount = await countRows(executor, createRowQuery(context, source));
+    contentLines.push([getSheetName(context, source), 'integer', rowCount]);
   }
   return [
     {

@@ -1,10 +1,8 @@
 import { hasPermission, toHundredths } from '@standbook/domain';
 import type { stream, Worksheet } from 'exceljs';
 import type { ReportContext } from '../report-context';
-import type { ReportTexts } from '../report-texts';
 import {
-  countRows,
-  iterateRows,
+  iterateRowPages,
   type RowQuery,
   type RowSource,
   type StoredRow,
@@ -15,8 +13,8 @@ import {
   toCellValue,
   TOTAL_STYLE,
   type CellKind,
-  type RawValue,
 } from './cell-formats';
+import type { Column } from './columns';
 
 const HEADER_HEIGHT = 32;
 const COLUMN_WIDTHS: Partial<Record<CellKind, number>> = {
@@ -26,60 +24,40 @@ const COLUMN_WIDTHS: Partial<Record<CellKind, number>> = {
 };
 const DEFAULT_COLUMN_WIDTH = 16;
 
-export interface Column<Row> {
-  header: string;
-  kind: CellKind;
-  getValue: (row: Row) => RawValue;
-  /** For values with at most two decimals. */
-  hasTotal?: boolean;
-}
-
-type ColumnFactory<Row> = (
-  key: keyof ReportTexts['column'],
-  kind: CellKind,
-  getValue: Column<Row>['getValue'],
-) => Column<Row>;
-
+/** A sheet with a frozen, filterable header, one row for each document, and totals. */
 export interface TableSheet {
-  name: string;
   source: RowSource;
-  countRows(): Promise<number>;
-  writeToWorkbook(workbook: stream.xlsx.WorkbookWriter): Promise<void>;
+  write(
+    workbook: stream.xlsx.WorkbookWriter,
+    context: ReportContext,
+  ): Promise<void>;
 }
 
 interface TableDefinition<Document, Extras> {
-  name: string;
   source: RowSource;
   /** The first column holds the label of the totals row. */
   columns: Column<StoredRow<Document> & Extras>[];
-  /** Loads further fields of a row. */
-  loadExtras?: (document: Document) => Promise<Extras>;
+  /** Loads the further fields of one page of rows. */
+  extendRows?: (
+    rows: StoredRow<Document>[],
+    context: ReportContext,
+  ) => Promise<(StoredRow<Document> & Extras)[]>;
 }
 
-/** Returns a factory of columns whose headers are keys of `texts.column`. */
-export function createColumnFactory<Row>({
-  texts,
-}: ReportContext): ColumnFactory<Row> {
-  return (key, kind, getValue) => ({
-    header: texts.column[key],
-    kind,
-    getValue,
-  });
+export function getSheetName(
+  { texts }: ReportContext,
+  source: RowSource,
+): string {
+  return texts.sheet[
+    source.entity === 'geoObject' ? source.subject : source.entity
+  ];
 }
 
-export function addTotal<Row>(column: Column<Row>): Column<Row> {
-  return { ...column, hasTotal: true };
-}
-
-export function createRegionColumn({
-  texts,
-  namesById,
-}: ReportContext): Column<StoredRow<{ regionId: string }>> {
-  return {
-    header: texts.column.region,
-    kind: 'text',
-    getValue: ({ document }) => namesById.get(document.regionId),
-  };
+export function createRowQuery(
+  { companyId, scope }: ReportContext,
+  source: RowSource,
+): RowQuery {
+  return { ...source, companyId, regionIds: scope.regions.map(({ id }) => id) };
 }
 
 function addTotalsRow<Row>(
@@ -105,13 +83,15 @@ function addTotalsRow<Row>(
 function addHeader<Row>(
   worksheet: Worksheet,
   columns: Column<Row>[],
-  { texts }: ReportContext,
+  context: ReportContext,
 ): void {
   worksheet.columns = columns.map(({ kind }) => ({
     width: COLUMN_WIDTHS[kind] ?? DEFAULT_COLUMN_WIDTH,
-    style: { numFmt: getNumberFormat(kind, texts) },
+    style: { numFmt: getNumberFormat(kind, context.texts) },
   }));
-  const row = worksheet.addRow(columns.map(({ header }) => header));
+  const row = worksheet.addRow(
+    columns.map(({ getHeader }) => getHeader(context)),
+  );
   row.height = HEADER_HEIGHT;
   row.eachCell((cell) => {
     cell.style = HEADER_STYLE;
@@ -128,63 +108,64 @@ function hideUnreadableOwner(
   return isReadable ? row : { ...row, ownerObject: null };
 }
 
-/** A sheet with a frozen, filterable header, one row for each document, and totals. */
-export function defineTableSheet<Document, Extras = unknown>(
+async function* iterateRows<Document, Extras>(
+  { source, extendRows }: TableDefinition<Document, Extras>,
   context: ReportContext,
-  { name, source, columns, loadExtras }: TableDefinition<Document, Extras>,
-): TableSheet {
-  const { executor, companyId, scope, texts } = context;
-  const query: RowQuery = {
-    ...source,
-    companyId,
-    regionIds: scope.regions.map(({ id }) => id),
-  };
-
-  async function writeToWorkbook(
-    workbook: stream.xlsx.WorkbookWriter,
-  ): Promise<void> {
-    const worksheet = workbook.addWorksheet(name, {
-      views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
-    });
-    addHeader(worksheet, columns, context);
-    let hundredths: number[] = [];
-    let lastRowNumber = 1;
-    for await (const stored of iterateRows(executor, query)) {
-      const row = {
-        ...hideUnreadableOwner(context, stored),
-        ...(await loadExtras?.(stored.document as Document)),
-      } as StoredRow<Document> & Extras;
-      const values = columns.map(({ getValue }) => getValue(row));
-      worksheet
-        .addRow(
-          columns.map(({ kind }, index) => toCellValue(kind, values[index])),
-        )
-        .commit();
-      hundredths = values.map(
-        (value, index) =>
-          (hundredths[index] ?? 0) +
-          (typeof value === 'number' ? toHundredths(value) : 0),
-      );
-      lastRowNumber += 1;
-    }
-    worksheet.autoFilter = {
-      from: { row: 1, column: 1 },
-      to: { row: lastRowNumber, column: columns.length },
-    };
-    if (lastRowNumber > 1 && columns.some(({ hasTotal }) => hasTotal)) {
-      addTotalsRow(worksheet, columns, {
-        label: texts.total,
-        hundredths,
-        lastRowNumber,
-      });
-    }
-    worksheet.commit();
+): AsyncGenerator<StoredRow<Document> & Extras> {
+  const query = createRowQuery(context, source);
+  for await (const page of iterateRowPages(context.executor, query)) {
+    const rows = page.map((row) =>
+      hideUnreadableOwner(context, row),
+    ) as (StoredRow<Document> & Extras)[];
+    yield* extendRows ? await extendRows(rows, context) : rows;
   }
+}
 
+async function writeTable<Document, Extras>(
+  workbook: stream.xlsx.WorkbookWriter,
+  definition: TableDefinition<Document, Extras>,
+  context: ReportContext,
+): Promise<void> {
+  const { source, columns } = definition;
+  const worksheet = workbook.addWorksheet(getSheetName(context, source), {
+    views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
+  });
+  addHeader(worksheet, columns, context);
+  let hundredths: number[] = [];
+  let lastRowNumber = 1;
+  for await (const row of iterateRows(definition, context)) {
+    const values = columns.map(({ getValue }) => getValue(row, context));
+    worksheet
+      .addRow(
+        columns.map(({ kind }, index) => toCellValue(kind, values[index])),
+      )
+      .commit();
+    hundredths = values.map(
+      (value, index) =>
+        (hundredths[index] ?? 0) +
+        (typeof value === 'number' ? toHundredths(value) : 0),
+    );
+    lastRowNumber += 1;
+  }
+  worksheet.autoFilter = {
+    from: { row: 1, column: 1 },
+    to: { row: lastRowNumber, column: columns.length },
+  };
+  if (lastRowNumber > 1 && columns.some(({ hasTotal }) => hasTotal)) {
+    addTotalsRow(worksheet, columns, {
+      label: context.texts.total,
+      hundredths,
+      lastRowNumber,
+    });
+  }
+  worksheet.commit();
+}
+
+export function defineTableSheet<Document, Extras = unknown>(
+  definition: TableDefinition<Document, Extras>,
+): TableSheet {
   return {
-    name,
-    source,
-    countRows: () => countRows(executor, query),
-    writeToWorkbook,
+    source: definition.source,
+    write: (workbook, context) => writeTable(workbook, definition, context),
   };
 }
