@@ -45,6 +45,28 @@ it.each([
   );
 });
 
+it('answers headers of more than 16 kB with a code', async () => {
+  const response = await request(server.url)
+    .get('/health')
+    .set('X-Padding', 'a'.repeat(16 * 1024));
+
+  expect([response.status, response.body.error.code]).toEqual([
+    431,
+    'HEADERS_TOO_LARGE',
+  ]);
+});
+
+it('answers a request that is not valid HTTP with a code', async () => {
+  const response = await request(server.url)
+    .get('/health')
+    .set('Content-Length', 'many');
+
+  expect([response.status, response.body.error.code]).toEqual([
+    400,
+    'VALIDATION_FAILED',
+  ]);
+});
+
 it('fails the health probe when the database fails', async () => {
   const { database } = server.context;
   await database.execute(sql`rename table database_epoch to hidden_epoch`);

@@ -8,8 +8,9 @@ import type { AppContext } from './context';
 import { closeContext, createContext } from './create-context';
 import { migrateDatabase } from './database/migrate';
 import { createApp } from './http/app';
+import { handleClientError } from './http/client-error-handler';
 import { startJobWorker } from './jobs/job-worker';
-import { JOBS } from './jobs';
+import { BULK_JOBS, JOBS } from './jobs';
 import { createLogger } from './logger';
 import { ROUTES } from './routes';
 
@@ -47,11 +48,14 @@ export async function startServer(
   await migrateDatabase(config.databaseUrl);
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  server.on('clientError', handleClientError);
   await once(server.listen(config.port, config.host), 'listening');
   const { port } = server.address() as AddressInfo;
   const context = createContext({ ...config, port }, logger);
   server.on('request', createApp(context, ROUTES));
-  const jobWorker = startJobWorker(context, JOBS);
+  const jobWorkers = [JOBS, BULK_JOBS].map((jobs) =>
+    startJobWorker(context, jobs),
+  );
   const cleanupTimer = startCleanupTimer(context);
 
   return {
@@ -60,7 +64,10 @@ export async function startServer(
     async close() {
       clearInterval(cleanupTimer);
       context.changeNotifier.close();
-      await Promise.all([closeHttpServer(server), jobWorker.stop()]);
+      await Promise.all([
+        closeHttpServer(server),
+        ...jobWorkers.map((worker) => worker.stop()),
+      ]);
       await closeContext(context);
     },
   };

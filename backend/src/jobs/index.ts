@@ -11,12 +11,11 @@ import { deleteReportJob } from '../reports/report-delivery';
 import { buildReportJob } from '../reports/reports.service';
 import type { Job } from './job';
 
-/** Every kind of job that the worker runs. */
+/** These can run for minutes. They have a worker of their own, so that they delay no mail. */
+export const BULK_JOBS: Job[] = [runImportJob, undoImportJob, buildReportJob];
+
 export const JOBS: Job[] = [
   expireImportJob,
-  runImportJob,
-  undoImportJob,
-  buildReportJob,
   deleteReportJob,
   issueResetCodeJob,
   licenceNoticeJob,

@@ -106,6 +106,19 @@ it('runs a job again once the lease of a dead worker has ended', async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
+it('does not run a job again whose last attempt ended with its worker', async () => {
+  const run = jest.fn();
+  const job = defineTestJob(run, 1);
+  await job.enqueue(database, 1);
+  await waitUntilClaimed(job, new Date());
+
+  startWorker(job);
+  await waitUntilFailed(job);
+
+  expect(run).not.toHaveBeenCalled();
+  expect(await listRows(job)).toMatchObject([{ runAt: null }]);
+});
+
 it('runs other jobs while a slow one is running', async () => {
   const fastJobFinished = createDeferred();
   const job = defineTestJob(async (payload) =>

@@ -3,7 +3,6 @@ import type { Job } from './job';
 import { claimJob } from './jobs.repository';
 import { getLeaseEnd, runJob } from './run-job';
 
-/** More than one, so that a long report does not delay mail. */
 const MAX_CONCURRENCY = 3;
 
 export interface JobWorker {

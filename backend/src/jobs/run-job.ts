@@ -75,6 +75,13 @@ export async function runJob(
   job: Job,
   row: JobRow,
 ): Promise<void> {
+  // An attempt that ends its process, as by exhausting memory, records no failure.
+  if (row.attemptCount > job.maxAttemptCount) {
+    const error = new Error(
+      `attemptCount exceeds maxAttemptCount ${job.maxAttemptCount}`,
+    );
+    return recordFailure(context, job, row, error);
+  }
   try {
     await runWithLease(context, job, row);
   } catch (error) {

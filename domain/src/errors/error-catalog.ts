@@ -11,6 +11,7 @@ export const ERROR_CATALOG = {
   BASE_REVISION_REJECTED: [409, 'baseRev names a rejected change set.'],
   PAYLOAD_TOO_LARGE: [413, 'The input exceeds its size limit.'],
   RATE_LIMITED: [429, 'The request rate exceeds the limit.'],
+  HEADERS_TOO_LARGE: [431, 'The URL and headers exceed their size limit.'],
   INTERNAL_ERROR: [500, 'An unexpected error occurred.'],
   NOT_IMPLEMENTED: [501, 'This server does not implement the route.'],
   SERVICE_UNAVAILABLE: [503, 'The server is temporarily unavailable.'],

@@ -16,6 +16,7 @@ export const errors = {
     'Das baut auf einer früheren Änderung auf, die nicht angenommen wurde.',
   PAYLOAD_TOO_LARGE: 'Das ist zu groß zum Speichern.',
   RATE_LIMITED: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
+  HEADERS_TOO_LARGE: 'Die Anfrage war für den Server zu lang.',
   INTERNAL_ERROR: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
   NOT_IMPLEMENTED: 'Dieser Server bietet diese Funktion nicht an.',
   STORAGE_FULL:

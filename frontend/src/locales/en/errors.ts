@@ -16,6 +16,7 @@ export const errors = {
     'This builds on an earlier change that was not accepted.',
   PAYLOAD_TOO_LARGE: 'This is too large to save.',
   RATE_LIMITED: 'Too many attempts. Please wait a few minutes.',
+  HEADERS_TOO_LARGE: 'The request was too long for the server.',
   INTERNAL_ERROR: 'Something went wrong. Please try again.',
   NOT_IMPLEMENTED: 'This server does not offer this feature.',
   STORAGE_FULL: 'This device is full. Free up some space and try again.',
