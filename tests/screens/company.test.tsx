@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, setUpApp } from './support';
 
@@ -23,6 +23,18 @@ describe('an administrator', () => {
           { name: 'Hochwald' },
         ]);
       });
+    },
+  );
+
+  it.each(['Data table', 'Workflows', 'Settings', 'Help & support'])(
+    'opens "%s" from the side menu',
+    async (name) => {
+      await app.openDevice(app.company.administrator);
+      await pressButton('Open menu');
+
+      await pressButton(name);
+
+      expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
     },
   );
 
