@@ -58,12 +58,9 @@ export interface BoundsOptions {
   limit?: number;
 }
 
-/**
- * Matches the region's objects, deleted ones included, whose bounding box
- * intersects `bounds`. Do not add a condition on `regionId` beside it: SQLite
- * would then scan the region's name index.
- */
-export function matchObjectsInBounds(
+/** Selects `columns` of the region's objects, deleted ones included, whose bounding box intersects `bounds`. */
+export function selectObjectsInBounds(
+  columns: SQL,
   regionId: string,
   bounds: Bounds,
   { minimumSizeDeg = 0, filter = sql`true`, limit = -1 }: BoundsOptions = {},
@@ -77,8 +74,8 @@ export function matchObjectsInBounds(
       ? []
       : listLevelRanges([west, south, east, north], size, level),
   ).reverse();
-  return sql`${documents}.rowid IN (
-    SELECT ${documents}.rowid
+  return sql`
+    SELECT ${columns}
     FROM json_each(${JSON.stringify(ranges)}) AS cell_range
     CROSS JOIN ${documents} INDEXED BY documents_by_cell
     WHERE ${documents.gridCell} BETWEEN cell_range.value ->> 0 AND cell_range.value ->> 1
@@ -86,6 +83,18 @@ export function matchObjectsInBounds(
       AND ${documents.minLongitude} <= ${east} AND ${documents.maxLongitude} >= ${west}
       AND ${documents.minLatitude} <= ${north} AND ${documents.maxLatitude} >= ${south}
       AND (${filter})
-    LIMIT ${limit}
-  )`;
+    LIMIT ${limit}`;
+}
+
+/**
+ * Matches the rows of `selectObjectsInBounds`. Do not add a condition on
+ * `regionId` beside it: SQLite would then scan the region's name index.
+ */
+export function matchObjectsInBounds(
+  regionId: string,
+  bounds: Bounds,
+  options?: BoundsOptions,
+): SQL {
+  const rowId = sql`${documents}.rowid`;
+  return sql`${rowId} IN (${selectObjectsInBounds(rowId, regionId, bounds, options)})`;
 }

@@ -36,6 +36,17 @@ const LARGEST_STAND = buildObject({
   geometry: buildSquare({ sizeDeg: 0.0009 }),
 });
 
+const TRACK = buildObject({
+  type: 'forestTrack',
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [11, 48],
+      [11.01, 48.01],
+    ],
+  },
+});
+
 let database: LocalDatabase;
 
 /** Three in five objects are jagged stands of 20 to 60 vertices; the others are points. */
@@ -86,7 +97,7 @@ function loadContent(zoom: number) {
 }
 
 beforeAll(async () => {
-  database = await createTestDatabase([LARGEST_STAND]);
+  database = await createTestDatabase([LARGEST_STAND, TRACK]);
   await database.write(async (transaction) => {
     for (let row = 0; row < ROW_COUNT; row++) {
       const objects = Array.from({ length: COLUMN_COUNT }, (_, column) =>
@@ -131,10 +142,13 @@ describe('a region of 100,000 objects', () => {
     },
   );
 
-  it('shows the largest area in the view of the whole region', async () => {
+  it('shows tracks and the largest area first in the view of the whole region', async () => {
     const { shapes } = await loadContent(10);
 
-    expect(shapes[0]?.object.id).toBe(LARGEST_STAND.id);
+    expect(shapes.slice(0, 2).map(({ object }) => object.id)).toEqual([
+      TRACK.id,
+      LARGEST_STAND.id,
+    ]);
   });
 
   it.each([

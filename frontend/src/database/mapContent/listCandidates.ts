@@ -8,7 +8,7 @@ import {
   type ObjectScope,
 } from '../objectScope';
 import { documents } from '../schema';
-import { matchObjectsInBounds } from '../spatialGrid';
+import { selectObjectsInBounds } from '../spatialGrid';
 import { MAP_BUDGET, type MapPoint } from './types';
 
 /** Bounds the work of one viewport, however many objects it contains. */
@@ -34,6 +34,7 @@ type CandidateRow = [
   kind: string | null,
   west: number,
   south: number,
+  areaM2: number,
 ];
 
 const IS_POINT = sql`${documents.minLongitude} = ${documents.maxLongitude} AND ${documents.minLatitude} = ${documents.maxLatitude}`;
@@ -55,32 +56,38 @@ async function listLargestAreas(
   return rows.map(([id, rev]) => ({ id, rev }));
 }
 
-/** Omits the points: the scan saw only some, which would give wrong cluster counts. */
-async function listCrowdedCandidates(
+function scanObjects(columns: SQL, scope: ObjectScope, bounds: Bounds): SQL {
+  return selectObjectsInBounds(columns, scope.regionId, bounds, {
+    filter: matchObjectFilters(scope),
+    limit: MAX_SCAN_COUNT,
+  });
+}
+
+/** Counts the scanned objects and lists their lines in one pass. */
+async function summariseScan(
   reader: DatabaseReader,
   scope: ObjectScope,
   bounds: Bounds,
-  isScanned: SQL,
-): Promise<Candidates> {
-  const lines = await reader
-    .select({ id: documents.id, rev: documents.rev })
-    .from(documents)
-    .where(sql`${isScanned} AND ${documents.objectType} = 'forestTrack'`)
-    .limit(MAP_BUDGET.lineCount);
-  const areas = await listLargestAreas(reader, scope, bounds);
-  return { shapes: [...lines, ...areas], points: [], isComplete: false };
+): Promise<{ scanCount: number; lines: ShapeReference[] }> {
+  const columns = sql`${documents.id}, ${documents.rev}, ${documents.objectType}`;
+  const [scanCount, linesJson] = await reader.get<[number, string]>(sql`
+    SELECT count(*),
+      json_group_array(json_object('id', id, 'rev', rev)) FILTER (WHERE object_type = 'forestTrack')
+    FROM (${scanObjects(columns, scope, bounds)})`);
+  return { scanCount, lines: JSON.parse(linesJson) as ShapeReference[] };
 }
 
 async function listAllCandidates(
   reader: DatabaseReader,
-  isScanned: SQL,
+  scope: ObjectScope,
+  bounds: Bounds,
 ): Promise<Candidates> {
+  const columns = sql`
+    ${documents.id}, ${documents.rev}, ${documents.objectType}, ${IS_POINT},
+    iif(${IS_POINT}, ${documents.body} ->> '$.attrs.kind', NULL),
+    ${documents.minLongitude}, ${documents.minLatitude}, ${documents.areaM2}`;
   const rows = await reader.values<CandidateRow>(sql`
-    SELECT ${documents.id}, ${documents.rev}, ${documents.objectType}, ${IS_POINT},
-      iif(${IS_POINT}, ${documents.body} ->> '$.attrs.kind', NULL),
-      ${documents.minLongitude}, ${documents.minLatitude}
-    FROM ${documents} WHERE ${isScanned}
-    ORDER BY ${documents.areaM2} DESC`);
+    SELECT * FROM (${scanObjects(columns, scope, bounds)}) ORDER BY area_m2 DESC`);
   const points: MapPoint[] = [];
   const lines: ShapeReference[] = [];
   const areas: ShapeReference[] = [];
@@ -108,12 +115,15 @@ export async function listCandidates(
   scope: ObjectScope,
   bounds: Bounds,
 ): Promise<Candidates> {
-  const isScanned = matchObjectsInBounds(scope.regionId, bounds, {
-    filter: matchObjectFilters(scope),
-    limit: MAX_SCAN_COUNT,
-  });
-  const scanCount = await reader.$count(documents, isScanned);
-  return scanCount < MAX_SCAN_COUNT
-    ? listAllCandidates(reader, isScanned)
-    : listCrowdedCandidates(reader, scope, bounds, isScanned);
+  const { scanCount, lines } = await summariseScan(reader, scope, bounds);
+  if (scanCount < MAX_SCAN_COUNT) {
+    return listAllCandidates(reader, scope, bounds);
+  }
+  // The scan saw only some of the points, which would give wrong cluster counts.
+  const areas = await listLargestAreas(reader, scope, bounds);
+  return {
+    shapes: [...lines.slice(0, MAP_BUDGET.lineCount), ...areas],
+    points: [],
+    isComplete: false,
+  };
 }
