@@ -6,8 +6,9 @@ const INSERT_WORKFLOW_TARGETS = `
   FROM json_each(new.body, '$.objectIds') WHERE NOT new.deleted;`;
 
 // `body` is the last column, so that reading the others skips its overflow pages.
-// Each index on `documents` slows the first sync of a region, least so if it grows
-// at its end: that is why `documents_by_active_area` includes `updated_at`.
+// A pull page rewrites most of an index whose keys arrive in random order. So the
+// name and size indexes hold only the end of the region id, which halves them, and
+// `documents_by_active_area` includes `updated_at`, so that it grows at its end.
 const INITIAL_SCHEMA = `
   CREATE TABLE documents (
     id TEXT PRIMARY KEY NOT NULL,
@@ -34,8 +35,10 @@ const INITIAL_SCHEMA = `
     generation INTEGER NOT NULL,
     body TEXT NOT NULL
   );
-  CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key, search_key);
-  CREATE INDEX documents_by_size ON documents (region_id, entity, area_m2);
+  CREATE INDEX documents_by_name ON documents (substr(region_id, -6), sort_key, search_key)
+    WHERE entity = 'geoObject';
+  CREATE INDEX documents_by_size ON documents (substr(region_id, -6), area_m2)
+    WHERE entity = 'geoObject';
   CREATE INDEX documents_by_edit_time ON documents (region_id, entity, updated_at);
   CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
   CREATE INDEX documents_by_active_area ON documents (region_id, updated_at, area_hundredths)

@@ -49,10 +49,12 @@ export function matchObjectFilters(scope: ObjectScope): SQL | undefined {
   );
 }
 
+/** Uses the name or the size index. The unary plus rules out the edit time index. */
 export function matchObjectScope(scope: ObjectScope): SQL | undefined {
   return and(
-    eq(documents.regionId, scope.regionId),
-    eq(documents.entity, 'geoObject'),
+    sql`substr(${documents.regionId}, -6) = substr(${scope.regionId}, -6)`,
+    sql`+${documents.regionId} = ${scope.regionId}`,
+    sql`${documents.entity} = 'geoObject'`,
     matchObjectFilters(scope),
   );
 }

@@ -5,7 +5,9 @@ import {
   buildSquare,
   TEST_REGION_ID,
 } from '@standbook/domain/src/testing';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import { applyMigrations } from './migrations';
 import type { ObjectScope } from './objectScope';
 import {
   getTablePage,
@@ -15,7 +17,7 @@ import {
   type TableQuery,
   type TableRow,
 } from './tableQueries';
-import { createTestDatabase } from './testing';
+import { createSqlJsDriver, createTestDatabase } from './testing';
 
 const scope: ObjectScope = {
   regionId: TEST_REGION_ID,
@@ -142,4 +144,38 @@ describe('getTableTotals', () => {
 
     expect(totals).toEqual({ objectCount: 3, activeForestHa: 1.66 });
   });
+});
+
+it('omits the objects of a region whose id ends alike', async () => {
+  const regionId = `f${TEST_REGION_ID.slice(1)}`;
+
+  expect(await listNames([buildObject({ regionId })])).toEqual([]);
+});
+
+it.each([
+  ['nameAscending', 'documents_by_name'],
+  ['nameDescending', 'documents_by_name'],
+  ['areaDescending', 'documents_by_size'],
+  ['updatedDescending', 'documents_by_edit_time'],
+] as const)('reads a page in the order %s from %s', async (sort, index) => {
+  const connection = await createSqlJsDriver().openDatabase('plans');
+  await applyMigrations(connection);
+  const plans: unknown[] = [];
+  const reader = drizzle(async (sql, parameters) => {
+    plans.push(
+      await connection.executeStatement(
+        `EXPLAIN QUERY PLAN ${sql}`,
+        parameters,
+      ),
+    );
+    return { rows: [] };
+  });
+
+  await getTablePage(
+    reader,
+    { ...defaultQuery, sort },
+    { sortValue: 1, rowId: 1 },
+  );
+
+  expect(String(plans[0])).toContain(`SEARCH documents USING INDEX ${index}`);
 });

@@ -1,5 +1,5 @@
 import type { GeoObject, ListedObject } from '@standbook/domain';
-import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { parseDocument } from './documentQueries';
 import type { DatabaseReader } from './localDatabase';
@@ -92,6 +92,10 @@ export async function getTablePage(
     .where(
       and(
         matchTableFilter(query),
+        // Lets SQLite use the edit time index.
+        column === documents.updatedAt
+          ? eq(documents.regionId, query.scope.regionId)
+          : undefined,
         cursor ? matchRowsAfter(query.sort, cursor) : undefined,
       ),
     )

@@ -105,8 +105,10 @@ CREATE TABLE attachments (
   );
 CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 INSERT INTO settings VALUES ('sync.lastSyncedAt', '2027-01-10T12:53:08.178Z');
-CREATE INDEX documents_by_name ON documents (region_id, entity, sort_key, search_key);
-CREATE INDEX documents_by_size ON documents (region_id, entity, area_m2);
+CREATE INDEX documents_by_name ON documents (substr(region_id, -6), sort_key, search_key)
+    WHERE entity = 'geoObject';
+CREATE INDEX documents_by_size ON documents (substr(region_id, -6), area_m2)
+    WHERE entity = 'geoObject';
 CREATE INDEX documents_by_edit_time ON documents (region_id, entity, updated_at);
 CREATE INDEX documents_by_cell ON documents (grid_cell) WHERE grid_cell IS NOT NULL;
 CREATE INDEX documents_by_active_area ON documents (region_id, updated_at, area_hundredths)
