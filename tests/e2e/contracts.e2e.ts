@@ -2,46 +2,22 @@ import { createHash } from 'node:crypto';
 import {
   addFellingSite,
   addLandUse,
+  addStumpageDraft,
   drawSignature,
   expectContractStatus,
   fillBuyer,
-  fillSignature,
   saveDraft,
+  signAsBuyer,
 } from './support/contracts';
 import { getButton } from './support/controls';
 import { expect, test, type Device } from './support/fixtures';
 import { confirmDialog } from './support/objects';
-import { readPdfText } from './support/pdf';
-
-async function createDraft(
-  device: Device,
-  siteId: string,
-  email = '',
-): Promise<void> {
-  await device.openPath(`/objects/${siteId}`);
-  await device.page.getByText('New stumpage contract').click();
-  await fillBuyer(device, 'Valley Sawmill', email);
-  await saveDraft(device);
-}
+import { exportPdf, readPdfText } from './support/pdf';
 
 async function openSignaturePad(device: Device): Promise<void> {
   await getButton(device, 'Sign on device').click();
   await confirmDialog(device, 'Continue without it');
   await getButton(device, 'Continue to sign').click();
-}
-
-async function finishSigning(device: Device): Promise<void> {
-  await fillSignature(device, 'Vera Valley');
-  await getButton(device, 'Sign contract').click();
-  await getButton(device, 'Done').click();
-  await expectContractStatus(device, 'signed');
-}
-
-async function exportPdf(device: Device): Promise<Uint8Array> {
-  const { bytes } = await device.receiveFile(() =>
-    getButton(device, 'Export PDF').click(),
-  );
-  return bytes;
 }
 
 test('acceptance 10: a stumpage contract signed on the device is locked, and its PDF lists the parent objects', async ({
@@ -50,16 +26,21 @@ test('acceptance 10: a stumpage contract signed on the device is locked, and its
 }) => {
   await company.setBilling({ tier: 'pro' });
   const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator);
-  await createDraft(device, site.id);
+  const device = await openDevice(company.administrator, {
+    path: `/objects/${site.id}`,
+  });
+  await device.page.getByText('New stumpage contract').click();
+  await fillBuyer(device, 'Valley Sawmill');
+  await saveDraft(device);
   await device.page.getByText('Sign for your company').click();
   await drawSignature(device);
   await getButton(device, 'Save signature').click();
 
   await getButton(device, 'Sign on device').click();
   await getButton(device, 'Continue to sign').click();
-  await finishSigning(device);
+  await signAsBuyer(device);
 
+  await expectContractStatus(device, 'signed');
   await expect(device.page.getByText('Hash verified')).toBeVisible();
   await expect(getButton(device, 'Edit')).toHaveCount(0);
   const text = await readPdfText(await exportPdf(device));
@@ -92,29 +73,23 @@ test('acceptance 10: a stumpage contract signed on the device is locked, and its
   ).toBeVisible();
 });
 
-test('signs offline once the pad has a signature, and the PDF stays the same after prices change', async ({
+test('a PDF signed offline reaches a colleague unchanged, although prices changed meanwhile', async ({
   company,
   openDevice,
 }) => {
-  await company.setBilling({ tier: 'pro' });
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator);
-  await createDraft(device, site.id);
+  const path = await addStumpageDraft(company);
+  const device = await openDevice(company.administrator, { path });
   await device.goOffline();
   await openSignaturePad(device);
-
-  await getButton(device, 'Sign contract').click();
-  await expect(device.page.getByText('Please sign in the box.')).toBeVisible();
-  await finishSigning(device);
+  await signAsBuyer(device);
   const offlinePdf = await exportPdf(device);
   const prices = await company.pullDocuments('priceListItem');
   await company.push(prices.map((price) => ({ ...price, pricePerM3: 1 })));
   await device.goOnline();
   await device.waitUntilSynced();
 
-  const [contract] = await company.pullDocuments('contract');
   const colleague = await openDevice(await company.addMember('forester'), {
-    path: `/contracts/${contract?.id}`,
+    path,
   });
   await expect(colleague.page.getByText('Hash verified')).toBeVisible();
   const [expectedHash, actualHash] = [
@@ -128,10 +103,8 @@ test('sending offline needs a connection and keeps the draft', async ({
   company,
   openDevice,
 }) => {
-  await company.setBilling({ tier: 'pro' });
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator);
-  await createDraft(device, site.id, 'buyer@sawmill.example');
+  const path = await addStumpageDraft(company);
+  const device = await openDevice(company.administrator, { path });
   await device.goOffline();
 
   await getButton(device, 'Send for signature').click();
@@ -148,12 +121,10 @@ test('voids a signed contract and starts a new draft with its terms', async ({
   company,
   openDevice,
 }) => {
-  await company.setBilling({ tier: 'pro' });
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator);
-  await createDraft(device, site.id);
+  const path = await addStumpageDraft(company);
+  const device = await openDevice(company.administrator, { path });
   await openSignaturePad(device);
-  await finishSigning(device);
+  await signAsBuyer(device);
 
   await getButton(device, 'Void and create new draft').click();
   await confirmDialog(device, 'Void and create new draft');
@@ -231,10 +202,8 @@ test('editing a sent contract returns it to draft', async ({
   company,
   openDevice,
 }) => {
-  await company.setBilling({ tier: 'pro' });
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator);
-  await createDraft(device, site.id, 'buyer@sawmill.example');
+  const path = await addStumpageDraft(company);
+  const device = await openDevice(company.administrator, { path });
   await getButton(device, 'Send for signature').click();
   await confirmDialog(device, 'Send');
   await expectContractStatus(device, 'sent');

@@ -1,14 +1,8 @@
 import { buildPoint } from '@standbook/domain/src/testing';
-import { writeFile } from 'node:fs/promises';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { readPdfPages, readPdfText } from './support/pdf';
-import {
-  addStandGrid,
-  addWorkflow,
-  exportPdf,
-  getRadio,
-} from './support/workflows';
+import { exportPdf, readPdfPages, readPdfText } from './support/pdf';
+import { addStandGrid, addWorkflow, getRadio } from './support/workflows';
 
 test('a work order for one stand prints offline with what to protect and the rescue point', async ({
   company,
@@ -35,7 +29,6 @@ test('a work order for one stand prints offline with what to protect and the res
 
   const pdf = await exportPdf(device);
 
-  await writeFile(test.info().outputPath('work-order.pdf'), pdf);
   const text = await readPdfText(pdf);
   expect(text).toContain('Work order: Thinning');
   expect(text).toContain('Stay on the trails -> & <i>only</i> there.');
@@ -63,7 +56,6 @@ test('a work order for 200 stands repeats the table head and numbers its pages',
 
   const pdf = await exportPdf(device);
 
-  await writeFile(test.info().outputPath('work-order.pdf'), pdf);
   const pages = await readPdfPages(pdf);
   const rowPattern = /Plot \d+ Stand \d+ 3\.32 ha/g;
   expect(pages.flatMap((page) => page.match(rowPattern) ?? [])).toHaveLength(
@@ -100,7 +92,6 @@ test('a planting plan entered on a stand prints its spacing and plant count', as
 
   const pdf = await exportPdf(device);
 
-  await writeFile(test.info().outputPath('planting-plan.pdf'), pdf);
   const text = await readPdfText(pdf);
   expect(text).toContain('Planting plan: Łąka <b> =1+1 12/4');
   expect(text).toContain(

@@ -3,7 +3,7 @@ import { addFellingSite } from './support/contracts';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-test('creates a felling site from selected areas, with the tax-notice reminder, and exports its geolocation file offline', async ({
+test('creates a felling site offline from the selected areas', async ({
   company,
   openDevice,
 }) => {
@@ -16,36 +16,69 @@ test('creates a felling site from selected areas, with the tax-notice reminder, 
     },
   ]);
   const device = await openDevice(company.administrator, { path: '/table' });
-  const { page } = device;
   await device.goOffline();
   await getButton(device, 'Select objects').click();
   await getButton(device, 'Select all').click();
 
   await getButton(device, 'Create felling site').click();
-  await expect(
-    page.getByText(/Windthrow has no tax-notice date/),
-  ).toBeVisible();
+  await expect(device.page.getByText('Outline taken from')).toBeVisible();
   await getButton(device, 'Create felling site').click();
+  await device.goOnline();
+
+  await expect
+    .poll(() => company.pullDocuments('geoObject'))
+    .toContainEqual(
+      expect.objectContaining({ name: 'Felling Stand 33 a', areaHa: 4.98 }),
+    );
+});
+
+test('saves the tax-notice date of the calamity with its new felling site', async ({
+  company,
+  openDevice,
+}) => {
+  const [calamity] = await company.addObjects([
+    { type: 'calamity', name: 'Windthrow', geometry: buildSquare() },
+  ]);
+  const device = await openDevice(company.administrator, {
+    path: `/felling-sites/new?ids=${calamity.id}`,
+  });
+  const { page } = device;
+
+  await page.getByRole('button', { name: /^Tax office told on/ }).click();
+  await page.getByRole('dialog').getByText('1', { exact: true }).click();
+  await getButton(device, 'Create felling site').click();
+
+  await expect
+    .poll(async () => (await company.getObject('Windthrow')).attrs)
+    .toEqual({ taxNoticeDate: expect.stringMatching(/-01$/) });
+});
+
+test('exports the geolocation file of a felling site', async ({
+  company,
+  openDevice,
+}) => {
+  const site = await addFellingSite(company);
+  const device = await openDevice(company.administrator, {
+    path: `/objects/${site.id}`,
+  });
+
   const file = await device.receiveFile(() =>
-    page.getByRole('button', { name: /Export geolocation file/ }).click(),
+    device.page
+      .getByRole('button', { name: /Export geolocation file/ })
+      .click(),
   );
 
-  expect(file.name).toBe('EUDR Felling Stand 33 a.geojson');
+  expect(file.name).toBe('EUDR Winter felling.geojson');
   expect(JSON.parse(new TextDecoder().decode(file.bytes))).toMatchObject({
     features: [
       {
         properties: {
           ProducerName: 'Eichgrund Forestry',
-          ProductionPlace: 'Felling Stand 33 a',
+          ProductionPlace: 'Winter felling',
         },
       },
     ],
   });
-  await device.goOnline();
-  await device.waitUntilSynced();
-  expect(await company.pullDocuments('geoObject')).toContainEqual(
-    expect.objectContaining({ type: 'fellingSite', areaHa: 4.98 }),
-  );
 });
 
 test('copies a price list, and totals estimates and costs', async ({

@@ -39,6 +39,26 @@ test('acceptance 06: a search for district X and number 12 returns only X/12', a
   ).toBeVisible();
 });
 
+test('a search for number 12 does not find 12/4', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([
+    {
+      type: 'parcel',
+      name: 'X 12/4',
+      attrs: { district: 'X', number: '12/4' },
+    },
+  ]);
+  const device = await openDevice(company.administrator, {
+    path: '/parcel-search',
+  });
+
+  await searchParcel(device, 'X', '12');
+
+  await expect(device.page.getByText('No parcel found')).toBeVisible();
+});
+
 test('acceptance 07: adding 20 % to 60 % + 30 % blocks saving with a sum error', async ({
   company,
   openDevice,

@@ -4,13 +4,8 @@ import type { Position } from '@standbook/domain';
 import { getButton } from '../e2e/support/controls';
 import { expect, test, type Device } from '../e2e/support/fixtures';
 import { setCamera } from '../e2e/support/map';
-import { readPdfText } from '../e2e/support/pdf';
-import {
-  addStandGrid,
-  addWorkflow,
-  exportPdf,
-  getRadio,
-} from '../e2e/support/workflows';
+import { exportPdf, readPdfText } from '../e2e/support/pdf';
+import { addStandGrid, addWorkflow, getRadio } from '../e2e/support/workflows';
 import { startMapServer } from './support/map-server';
 import { addSoilLayer, openSoilLayer, submitAddress } from './support/wms';
 

@@ -12,6 +12,7 @@ import {
   type UsageContent,
 } from '../documents';
 import { DomainError } from '../errors';
+import { sortPrices } from '../felling-sites';
 import { getLandUseHa } from '../parcels';
 import type { Language } from '../vocabulary';
 import { UNSENT_DRAFT_FIELDS } from './contract-status';
@@ -165,17 +166,13 @@ export async function prefillStumpageDraft(
     ),
     ...(await readStumpageSubject(reader, site)),
     kind: 'stumpage',
-    prices: priceList
-      .sort(
-        (first, second) =>
-          second.pricePerM3 - first.pricePerM3 ||
-          first.assortment.localeCompare(second.assortment),
-      )
-      .map(({ assortment, pricePerM3, estimatedVolumeM3 }) => ({
+    prices: sortPrices(priceList).map(
+      ({ assortment, pricePerM3, estimatedVolumeM3 }) => ({
         assortment,
         pricePerM3,
         estimatedVolumeM3,
-      })),
+      }),
+    ),
     measurementMethod: 'forest',
     riskTransfer: 'processingStart',
     fellingDeadline: null,

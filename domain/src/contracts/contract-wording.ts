@@ -10,7 +10,7 @@ const ENGLISH_WORDING = {
   parties: 'Parties',
   subject: 'Subject',
   stumpageSubject:
-    'The seller sells the marked standing trees on this felling site, and no others. The buyer fells and removes them at the buyer’s own cost. The timber is free of third-party rights.',
+    'The seller sells the marked trees on this felling site, standing or fallen, and no others. The buyer harvests and removes them at the buyer’s own cost. The timber is free of third-party rights.',
   usageSubject:
     'The lessor grants the lessee the use of this land for the term and rent below.',
   area: 'Area',
@@ -69,7 +69,7 @@ const GERMAN_WORDING: ContractWording = {
   parties: 'Vertragsparteien',
   subject: 'Vertragsgegenstand',
   stumpageSubject:
-    'Der Verkäufer verkauft die ausgezeichneten stehenden Bäume dieses Hiebs und keine anderen. Der Käufer fällt sie und fährt sie auf eigene Kosten ab. Das Holz ist frei von Rechten Dritter.',
+    'Der Verkäufer verkauft die ausgezeichneten Bäume dieses Hiebs, stehend oder liegend, und keine anderen. Der Käufer arbeitet sie auf und fährt sie auf eigene Kosten ab. Das Holz ist frei von Rechten Dritter.',
   usageSubject:
     'Der Nutzungsgeber überlässt dem Nutzer diese Fläche für die unten genannte Laufzeit und gegen das unten genannte Entgelt.',
   area: 'Fläche',

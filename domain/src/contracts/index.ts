@@ -5,6 +5,7 @@ export * from './contract-status';
 export * from './contract-totals';
 export * from './contract-wording';
 export * from './describe-contract';
+export * from './earlier-contracts';
 export * from './parent-objects';
 export * from './send-request';
 export * from './signature-hash';

@@ -1,4 +1,5 @@
 export * from './cost-totals';
 export * from './geolocation-file';
 export * from './price-list';
-export * from './site-sources';
+export * from './site-damage';
+export * from './site-plan';

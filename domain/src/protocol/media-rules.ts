@@ -18,6 +18,13 @@ const FILE_SIGNATURES = [
   { contentType: 'application/pdf', prefix: [0x25, 0x50, 0x44, 0x46, 0x2d] },
 ];
 
+/** By each content type that `detectContentType` returns. */
+export const FILE_EXTENSIONS: Record<string, string> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+};
+
 /** Reads the type from the bytes, since the uploader's claim proves nothing. */
 export function detectContentType(bytes: Uint8Array): string {
   const signature = FILE_SIGNATURES.find(({ prefix }) =>

@@ -1,6 +1,12 @@
-import { createTestId, TEST_REGION_ID } from '../testing';
+import { createMemoryReader } from '../changes';
+import { buildObject, createTestId, TEST_REGION_ID } from '../testing';
 import { WORKFLOW_TYPES } from '../vocabulary';
-import { createWorkflowDrafts, isAllowedWhenRestricted, isOverdue } from '.';
+import {
+  createWorkflowDrafts,
+  isAllowedWhenRestricted,
+  isOverdue,
+  suggestWorkflowType,
+} from '.';
 
 describe('createWorkflowDrafts', () => {
   const fields = {
@@ -31,6 +37,23 @@ describe('createWorkflowDrafts', () => {
     expect(drafts).toMatchObject([
       { mode: 'collective', objectIds: ['a', 'b', 'c'] },
     ]);
+  });
+});
+
+describe('suggestWorkflowType', () => {
+  const site = buildObject({ type: 'fellingSite' });
+  const calamity = buildObject({ type: 'calamity' });
+
+  it('suggests salvage logging for a felling site with a calamity', async () => {
+    expect(
+      await suggestWorkflowType(createMemoryReader([calamity]), [site]),
+    ).toBe('salvageLogging');
+  });
+
+  it('suggests nothing when one target has no damage', async () => {
+    expect(
+      await suggestWorkflowType(createMemoryReader([]), [calamity, site]),
+    ).toBeNull();
   });
 });
 

@@ -51,6 +51,7 @@ export * from './ShareBar';
 export * from './Sheet';
 export * from './Slider';
 export * from './States';
+export * from './SuggestionChips';
 export * from './SwitchRow';
 export * from './SyncBanner';
 export * from './Text';

@@ -1,12 +1,14 @@
 import {
-  findDefaultParent,
-  getBounds,
+  createSitePlan,
   isEntity,
   isFellingSiteSource,
-  uniteSources,
-  type AreaGeometry,
+  listDamageAssortments,
+  listSiteDamage,
   type GeoObject,
+  type Language,
   type PriceListItem,
+  type SitePlan,
+  type UnpricedAssortment,
 } from '@standbook/domain';
 import { and, eq } from 'drizzle-orm';
 
@@ -20,50 +22,54 @@ import {
 import type { DatabaseReader } from './localDatabase';
 import { documents } from './schema';
 
-/** The felling site that a selection would give. */
-export interface SitePlan {
-  sources: [GeoObject, ...GeoObject[]];
-  geometry: AreaGeometry;
-  parentId: string | null;
-}
-
 export interface PricedSite {
   id: string;
   name: string;
   prices: PriceListItem[];
 }
 
-/** Leaves out the objects that cannot give a felling site its outline. */
-export async function listSiteSources(
+async function getObjects(
   reader: DatabaseReader,
   ids: readonly string[],
 ): Promise<GeoObject[]> {
-  return (await getDocuments(reader, ids))
-    .filter((document) => isEntity(document, 'geoObject'))
-    .filter(isFellingSiteSource)
-    .sort((first, second) => first.sortKey.localeCompare(second.sortKey));
+  return (await getDocuments(reader, ids)).filter((document) =>
+    isEntity(document, 'geoObject'),
+  );
 }
 
-/** Returns null if none of `ids` is a possible source. */
+export async function hasSiteSource(
+  reader: DatabaseReader,
+  ids: readonly string[],
+): Promise<boolean> {
+  return (await getObjects(reader, ids)).some(isFellingSiteSource);
+}
+
+/** Returns null if the objects of `ids` give no outline. */
 export async function findSitePlan(
   reader: DatabaseReader,
   ids: readonly string[],
 ): Promise<SitePlan | null> {
-  const sources = await listSiteSources(reader, ids);
-  const [firstSource, ...otherSources] = sources;
-  const geometry = uniteSources(sources);
-  if (!firstSource || !geometry) return null;
-  const documentReader = createDocumentReader(reader, firstSource.companyId);
-  const query = { regionId: firstSource.regionId, bounds: getBounds(geometry) };
-  const parent = findDefaultParent({ id: '', type: 'fellingSite', geometry }, [
-    ...(await documentReader.listObjects({ ...query, type: 'stand' })),
-    ...(await documentReader.listObjects({ ...query, type: 'subArea' })),
-  ]);
-  return {
-    sources: [firstSource, ...otherSources],
-    geometry,
-    parentId: parent?.id ?? null,
-  };
+  const selection = await getObjects(reader, ids);
+  if (!selection[0]) return null;
+  return createSitePlan(
+    createDocumentReader(reader, selection[0].companyId),
+    selection,
+  );
+}
+
+/** Lists the species and volumes of the damage that is recorded in a felling site. */
+export async function listSiteAssortments(
+  reader: DatabaseReader,
+  siteId: string,
+  language: Language,
+): Promise<UnpricedAssortment[]> {
+  const [site] = await getObjects(reader, [siteId]);
+  if (!site) return [];
+  const calamities = await listSiteDamage(
+    createDocumentReader(reader, site.companyId),
+    site,
+  );
+  return listDamageAssortments(calamities, language);
 }
 
 /** Lists the felling sites with a price list in `regionIds`, newest first. */
@@ -80,8 +86,7 @@ export async function listPricedSites(
     ),
   );
   const siteIds = new Set(prices.map(({ fellingSiteId }) => fellingSiteId));
-  return (await getDocuments(reader, [...siteIds]))
-    .filter((document) => isEntity(document, 'geoObject'))
+  return (await getObjects(reader, [...siteIds]))
     .filter(({ deleted }) => !deleted)
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt))
     .map(({ id, name }) => ({

@@ -1,8 +1,15 @@
-import { expect, type Locator } from '@playwright/test';
-import type { DraftOf, GeoObject } from '@standbook/domain';
+import { expect, test, type Locator } from '@playwright/test';
+import { pullScope } from '@standbook/dev/company/account';
+import type { CompanyClient } from '@standbook/dev/company/company-client';
+import {
+  createMemoryReader,
+  prefillStumpageDraft,
+  type ContractContent,
+  type DraftOf,
+  type GeoObject,
+} from '@standbook/domain';
 import { buildSquare } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
-import type { CompanyClient } from '../../../dev/company/company-client';
 import { getButton } from './controls';
 import type { Device } from './device';
 
@@ -10,6 +17,12 @@ const PRICES = [
   { assortment: 'Beech sawlog B', pricePerM3: 11_200, estimatedVolumeM3: 180 },
   { assortment: 'Industrial wood', pricePerM3: 5_400, estimatedVolumeM3: 90 },
 ];
+
+const BUYER = {
+  name: 'Valley Sawmill',
+  address: 'Mühlweg 7\n97999 Talheim',
+  email: 'buyer@sawmill.example',
+};
 
 const SIGNATURE_POINT_COUNT = 48;
 
@@ -50,6 +63,39 @@ export async function addFellingSite(
   return site;
 }
 
+type ContractFields = Partial<Pick<ContractContent, 'status' | 'conditions'>>;
+
+/** Gives the company Pro and a draft for Valley Sawmill on a new site. Returns the draft's path. */
+export async function addStumpageDraft(
+  company: CompanyClient,
+  fields: ContractFields = {},
+): Promise<string> {
+  await company.setBilling({ tier: 'pro' });
+  const site = await addFellingSite(company);
+  const reader = createMemoryReader([
+    ...(await pullScope(company.administrator, { companyId: company.id })),
+    ...(await pullScope(company.administrator, { regionId: site.regionId })),
+  ]);
+  const draft = await prefillStumpageDraft(reader, site.id, {
+    id: randomUUID(),
+    language: test.info().project.use.locale?.startsWith('de') ? 'de' : 'en',
+    sellerEmail: company.administrator.email,
+    today: '2027-01-10',
+  });
+  await company.push([
+    { ...draft, ...fields, parties: { ...draft.parties, buyer: BUYER } },
+  ]);
+  return `/contracts/${draft.id}`;
+}
+
+export async function updateContracts(
+  company: CompanyClient,
+  fields: ContractFields,
+): Promise<void> {
+  const contracts = await company.pullDocuments('contract');
+  await company.push(contracts.map((contract) => ({ ...contract, ...fields })));
+}
+
 export async function addLandUse(
   company: CompanyClient,
 ): Promise<DraftOf<'landUse'>> {
@@ -81,9 +127,7 @@ export async function fillBuyer(
 ): Promise<void> {
   const fields = page.getByTestId('buyer-fields');
   await fields.getByLabel(t('contracts:form.name')).fill(name);
-  await fields
-    .getByLabel(t('contracts:form.address'))
-    .fill('Mühlweg 7\n97999 Talheim');
+  await fields.getByLabel(t('contracts:form.address')).fill(BUYER.address);
   await fields.getByLabel(t('contracts:form.email')).fill(email);
 }
 
@@ -130,4 +174,14 @@ export async function fillSignature(
   await page.getByLabel(t('contracts:sign.name')).fill(signerName);
   await drawSignature(device);
   await page.getByRole('switch', { name: t('contracts:sign.confirm') }).click();
+}
+
+/** Starts at the signer's step, and ends on the contract's page. */
+export async function signAsBuyer(
+  device: Device,
+  signerName = 'Vera Valley',
+): Promise<void> {
+  await fillSignature(device, signerName);
+  await getButton(device, device.t('contracts:sign.submit')).click();
+  await getButton(device, device.t('done')).click();
 }

@@ -3,7 +3,6 @@ import type { CompanyClient } from '@standbook/dev/company/company-client';
 import type { DraftOf, GeoObject } from '@standbook/domain';
 import { buildSquare } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
-import { getButton } from './controls';
 import type { Device } from './device';
 
 const STANDS_PER_ROW = 20;
@@ -49,11 +48,4 @@ export async function addWorkflow(
     },
   ]);
   return id;
-}
-
-export async function exportPdf(device: Device): Promise<Uint8Array> {
-  const { bytes } = await device.receiveFile(() =>
-    getButton(device, device.t('pdf:export')).click(),
-  );
-  return bytes;
 }

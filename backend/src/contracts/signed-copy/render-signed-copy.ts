@@ -8,6 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 import {
   describeContract,
+  FILE_EXTENSIONS,
   serialiseSignerData,
   type Contract,
   type ContractFact,
@@ -26,12 +27,6 @@ import { getContractName } from '../contract-mails';
 import { describeSignature } from '../signature-facts';
 import { PAGE_MARGIN, PageWriter } from './page-writer';
 import { RECORD_TEXTS } from './record-texts';
-
-const FILE_EXTENSIONS: Record<string, string> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
 
 interface SignatureRecord {
   signature: ContractSignature;

@@ -1,6 +1,6 @@
 import {
+  createPriceListDrafts,
   listMissingPrices,
-  type DraftOf,
   type GeoObject,
   type PriceListItem,
 } from '@standbook/domain';
@@ -38,15 +38,13 @@ export function CopyPricesSheet({
 
   async function copyPrices(source: PricedSite): Promise<void> {
     onClose();
-    const drafts = listMissingPrices(source.prices, prices).map(
-      ({ assortment, pricePerM3 }): DraftOf<'priceListItem'> => ({
-        entity: 'priceListItem',
-        id: crypto.createUuid(),
-        regionId: site.regionId,
-        fellingSiteId: site.id,
-        assortment,
-        pricePerM3,
-      }),
+    const drafts = createPriceListDrafts(
+      site,
+      listMissingPrices(source.prices, prices).map((price) => ({
+        ...price,
+        estimatedVolumeM3: null,
+      })),
+      () => crypto.createUuid(),
     );
     if (drafts.length === 0) {
       showToast({ message: t('prices.nothingToCopy') });

@@ -1,8 +1,11 @@
 import {
   calculateEstimatedTotals,
   calculatePriceValue,
+  listMissingPrices,
+  sortPrices,
   type GeoObject,
   type PriceListItem,
+  type UnpricedAssortment,
 } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +21,19 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { CopyPricesSheet } from './CopyPricesSheet';
 import { createStyles } from './FellingSite.styles';
-import { useListPricedSitesQuery } from './fellingSiteApi';
+import {
+  useListPricedSitesQuery,
+  useListSiteAssortmentsQuery,
+} from './fellingSiteApi';
 import { PriceSheet } from './PriceSheet';
 
 type OpenSheet =
-  { kind: 'price'; row: PriceListItem | null } | { kind: 'copy' };
+  | {
+      kind: 'price';
+      row: PriceListItem | null;
+      suggestion?: UnpricedAssortment;
+    }
+  | { kind: 'copy' };
 
 interface PriceListCardProps {
   site: GeoObject;
@@ -49,9 +60,15 @@ export function PriceListCard({
   );
   const otherSites = pricedSites.filter(({ id }) => id !== site.id);
   const totals = calculateEstimatedTotals(prices, null);
-  const sortedPrices = [...prices].sort((first, second) =>
-    first.assortment.localeCompare(second.assortment),
-  );
+  const { data: damageAssortments = [] } = useListSiteAssortmentsQuery({
+    siteId: site.id,
+    language: format.language,
+  });
+  // With as many prices as species, the user has priced them under other names.
+  const suggestions =
+    canAdd && prices.length < damageAssortments.length
+      ? listMissingPrices(damageAssortments, prices)
+      : [];
   const closeSheet = (): void => setSheet(null);
 
   function describeEstimate(price: PriceListItem): string {
@@ -61,10 +78,28 @@ export function PriceListCard({
       : `${format.quantity(price.estimatedVolumeM3, 'm³')} · ${format.money(value)}`;
   }
 
+  function renderSuggestion(suggestion: UnpricedAssortment): ReactElement {
+    const { assortment, estimatedVolumeM3 } = suggestion;
+    const details = [
+      estimatedVolumeM3 !== null && format.quantity(estimatedVolumeM3, 'm³'),
+      t('prices.fromDamage'),
+    ];
+    return (
+      <ListRow
+        key={assortment}
+        icon="add"
+        title={t('prices.addFor', { assortment })}
+        titleColor="primary"
+        subtitle={details.filter(Boolean).join(' · ')}
+        onPress={() => setSheet({ kind: 'price', row: null, suggestion })}
+      />
+    );
+  }
+
   return (
     <>
       <Card variant="list" label={t('prices.title')} testID="price-list">
-        {sortedPrices.map((row) => (
+        {sortPrices(prices).map((row) => (
           <ListRow
             key={row.id}
             title={row.assortment}
@@ -75,8 +110,9 @@ export function PriceListCard({
             }
           />
         ))}
+        {suggestions.map(renderSuggestion)}
         <View style={styles.summary}>
-          {prices.length === 0 && (
+          {prices.length + suggestions.length === 0 && (
             <Text color="textMuted">{t('prices.empty')}</Text>
           )}
           {totals && (
@@ -107,7 +143,12 @@ export function PriceListCard({
         </View>
       </Card>
       {sheet?.kind === 'price' && (
-        <PriceSheet site={site} row={sheet.row} onClose={closeSheet} />
+        <PriceSheet
+          site={site}
+          row={sheet.row}
+          suggestion={sheet.suggestion}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.kind === 'copy' && (
         <CopyPricesSheet

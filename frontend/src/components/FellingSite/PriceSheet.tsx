@@ -1,4 +1,8 @@
-import { priceListItemSchema, type PriceListItem } from '@standbook/domain';
+import {
+  priceListItemSchema,
+  type PriceListItem,
+  type UnpricedAssortment,
+} from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, NumberField, TextField, useZodForm } from '../Form';
@@ -11,13 +15,18 @@ const priceFormSchema = priceListItemSchema.pick({
   estimatedVolumeM3: true,
 });
 
-export function PriceSheet(props: RowSheetProps<PriceListItem>): ReactElement {
-  const { site, row, onClose } = props;
+interface PriceSheetProps extends RowSheetProps<PriceListItem> {
+  /** The initial values of a new row. */
+  suggestion?: UnpricedAssortment;
+}
+
+export function PriceSheet(props: PriceSheetProps): ReactElement {
+  const { site, row, suggestion, onClose } = props;
   const { t } = useTranslation(['fellingSites', 'common']);
   const { rowKeys, saveRow, deleteRow } = useRowEditor(props);
   const { control, handleSubmit, formState } = useZodForm(
     priceFormSchema,
-    row ?? { assortment: '', estimatedVolumeM3: null },
+    row ?? suggestion ?? { assortment: '', estimatedVolumeM3: null },
   );
   const submit = handleSubmit((values) =>
     saveRow({ entity: 'priceListItem', ...rowKeys, ...values }),

@@ -1,9 +1,10 @@
+import type { Language, SitePlan, UnpricedAssortment } from '@standbook/domain';
 import {
   findSitePlan,
+  hasSiteSource,
   listPricedSites,
-  listSiteSources,
+  listSiteAssortments,
   type PricedSite,
-  type SitePlan,
 } from '../../database';
 import { localApi } from '../../store';
 
@@ -11,6 +12,7 @@ export const {
   useFindSitePlanQuery,
   useHasSiteSourceQuery,
   useListPricedSitesQuery,
+  useListSiteAssortmentsQuery,
 } = localApi.injectEndpoints({
   endpoints: (build) => ({
     findSitePlan: build.query<SitePlan | null, string[]>({
@@ -18,8 +20,17 @@ export const {
       providesTags: ['geoObject'],
     }),
     hasSiteSource: build.query<boolean, string[]>({
-      query: (ids) => async (reader) =>
-        (await listSiteSources(reader, ids)).length > 0,
+      query: (ids) => (reader) => hasSiteSource(reader, ids),
+      providesTags: ['geoObject'],
+    }),
+    listSiteAssortments: build.query<
+      UnpricedAssortment[],
+      { siteId: string; language: Language }
+    >({
+      query:
+        ({ siteId, language }) =>
+        (reader) =>
+          listSiteAssortments(reader, siteId, language),
       providesTags: ['geoObject'],
     }),
     listPricedSites: build.query<PricedSite[], string[]>({

@@ -7,10 +7,20 @@ import { useHasSiteSourceQuery } from './fellingSiteApi';
 /** Bounds the geometries that a selection change loads. */
 const MAX_SELECTED_COUNT = 200;
 
+/** Returns a function that opens the form for a felling site from the objects of `ids`. */
+export function useStartFellingSite(): (ids: string[]) => void {
+  const router = useRouter();
+  return (ids) =>
+    router.push({
+      pathname: '/felling-sites/new',
+      params: { ids: ids.join(',') },
+    });
+}
+
 /** Returns null unless the role may create felling sites and `ids` include a possible source. */
 export function useFellingSiteAction(ids: string[]): SheetAction | null {
   const { t } = useTranslation('fellingSites');
-  const router = useRouter();
+  const startFellingSite = useStartFellingSite();
   const { can } = usePermissions();
   const isPossible =
     can('fellingSite', 'c') &&
@@ -22,11 +32,6 @@ export function useFellingSiteAction(ids: string[]): SheetAction | null {
   return {
     label: t('create.action'),
     icon: 'mci:axe',
-    onPress: () => {
-      router.push({
-        pathname: '/felling-sites/new',
-        params: { ids: ids.join(',') },
-      });
-    },
+    onPress: () => startFellingSite(ids),
   };
 }

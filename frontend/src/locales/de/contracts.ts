@@ -50,6 +50,7 @@ export const contracts = {
     },
     editTitle: 'Vertrag bearbeiten',
     name: 'Name',
+    knownParties: 'Aus früheren Verträgen',
     address: 'Anschrift',
     email: 'E-Mail',
     emailHint: {
@@ -155,10 +156,25 @@ export const contracts = {
   conflict: {
     reason: 'Der Vertrag wurde inzwischen unterzeichnet oder aufgehoben.',
     lateSignature:
-      'Die Unterschrift von {{name}} auf Ihrem Gerät kam zu spät. Sie bleibt im Verlauf erhalten, zählt aber nicht.',
-    lateEdit: 'Ihre Änderung wurde nicht übernommen.',
-    open: 'Vertrag öffnen',
+      'Die Unterschrift von {{name}} auf Ihrem Gerät kam zu spät. Sie bleibt in der Historie erhalten, zählt aber nicht.',
+    lateEdit:
+      'Ihre Änderung wurde nicht übernommen. Sie bleibt in der Historie erhalten.',
+    open: 'Zur Historie',
     dismiss: 'Ausblenden',
+  },
+  history: {
+    event: {
+      created: 'Angelegt von {{author}}',
+      edited: 'Bearbeitet von {{author}}',
+      sellerSigned: 'Gegengezeichnet von {{author}}',
+      frozen: 'PDF festgeschrieben von {{author}}',
+      sent: 'Gesendet von {{author}}',
+      signed: 'Unterzeichnet von {{signer}}',
+      void: 'Aufgehoben von {{author}}',
+      deleted: 'Gelöscht von {{author}}',
+      restored: 'Wiederhergestellt von {{author}}',
+    },
+    redraft: 'Als neuen Entwurf anlegen',
   },
   delete: { title: 'Entwurf für {{name}} löschen?', done: 'Entwurf gelöscht' },
   paper: {

@@ -7,14 +7,17 @@ export const fellingSites: typeof english = {
     name: 'Name',
     suggestedName: 'Hieb {{name}}',
     sources: 'Umriss übernommen von',
+    pointSource:
+      'Ein Kalamitätspunkt hat keinen Umriss. Der Hieb übernimmt daher die Fläche, in der er liegt. Sie können den Umriss danach bearbeiten.',
     skipped_one:
-      '1 ausgewähltes Objekt bleibt außen vor. Nur Bestände, Teilflächen und Kalamitätsflächen können einen Hieb bilden.',
+      '1 ausgewähltes Objekt bleibt außen vor. Nur Bestände, Teilflächen und Kalamitäten können einen Hieb bilden, und ein Punkt muss in einem Bestand liegen.',
     skipped_other:
-      '{{count}} ausgewählte Objekte bleiben außen vor. Nur Bestände, Teilflächen und Kalamitätsflächen können einen Hieb bilden.',
+      '{{count}} ausgewählte Objekte bleiben außen vor. Nur Bestände, Teilflächen und Kalamitäten können einen Hieb bilden, und ein Punkt muss in einem Bestand liegen.',
     created: 'Hieb angelegt',
-    emptyTitle: 'Keine Fläche ausgewählt',
+    emptyTitle: 'Kein Umriss zum Übernehmen',
     emptyMessage:
-      'Wählen Sie zuerst Bestände, Teilflächen oder Kalamitätsflächen auf der Karte oder in der Tabelle aus.',
+      'Die Auswahl enthält keine Fläche und keine Kalamität in einem Bestand. Zeichnen Sie den Hieb stattdessen.',
+    draw: 'Hieb zeichnen',
   },
   taxNotice: {
     title: 'Ist das Finanzamt informiert?',
@@ -22,13 +25,16 @@ export const fellingSites: typeof english = {
       'Bei {{names}} fehlt das Datum der Schadensmeldung. In Deutschland gilt der ermäßigte Steuersatz nur, wenn der Schaden vor der Aufarbeitung gemeldet wird.',
     message_other:
       'Bei {{names}} fehlt jeweils das Datum der Schadensmeldung. In Deutschland gilt der ermäßigte Steuersatz nur, wenn der Schaden vor der Aufarbeitung gemeldet wird.',
-    action: 'Datum eintragen',
+    date: 'Dem Finanzamt gemeldet am',
+    futureDate: 'Dieses Datum darf nicht in der Zukunft liegen.',
   },
   prices: {
     title: 'Preisliste',
     empty:
       'Noch keine Preise. Ein neuer Vertrag übernimmt die Preise von hier.',
     add: 'Neuer Preis',
+    addFor: 'Preis für {{assortment}}',
+    fromDamage: 'Erfasster Schaden',
     edit: 'Preis bearbeiten',
     assortment: 'Sortiment',
     assortmentExample: 'Fichte Stammholz B/C 2b+',

@@ -15,7 +15,7 @@ export const history = {
   current: 'Aktuell',
   conflict: 'Konflikt',
   conflictMessage:
-    'Eine spätere Änderung von einem anderen Gerät hat diese Fassung ersetzt.',
+    'Eine Änderung von einem anderen Gerät hat diese Fassung ersetzt.',
   change: '{{label}}: von {{before}} zu {{after}}',
   previousOutline: 'Gestrichelt: vorher. Gefüllt: diese Fassung.',
   restore: 'Fassung wiederherstellen',

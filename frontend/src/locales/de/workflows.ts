@@ -98,6 +98,9 @@ export const workflows = {
       'Prüfen Sie Rettungspunkt und Anfahrt vor Arbeitsbeginn.',
     noRescuePoint:
       'Für dieses Revier liegt kein Rettungspunkt vor. Vereinbaren Sie vor Arbeitsbeginn einen Treffpunkt.',
+    damageTitle: 'Schadholz',
+    species: 'Baumart',
+    volume: 'Geschätzte Menge',
     protectedTitle: 'Zu schützende Habitatbäume und Grenzsteine',
     protectedScope: 'Im Arbeitsbereich oder bis {{distance}} davon entfernt.',
     noProtectedObjects:

@@ -47,6 +47,7 @@ export const contracts = {
     },
     editTitle: 'Edit contract',
     name: 'Name',
+    knownParties: 'From earlier contracts',
     address: 'Address',
     email: 'E-mail',
     emailHint: {
@@ -151,9 +152,23 @@ export const contracts = {
     reason: 'The contract was signed or voided meanwhile.',
     lateSignature:
       'The signature of {{name}} from your device came too late. It is kept in the history, but does not count.',
-    lateEdit: 'Your change was not applied.',
-    open: 'Open contract',
+    lateEdit: 'Your change was not applied. The history keeps it.',
+    open: 'Open history',
     dismiss: 'Dismiss',
+  },
+  history: {
+    event: {
+      created: 'Created by {{author}}',
+      edited: 'Edited by {{author}}',
+      sellerSigned: 'Signed for the company by {{author}}',
+      frozen: 'Final PDF made by {{author}}',
+      sent: 'Sent by {{author}}',
+      signed: 'Signed by {{signer}}',
+      void: 'Voided by {{author}}',
+      deleted: 'Deleted by {{author}}',
+      restored: 'Restored by {{author}}',
+    },
+    redraft: 'New draft from this version',
   },
   delete: { title: 'Delete the draft for {{name}}?', done: 'Draft deleted' },
   paper: {

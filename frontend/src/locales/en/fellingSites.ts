@@ -5,14 +5,17 @@ export const fellingSites = {
     name: 'Name',
     suggestedName: 'Felling {{name}}',
     sources: 'Outline taken from',
+    pointSource:
+      'A calamity point has no outline, so the site takes the area around it. You can edit the outline afterwards.',
     skipped_one:
-      '1 selected object is left out. Only stands, sub-areas and calamity areas can form a felling site.',
+      '1 selected object is left out. Only stands, sub-areas and calamities can form a felling site, and a point must lie in a stand.',
     skipped_other:
-      '{{count}} selected objects are left out. Only stands, sub-areas and calamity areas can form a felling site.',
+      '{{count}} selected objects are left out. Only stands, sub-areas and calamities can form a felling site, and a point must lie in a stand.',
     created: 'Felling site created',
-    emptyTitle: 'No area is selected',
+    emptyTitle: 'There is no outline to take',
     emptyMessage:
-      'Select stands, sub-areas or calamity areas on the map or in the table first.',
+      'The selection has no area, and no calamity inside a stand. Draw the felling site instead.',
+    draw: 'Draw felling site',
   },
   taxNotice: {
     title: 'Has the tax office been told?',
@@ -20,12 +23,15 @@ export const fellingSites = {
       '{{names}} has no tax-notice date. In Germany, the reduced tax rate for damaged timber needs a notice before processing begins.',
     message_other:
       '{{names}} have no tax-notice date. In Germany, the reduced tax rate for damaged timber needs a notice before processing begins.',
-    action: 'Enter the date',
+    date: 'Tax office told on',
+    futureDate: 'This date cannot be in the future.',
   },
   prices: {
     title: 'Price list',
     empty: 'No prices yet. A new contract starts with the prices listed here.',
     add: 'Add price',
+    addFor: 'Price for {{assortment}}',
+    fromDamage: 'Recorded damage',
     edit: 'Edit price',
     assortment: 'Assortment',
     assortmentExample: 'Spruce sawlog B/C 2b+',

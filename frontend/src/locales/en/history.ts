@@ -13,7 +13,7 @@ export const history = {
   },
   current: 'Current',
   conflict: 'Conflict',
-  conflictMessage: 'A later change from another device replaced this version.',
+  conflictMessage: 'A change from another device replaced this version.',
   change: '{{label}}: from {{before}} to {{after}}',
   previousOutline: 'Dashed: before. Filled: this version.',
   restore: 'Restore this version',

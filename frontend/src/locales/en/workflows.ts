@@ -95,6 +95,9 @@ export const workflows = {
       'Confirm the rescue point and the way to it before work starts.',
     noRescuePoint:
       'No rescue point is available for this region. Agree on a meeting point before work starts.',
+    damageTitle: 'Damaged timber',
+    species: 'Species',
+    volume: 'Estimated volume',
     protectedTitle: 'Habitat trees and boundary stones to protect',
     protectedScope: 'In the work area, or within {{distance}} of it.',
     noProtectedObjects:

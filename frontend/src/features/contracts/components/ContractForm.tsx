@@ -1,18 +1,25 @@
-import { getPartyRoles, type ContractContent } from '@standbook/domain';
+import {
+  getPartyRoles,
+  type ContractContent,
+  type ContractParty,
+} from '@standbook/domain';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Notice,
   Screen,
   showToast,
+  useRunAction,
   useUnsavedChangesGuard,
   useZodForm,
 } from '../../../components';
 import { useFormat } from '../../../locales';
 import { useCanReadParents } from '../hooks/useCanReadParents';
-import { createFormSchema, getFormValues } from '../lib/contractForm';
+import { useRefreshSubject } from '../hooks/useRefreshSubject';
+import { createFormSchema, type ContractTerms } from '../lib/contractForm';
+import { KnownPartyChips } from './KnownPartyChips';
 import { PartyFields } from './PartyFields';
 import { PriceFields } from './PriceFields';
 import {
@@ -26,6 +33,9 @@ interface ContractFormProps {
   /** The contract as it was when editing began. */
   original: ContractContent;
   isNew: boolean;
+  /** By default the fields of `original`. */
+  initialValues?: FieldValues;
+  knownParties?: ContractParty[];
   /** Resolves to whether `edited` was saved. */
   onSave: (edited: ContractContent) => Promise<boolean>;
   onSaved: () => void;
@@ -34,17 +44,21 @@ interface ContractFormProps {
 export function ContractForm({
   original,
   isNew,
+  initialValues = original,
+  knownParties = [],
   onSave,
   onSaved,
 }: ContractFormProps): ReactElement {
   const { t } = useTranslation(['contracts', 'common']);
   const format = useFormat();
   const { kind, subject } = original;
-  const { control, handleSubmit, formState } = useZodForm(
+  const { control, handleSubmit, formState, setValue } = useZodForm(
     createFormSchema(kind),
-    getFormValues(original, isNew),
+    initialValues,
   );
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const runAction = useRunAction();
+  const refreshSubject = useRefreshSubject();
   const canReadParents = useCanReadParents(kind);
   const companyRole = useWatch({ control, name: 'companyRole' }) as
     'lessor' | 'lessee';
@@ -53,12 +67,28 @@ export function ContractForm({
     format.language,
   );
 
+  function selectBuyer(party: ContractParty): void {
+    setValue('parties.buyer', party, {
+      shouldDirty: true,
+      shouldValidate: formState.isSubmitted,
+    });
+  }
+
+  async function saveTerms(terms: ContractTerms): Promise<void> {
+    const edited = { ...original, ...terms };
+    // A parcel's identifier is worded in the contract's language.
+    const needsNewSubject =
+      kind === 'usage' && edited.language !== original.language;
+    if (
+      !(await onSave(needsNewSubject ? await refreshSubject(edited) : edited))
+    )
+      return;
+    allowLeaving();
+    onSaved();
+  }
+
   const submit = handleSubmit(
-    async (terms) => {
-      if (!(await onSave({ ...original, ...terms }))) return;
-      allowLeaving();
-      onSaved();
-    },
+    (terms) => runAction(() => saveTerms(terms)),
     // A date field cannot take the focus, so its error may be out of view.
     () => showToast({ message: t('form.invalid'), tone: 'danger' }),
   );
@@ -83,7 +113,18 @@ export function ContractForm({
         <Notice tone="info" message={t('form.signatureWarning')} />
       )}
       {kind === 'usage' && <UsageKindFields control={control} />}
-      <PartyFields control={control} party="buyer" label={roles.buyer} />
+      <PartyFields
+        control={control}
+        party="buyer"
+        label={roles.buyer}
+        suggestions={
+          <KnownPartyChips
+            control={control}
+            parties={knownParties}
+            onSelect={selectBuyer}
+          />
+        }
+      />
       {kind === 'stumpage' ? (
         <>
           <PriceFields control={control} />

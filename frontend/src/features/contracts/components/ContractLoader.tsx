@@ -2,13 +2,7 @@ import { isContractLocked, type Contract } from '@standbook/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DeniedState,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-} from '../../../components';
+import { EmptyState, Screen, UnavailableState } from '../../../components';
 import { useDocument, usePermissions } from '../../../store';
 import { useTierAccess } from '../hooks/useTierAccess';
 import { UpgradeScreen } from './UpgradeScreen';
@@ -50,7 +44,8 @@ export function ContractLoader({
   const { t } = useTranslation('contracts');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { can } = usePermissions();
-  const { data: contract, isError, refetch } = useDocument('contract', id);
+  const query = useDocument('contract', id);
+  const contract = query.data;
   const isAllowed = can('contract', action);
 
   if (contract && !contract.deleted && isAllowed) {
@@ -61,18 +56,15 @@ export function ContractLoader({
     );
   }
 
-  function renderState(): ReactElement {
-    if (!isAllowed) return <DeniedState />;
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (contract === undefined) return <LoadingState />;
-    return (
-      <EmptyState
+  return (
+    <Screen title={t('title')}>
+      <UnavailableState
+        isAllowed={isAllowed}
+        query={query}
         icon="help-circle-outline"
         title={t('state.missingTitle')}
         message={t('state.missingMessage')}
       />
-    );
-  }
-
-  return <Screen title={t('title')}>{renderState()}</Screen>;
+    </Screen>
+  );
 }

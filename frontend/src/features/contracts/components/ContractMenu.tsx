@@ -28,7 +28,7 @@ export function ContractMenu({
   contract,
   actions,
 }: ContractMenuProps): ReactElement {
-  const { t } = useTranslation(['contracts', 'common']);
+  const { t } = useTranslation(['contracts', 'common', 'history']);
   const router = useRouter();
   const isEditable =
     useTierAccess(contract.kind) && !isContractLocked(contract);
@@ -53,6 +53,11 @@ export function ContractMenu({
         icon: 'scan-outline',
         onPress: () => router.push(`/contracts/${contract.id}/paper`),
       },
+    {
+      label: t('history:title'),
+      icon: 'time-outline',
+      onPress: () => router.push(`/contracts/${contract.id}/history`),
+    },
     isSentOrSigned(contract) && {
       label: t('action.void'),
       icon: 'ban-outline',

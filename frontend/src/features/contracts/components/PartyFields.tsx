@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, TextField } from '../../../components';
 import type { TermsControl } from '../lib/contractForm';
@@ -8,12 +8,15 @@ interface PartyFieldsProps {
   control: TermsControl;
   party: 'seller' | 'buyer';
   label: string;
+  /** Shown below the name. */
+  suggestions?: ReactNode;
 }
 
 export function PartyFields({
   control,
   party,
   label,
+  suggestions,
 }: PartyFieldsProps): ReactElement {
   const { t } = useTranslation('contracts');
 
@@ -25,6 +28,7 @@ export function PartyFields({
         label={t('form.name')}
         autoCapitalize="words"
       />
+      {suggestions}
       <TextField
         control={control}
         name={`parties.${party}.address`}

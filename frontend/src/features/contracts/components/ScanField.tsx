@@ -1,4 +1,9 @@
-import { detectContentType, DomainError, LIMITS } from '@standbook/domain';
+import {
+  detectContentType,
+  DomainError,
+  FILE_EXTENSIONS,
+  LIMITS,
+} from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +18,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../platform';
 
-const SCAN_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
+const SCAN_MIME_TYPES = Object.keys(FILE_EXTENSIONS);
 
 export interface Scan {
   name: string;

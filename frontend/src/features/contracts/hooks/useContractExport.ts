@@ -1,5 +1,6 @@
 import {
   detectContentType,
+  FILE_EXTENSIONS,
   getContractTitle,
   type Contract,
 } from '@standbook/domain';
@@ -10,12 +11,6 @@ import { useServices } from '../../../platform';
 import { useApiClient, useSyncClient } from '../../../store';
 import { renderContractPdf } from '../lib/contractPdf';
 import { useContractFiles } from './useContractFiles';
-
-const SCAN_EXTENSIONS: Record<string, string> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
 
 export interface ContractExport {
   pdfExport: ReturnType<typeof usePdfExport>;
@@ -87,7 +82,7 @@ export function useContractExport(contract: Contract): ContractExport {
         const bytes = await readFile(attachmentId);
         const mimeType = detectContentType(bytes);
         await shareSheet.shareFile({
-          name: `${name} - ${t('paper.scan')}.${SCAN_EXTENSIONS[mimeType]}`,
+          name: `${name} - ${t('paper.scan')}.${FILE_EXTENSIONS[mimeType]}`,
           mimeType,
           bytes,
         });

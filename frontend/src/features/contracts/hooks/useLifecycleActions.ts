@@ -1,21 +1,10 @@
-import {
-  refreshSubject,
-  resetToUnsignedDraft,
-  type Contract,
-} from '@standbook/domain';
+import type { Contract } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import {
-  useConfirm,
-  usePermissionGuard,
-  useRunAction,
-} from '../../../components';
-import { createDocumentReader } from '../../../database';
-import { useServices } from '../../../platform';
-import { useCommit, useDatabase } from '../../../store';
-import type { DocumentEdit } from '../../../sync';
+import { useConfirm, usePermissionGuard } from '../../../components';
+import { useCommit } from '../../../store';
 import { replaceRevision } from '../lib/contractEdits';
-import { useAddContract } from './useAddContract';
+import { useCreateDraftFrom } from './useCreateDraftFrom';
 
 export interface LifecycleActions {
   edit: () => void;
@@ -29,13 +18,10 @@ export interface LifecycleActions {
 export function useLifecycleActions(contract: Contract): LifecycleActions {
   const { t } = useTranslation(['contracts', 'common']);
   const router = useRouter();
-  const { crypto } = useServices();
-  const database = useDatabase();
   const commit = useCommit();
   const confirm = useConfirm();
   const checkPermission = usePermissionGuard();
-  const runAction = useRunAction();
-  const addContract = useAddContract();
+  const createDraftFrom = useCreateDraftFrom();
   const name = contract.parties.buyer.name;
   const voidEdit = replaceRevision(contract, { ...contract, status: 'void' });
 
@@ -48,23 +34,6 @@ export function useLifecycleActions(contract: Contract): LifecycleActions {
       message,
       confirmLabel,
       isDestructive: true,
-    });
-  }
-
-  async function addSuccessor(otherEdits: DocumentEdit[]): Promise<void> {
-    await runAction(async () => {
-      const refreshed = await database.read((reader) =>
-        refreshSubject(
-          createDocumentReader(reader, contract.companyId),
-          contract,
-        ),
-      );
-      const draft = {
-        ...resetToUnsignedDraft(refreshed),
-        id: crypto.createUuid(),
-      };
-      if (await addContract(draft, t('void.redrafted'), otherEdits))
-        router.replace(`/contracts/${draft.id}`);
     });
   }
 
@@ -85,11 +54,9 @@ export function useLifecycleActions(contract: Contract): LifecycleActions {
         checkPermission(['contract'], 'u') &&
         checkPermission(['contract'], 'c');
       if (isAllowed && (await confirmVoiding(t('action.voidAndRedraft'))))
-        await addSuccessor([voidEdit]);
+        await createDraftFrom(contract, [voidEdit]);
     },
-    async redraft() {
-      if (checkPermission(['contract'], 'c')) await addSuccessor([]);
-    },
+    redraft: () => createDraftFrom(contract),
     async deleteDraft() {
       if (!checkPermission(['contract'], 'd')) return;
       const isConfirmed = await confirm({

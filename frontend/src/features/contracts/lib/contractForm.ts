@@ -3,6 +3,7 @@ import {
   usageTermsSchema,
   type ContractContent,
   type StumpageTerms,
+  type UnpricedAssortment,
   type UsageTerms,
 } from '@standbook/domain';
 import type { Control, FieldValues } from 'react-hook-form';
@@ -40,14 +41,13 @@ export function createFormSchema(
   );
 }
 
-export function getFormValues(
-  contract: ContractContent,
-  isNew: boolean,
+/** Without a price list, the rows start from the damage that is recorded in the felling site. */
+export function getNewFormValues(
+  draft: ContractContent,
+  damageAssortments: UnpricedAssortment[],
 ): FieldValues {
-  if (contract.kind === 'usage')
-    return { ...contract, rent: isNew ? null : contract.rent };
-  return {
-    ...contract,
-    prices: contract.prices.length > 0 ? contract.prices : [BLANK_PRICE],
-  };
+  if (draft.kind === 'usage') return { ...draft, rent: null };
+  if (draft.prices.length > 0) return draft;
+  const prices = damageAssortments.map((row) => ({ ...BLANK_PRICE, ...row }));
+  return { ...draft, prices: prices.length > 0 ? prices : [BLANK_PRICE] };
 }

@@ -1,12 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  DeniedState,
-  EmptyState,
-  ErrorState,
-  LoadingState,
   Screen,
+  UnavailableState,
   useFindSitePlanQuery,
 } from '../../../components';
 import { usePermissions } from '../../../store';
@@ -14,36 +11,29 @@ import { NewSiteForm } from '../components/NewSiteForm';
 
 export function NewFellingSiteScreen(): ReactElement {
   const { t } = useTranslation('fellingSites');
-  const { can } = usePermissions();
+  const router = useRouter();
+  const isAllowed = usePermissions().can('fellingSite', 'c');
   const params = useLocalSearchParams<{ ids?: string }>();
   const ids = params.ids?.split(',') ?? [];
-  const { currentData: plan, isError, refetch } = useFindSitePlanQuery(ids);
-  const isAllowed = can('fellingSite', 'c');
-  if (isAllowed && plan) {
-    return (
-      <NewSiteForm
-        plan={plan}
-        skippedCount={ids.length - plan.sources.length}
-      />
-    );
-  }
-
-  function renderState(): ReactElement {
-    if (!isAllowed) return <DeniedState />;
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (plan === undefined) return <LoadingState />;
-    return (
-      <EmptyState
-        icon="mci:axe"
-        title={t('create.emptyTitle')}
-        message={t('create.emptyMessage')}
-      />
-    );
+  const query = useFindSitePlanQuery(ids);
+  if (isAllowed && query.data) {
+    return <NewSiteForm plan={query.data} selectedCount={ids.length} />;
   }
 
   return (
     <Screen title={t('create.title')} leading="close">
-      {renderState()}
+      <UnavailableState
+        isAllowed={isAllowed}
+        query={query}
+        icon="mci:axe"
+        title={t('create.emptyTitle')}
+        message={t('create.emptyMessage')}
+        action={{
+          label: t('create.draw'),
+          icon: 'mci:vector-polyline-edit',
+          onPress: () => router.replace('/draw?type=fellingSite'),
+        }}
+      />
     </Screen>
   );
 }

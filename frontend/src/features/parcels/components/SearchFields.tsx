@@ -1,12 +1,9 @@
 import { suggestDistricts } from '@standbook/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip, Row, TextField } from '../../../components';
+import { Row, SuggestionChips, TextField } from '../../../components';
 import type { IdentifiedParcel } from '../../../database';
-import { useStyles } from '../../../theme';
 import type { ParcelSearch } from '../hooks/useParcelSearch';
-import { createStyles } from './SearchFields.styles';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -20,7 +17,6 @@ export function SearchFields({
   search,
 }: SearchFieldsProps): ReactElement {
   const { t } = useTranslation('parcels');
-  const styles = useStyles(createStyles);
   const { district } = search;
   const suggestions = useMemo(
     () =>
@@ -44,23 +40,11 @@ export function SearchFields({
         label={t('field.district')}
         placeholder={t('search.districtPlaceholder')}
       />
-      {suggestions.length > 0 && !search.query && (
-        <View
-          role="group"
-          aria-label={t('search.suggestions')}
-          style={styles.suggestions}
-        >
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              onPress={() => {
-                search.selectDistrict(name);
-              }}
-            />
-          ))}
-        </View>
-      )}
+      <SuggestionChips
+        accessibilityLabel={t('search.suggestions')}
+        suggestions={search.query ? [] : suggestions}
+        onSelect={search.selectDistrict}
+      />
       <Row minItemWidth={136}>
         <TextField
           {...inputProps}

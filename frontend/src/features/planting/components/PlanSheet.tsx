@@ -11,13 +11,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   ChipField,
   FigureTile,
+  FormSheet,
   NumberField,
   Row,
   SelectField,
-  Sheet,
 } from '../../../components';
 import { useFormat } from '../../../locales';
 import { usePlanForm } from '../hooks/usePlanForm';
@@ -36,7 +35,7 @@ export function PlanSheet(props: PlanSheetProps): ReactElement {
   const { stand, plan, otherPlans, onClose } = props;
   const { t } = useTranslation(['planting', 'common']);
   const format = useFormat();
-  const { control, isDirty, isSaving, preview, submit, removePlan } =
+  const { control, formState, preview, submit, removePlan } =
     usePlanForm(props);
   const pattern = useWatch({ control, name: 'pattern' });
   const speciesOptions = listVocabularyOptions(
@@ -45,30 +44,14 @@ export function PlanSheet(props: PlanSheetProps): ReactElement {
   ).filter(({ value }) => !otherPlans.some(({ species }) => species === value));
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
       title={
         plan ? TERMS[format.language].species[plan.species] : t('addSpecies')
       }
-      hasUnsavedChanges={isDirty}
-      footer={
-        <Row>
-          {plan && (
-            <Button
-              variant="danger"
-              icon="trash-outline"
-              label={t('common:remove')}
-              onPress={removePlan}
-            />
-          )}
-          <Button
-            label={t('common:save')}
-            isLoading={isSaving}
-            onPress={submit}
-          />
-        </Row>
-      }
+      formState={formState}
+      onSubmit={submit}
+      deleteAction={plan && { label: t('common:remove'), onPress: removePlan }}
     >
       <SelectField
         control={control}
@@ -132,6 +115,6 @@ export function PlanSheet(props: PlanSheetProps): ReactElement {
           }
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { TERMS, type GeoObject, type PlantingPlan } from '@standbook/domain';
 import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control, type FormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useZodForm } from '../../../components';
@@ -24,8 +24,7 @@ interface PlanFormOptions {
 
 interface PlanForm {
   control: Control<PlanFormValues, unknown, PlanFields>;
-  isDirty: boolean;
-  isSaving: boolean;
+  formState: FormState<PlanFormValues>;
   /** The entries, once they are all valid. */
   preview: PlanFields | undefined;
   submit: () => Promise<void>;
@@ -95,8 +94,7 @@ export function usePlanForm({
 
   return {
     control,
-    isDirty: formState.isDirty,
-    isSaving: formState.isSubmitting,
+    formState,
     preview: schema.safeParse(values).data,
     submit: handleSubmit(savePlan),
     removePlan,

@@ -7,14 +7,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  DeniedState,
-  EmptyState,
-  ErrorState,
   IconButton,
   ListRow,
-  LoadingState,
   PdfProgressSheet,
   Screen,
+  UnavailableState,
 } from '../../../components';
 import { toCountOptions, useFormat } from '../../../locales';
 import { usePermissions, useWorkspace } from '../../../store';
@@ -34,11 +31,10 @@ export function PlantingPlansScreen(): ReactElement {
   const canRead = usePermissions().can('stand', 'r');
   const { pdfExport, exportPlan } = useExportPlan();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const {
-    currentData: plannedStands,
-    isError,
-    refetch,
-  } = useListPlannedStandsQuery(canRead && region ? region.id : skipToken);
+  const query = useListPlannedStandsQuery(
+    canRead && region ? region.id : skipToken,
+  );
+  const plannedStands = query.data;
 
   function renderRow({ stand, plans }: PlannedStand): ReactElement {
     const plantCount = t(
@@ -68,12 +64,11 @@ export function PlantingPlansScreen(): ReactElement {
   }
 
   function renderBody(): ReactElement {
-    if (!canRead) return <DeniedState />;
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (!plannedStands) return <LoadingState />;
-    if (plannedStands.length === 0) {
+    if (!canRead || query.isError || !plannedStands?.length) {
       return (
-        <EmptyState
+        <UnavailableState
+          isAllowed={canRead}
+          query={query}
           icon="mci:sprout-outline"
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}

@@ -38,7 +38,7 @@ export function LockedContractConflict({
         <Button
           variant="outline"
           label={t('conflict.open')}
-          onPress={() => router.push(`/contracts/${contract.id}`)}
+          onPress={() => router.push(`/contracts/${contract.id}/history`)}
         />
         <Button
           variant="outline"

@@ -40,9 +40,7 @@ export function WorkflowForm({
   onSave,
   ...props
 }: WorkflowFormProps): ReactElement {
-  const { t } = useTranslation('workflows');
-  const { t: translateTerm } = useTranslation('terms');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['workflows', 'terms', 'common']);
   const format = useFormat();
   const canPlan = usePermissions().can('workflow', 'c');
   const { listAssigneeOptions } = useMemberNames();
@@ -57,12 +55,15 @@ export function WorkflowForm({
   const restrictions = useRestrictions(canPlan ? objectIds : null) ?? {};
   const workflowCount =
     mode === 'individual' ? Math.max(objectIds.length, 1) : 1;
+  const isStartedWithoutTargets = initialValues.objectIds.length === 0;
   const hasInitialTargets = objectIds.join() === initialValues.objectIds.join();
 
   const submit = handleSubmit(
     (fields) => onSave(fields, allowLeaving),
     (errors) => {
       // These fields cannot take the focus, so their error may be out of view.
+      // An empty list of targets leads the form, where a toast would cover its button.
+      if (isStartedWithoutTargets && errors.objectIds) return;
       const message = errors.type?.message ?? errors.objectIds?.message;
       if (message) showToast({ message, tone: 'danger' });
     },
@@ -70,7 +71,6 @@ export function WorkflowForm({
   const targetsField = canPlan && (
     <TargetsField control={control} regionId={regionId} targets={targets} />
   );
-  const isStartedWithoutTargets = initialValues.objectIds.length === 0;
 
   return (
     <Screen
@@ -82,7 +82,7 @@ export function WorkflowForm({
           label={
             isNew
               ? t('form.create', toCountOptions(format, workflowCount))
-              : translateCommon('save')
+              : t('common:save')
           }
           isLoading={formState.isSubmitting}
           onPress={submit}
@@ -102,7 +102,7 @@ export function WorkflowForm({
         <TypeField
           control={control}
           isRestricted={Object.keys(restrictions).length > 0}
-          keptType={hasInitialTargets ? initialValues.type : null}
+          keptType={!isNew && hasInitialTargets ? initialValues.type : null}
         />
       )}
       {isNew && objectIds.length > 1 && (
@@ -115,7 +115,7 @@ export function WorkflowForm({
           label={t('field.status')}
           options={WORKFLOW_STATUSES.map((value) => ({
             value,
-            label: translateTerm(`workflowStatus.${value}`),
+            label: t(`terms:workflowStatus.${value}`),
           }))}
         />
         {canPlan && (

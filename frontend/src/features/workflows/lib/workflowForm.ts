@@ -16,7 +16,7 @@ export type WorkflowFormValues = Omit<WorkflowFields, 'type'> & {
 };
 
 export function createFormSchema(
-  t: TFunction<'workflows'>,
+  t: TFunction<['workflows', 'terms', 'common']>,
 ): z.ZodType<WorkflowFields, WorkflowFormValues> {
   const { type, mode, objectIds, status, dueDate, notes, assigneeId } =
     workflowSchema.shape;
@@ -34,9 +34,12 @@ export function createFormSchema(
   });
 }
 
-export function getNewFormValues(objectIds: string[]): WorkflowFormValues {
+export function getNewFormValues(
+  objectIds: string[],
+  type: WorkflowType | null,
+): WorkflowFormValues {
   return {
-    type: null,
+    type,
     mode: 'collective',
     objectIds,
     status: 'planned',

@@ -1,4 +1,4 @@
-import type { GeoObject, Workflow } from '@standbook/domain';
+import type { Calamity, GeoObject, Workflow } from '@standbook/domain';
 
 import {
   getDocument,
@@ -8,13 +8,18 @@ import {
   type TargetList,
 } from '../../../../database';
 import { groupIntoPlates } from './groupIntoPlates';
-import { listProtectedObjects, listRescueMarkers } from './siteQueries';
+import {
+  listDamagedTimber,
+  listProtectedObjects,
+  listRescueMarkers,
+} from './siteQueries';
 
 export interface WorkSite {
   regionName: string;
   targets: TargetList;
   /** The targets of each detail plate. */
   plateGroups: GeoObject[][];
+  damagedTimber: Calamity[];
   protectedObjects: GeoObject[];
   rescueMarkers: GeoObject[];
 }
@@ -40,6 +45,7 @@ export async function loadWorkSite(
     regionName: region?.name ?? '',
     targets,
     plateGroups,
+    damagedTimber: await listDamagedTimber(reader, scope, targets.objects),
     protectedObjects: [...protectedObjectsById.values()].sort(
       (first, second) => (first.sortKey < second.sortKey ? -1 : 1),
     ),

@@ -130,6 +130,16 @@ describe('renderWorkOrder', () => {
     expect(markup).not.toContain('Hunting facility');
   });
 
+  it('keeps the damage of a felling site from a role that cannot read calamities', async () => {
+    const markup = await renderMarkup({
+      targets: [buildObject({ type: 'fellingSite' })],
+      neighbors: [buildObject({ type: 'calamity', attrs: { species: 'FI' } })],
+      types: ['fellingSite'],
+    });
+
+    expect(markup).not.toContain('Norway spruce');
+  });
+
   it('has no plate when every target is deleted', async () => {
     expect(
       await renderMarkup({ targets: [{ ...stand, deleted: true }] }),

@@ -13,6 +13,7 @@ import {
 import { loadWorkSite, type WorkSite } from './loadWorkSite';
 import { renderPlates } from './plates';
 import {
+  renderDamageTable,
   renderProtectedTable,
   renderRescueCallout,
   renderTargetTable,
@@ -71,6 +72,8 @@ export async function renderWorkOrder(
         hasTargets ? rankRescuePoints(site.rescueMarkers, targets) : [],
       ),
       renderTargetTable(context, site),
+      site.damagedTimber.length > 0 &&
+        renderDamageTable(context, site.damagedTimber),
       hasTargets && renderProtectedTable(context, site.protectedObjects),
       renderSignatureLines([t('order.briefing'), t('order.acceptance')]),
       hasTargets && (await renderPlates(context, site)),

@@ -1,4 +1,10 @@
-import { getBoundsCenter, type GeoObject } from '@standbook/domain';
+import {
+  getBoundsCenter,
+  sumDecimals,
+  TERMS,
+  type Calamity,
+  type GeoObject,
+} from '@standbook/domain';
 
 import {
   describeObject,
@@ -96,6 +102,39 @@ export function renderTargetTable(
         t('hiddenTargets', toCountOptions(format, targets.hiddenCount)),
       ),
   ]);
+}
+
+export function renderDamageTable(
+  context: PdfContext,
+  calamities: Calamity[],
+): Html {
+  const { format } = context;
+  const t = context.i18n.getFixedT(null, 'workflows', 'order');
+  const formatVolume = (volumeM3 = 0): string | false =>
+    volumeM3 > 0 && format.quantity(volumeM3, 'm³');
+  const totalVolumeM3 = sumDecimals(
+    calamities.map(({ attrs }) => attrs.estimatedVolumeM3 ?? 0),
+  );
+  const table = renderTable({
+    columns: [
+      { label: t('name') },
+      { label: t('description') },
+      { label: t('species') },
+      { label: t('volume'), isNumeric: true },
+    ],
+    rows: calamities.map((calamity) => [
+      html`<strong>${calamity.name}</strong>`,
+      describeForPdf(context, calamity),
+      calamity.attrs.species &&
+        TERMS[format.language].species[calamity.attrs.species],
+      formatVolume(calamity.attrs.estimatedVolumeM3),
+    ]),
+    totals:
+      calamities.length > 1
+        ? [t('total'), null, null, formatVolume(totalVolumeM3)]
+        : undefined,
+  });
+  return renderSection(t('damageTitle'), table);
 }
 
 export function renderProtectedTable(

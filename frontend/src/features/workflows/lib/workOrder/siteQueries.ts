@@ -5,9 +5,12 @@ import {
   getBoundsAround,
   getBoundsCenter,
   isAreaGeometry,
+  listSiteDamage,
   measureDistanceM,
   mergeBounds,
+  needsSalvage,
   type Bounds,
+  type Calamity,
   type GeoObject,
   type ObjectType,
   type Position,
@@ -15,6 +18,7 @@ import {
 import { and, eq, sql } from 'drizzle-orm';
 
 import {
+  createDocumentReader,
   documents,
   listObjectsInBounds,
   matchObjectScope,
@@ -70,6 +74,26 @@ export async function listProtectedObjects(
         isNearTarget(position, target),
     );
   });
+}
+
+/** The calamities among `targets` and in their felling sites that name a species or a volume. */
+export async function listDamagedTimber(
+  reader: DatabaseReader,
+  scope: ObjectScope,
+  targets: GeoObject[],
+): Promise<Calamity[]> {
+  if (!scope.types.includes('calamity')) return [];
+  const calamities = targets.filter(needsSalvage);
+  for (const site of targets.filter(({ type }) => type === 'fellingSite')) {
+    const documentReader = createDocumentReader(reader, site.companyId);
+    calamities.push(...(await listSiteDamage(documentReader, site)));
+  }
+  const calamitiesById = new Map(
+    calamities.map((calamity) => [calamity.id, calamity]),
+  );
+  return [...calamitiesById.values()].filter(
+    ({ attrs }) => attrs.species ?? attrs.estimatedVolumeM3,
+  );
 }
 
 export function listRescueMarkers(

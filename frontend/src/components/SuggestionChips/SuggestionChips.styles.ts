@@ -1,7 +1,7 @@
-import { defineStyles } from '../../../theme';
+import { defineStyles } from '../../theme';
 
 export const createStyles = defineStyles((theme) => ({
-  suggestions: {
+  chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: theme.spacing.sm,

@@ -1,0 +1,1 @@
+export { ContractHistoryScreen as default } from '../../../../src/features/contracts/screens/ContractHistoryScreen';

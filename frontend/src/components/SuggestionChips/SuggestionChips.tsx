@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStyles } from '../../theme';
+import { Chip } from '../Chip';
+import { createStyles } from './SuggestionChips.styles';
+
+interface SuggestionChipsProps {
+  accessibilityLabel: string;
+  suggestions: string[];
+  onSelect: (suggestion: string) => void;
+}
+
+/** Completions for the text field above. */
+export function SuggestionChips({
+  accessibilityLabel,
+  suggestions,
+  onSelect,
+}: SuggestionChipsProps): ReactElement | null {
+  const styles = useStyles(createStyles);
+  if (suggestions.length === 0) return null;
+
+  return (
+    <View role="group" aria-label={accessibilityLabel} style={styles.chips}>
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          label={suggestion}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </View>
+  );
+}
