@@ -10,6 +10,7 @@ import {
 import { getButton } from '../e2e/support/controls';
 import { chooseMenuAction, confirmDialog } from '../e2e/support/objects';
 import { expect, test, type Device } from './support/fixtures';
+import { waitUntilToastHides } from './support/toast';
 
 async function scrollToText({ page }: Device, text: string): Promise<void> {
   await page
@@ -45,6 +46,7 @@ test(
     await scrollToText(device, t('contracts:form.addPrice'));
     await capture(device, 'editor-terms');
     await saveDraft(device);
+    await waitUntilToastHides(device);
     await capture(device, 'draft');
     await scrollToText(device, 'Eichgrund 12/4');
     await capture(device, 'draft-prices');
@@ -54,9 +56,11 @@ test(
     await capture(device, 'seller-signature');
     await getButton(device, t('contracts:seller.save')).click();
     await getButton(device, t('contracts:action.send')).click();
+    await waitUntilToastHides(device);
     await capture(device, 'send');
     await confirmDialog(device, t('contracts:send.confirm'));
     await expectContractStatus(device, 'sent');
+    await waitUntilToastHides(device);
     await capture(device, 'sent');
 
     await getButton(device, t('contracts:action.signOnDevice')).click();
@@ -80,6 +84,7 @@ test(
     await chooseMenuAction(device, t('contracts:action.void'));
     await confirmDialog(device, t('contracts:action.void'));
     await expectContractStatus(device, 'void');
+    await waitUntilToastHides(device);
     await capture(device, 'void');
     await chooseMenuAction(device, t('contracts:action.openOwner.stumpage'));
     await page.getByTestId('contracts-card').scrollIntoViewIfNeeded();
@@ -101,65 +106,18 @@ test('usage contract', async ({ company, openDevice, capture }) => {
   await page.locator('input[inputmode="decimal"]').first().fill('450');
   await capture(device, 'usage-editor-rent');
   await saveDraft(device);
+  await waitUntilToastHides(device);
   await capture(device, 'usage-draft');
   await getButton(device, t('contracts:action.paper')).click();
   await expect(getButton(device, t('contracts:paper.submit'))).toBeVisible();
   await capture(device, 'paper');
+  await getButton(device, t('contracts:paper.submit')).click();
+  await page
+    .getByText(t('contracts:paper.scanMissing'))
+    .scrollIntoViewIfNeeded();
+  await capture(device, 'paper-errors');
 
   await device.openPath(`/objects/${landUse.parcelId}`);
   await page.getByTestId('contracts-card').scrollIntoViewIfNeeded();
   await capture(device, 'parcel');
-});
-
-test('upgrade notice and missing contract', async ({
-  company,
-  openDevice,
-  capture,
-}) => {
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator, {
-    path: `/contracts/new?fellingSiteId=${site.id}`,
-  });
-  const { page, t } = device;
-  await expect(page.getByText(t('contracts:upgrade.title'))).toBeVisible();
-  await capture(device, 'upgrade');
-
-  await device.openPath(`/contracts/${site.id}`);
-  await expect(page.getByText(t('contracts:state.missingTitle'))).toBeVisible();
-  await capture(device, 'missing');
-});
-
-test('outdated draft and late signature', async ({
-  company,
-  openDevice,
-  capture,
-}) => {
-  await company.setBilling({ tier: 'pro' });
-  const site = await addFellingSite(company);
-  const device = await openDevice(company.administrator, {
-    path: `/contracts/new?fellingSiteId=${site.id}`,
-  });
-  const { page, t } = device;
-  await fillBuyer(device, 'Valley Sawmill');
-  await saveDraft(device);
-  await company.push([{ ...site, name: 'Spring felling' }]);
-  await expect(page.getByText(t('contracts:notice.update'))).toBeVisible();
-  await capture(device, 'outdated');
-
-  await device.waitUntilSynced();
-  await device.goOffline();
-  const contracts = await company.pullDocuments('contract');
-  await company.push(
-    contracts.map((contract) => ({ ...contract, status: 'void' as const })),
-  );
-  await getButton(device, t('contracts:action.signOnDevice')).click();
-  await confirmDialog(device, t('contracts:seller.continue'));
-  await getButton(device, t('contracts:sign.continue')).click();
-  await fillSignature(device, 'Vera Valley');
-  await getButton(device, t('contracts:sign.submit')).click();
-  await getButton(device, t('done')).click();
-  await device.goOnline();
-  await device.openPath('/sync');
-  await expect(getButton(device, t('contracts:conflict.open'))).toBeVisible();
-  await capture(device, 'late-signature');
 });

@@ -1,7 +1,10 @@
 import { getBoundsCenter } from '@standbook/domain';
+import { buildPoint, buildSquare } from '@standbook/domain/src/testing';
 import { getButton } from '../e2e/support/controls';
 import { setCamera } from '../e2e/support/map';
 import { expect, test, type Device } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
+import { waitUntilToastHides } from './support/toast';
 
 async function scrollToCard({ page }: Device, testId: string): Promise<void> {
   await page.getByTestId(testId).evaluate((card) => card.scrollIntoView());
@@ -84,4 +87,72 @@ test('from the map', async ({ demo, openDevice, capture }) => {
   await createButton.click();
   await expect(page.getByText(t('fellingSites:create.sources'))).toBeVisible();
   await capture(device, 'several-sources');
+});
+
+test(
+  'from a calamity point',
+  { tag: '@main' },
+  async ({ company, openDevice, capture }) => {
+    const [calamity] = await company.addObjects([
+      {
+        type: 'calamity',
+        name: 'West slope',
+        geometry: buildPoint(11.0005),
+        attrs: { cause: 'windthrow', species: 'FI', estimatedVolumeM3: 120 },
+      },
+      { name: '33 a', geometry: buildSquare({ sizeDeg: 0.002 }) },
+    ]);
+    const device = await openDevice(company.administrator, {
+      path: `/objects/${calamity.id}`,
+    });
+    const { page, t } = device;
+    const createButton = getButton(device, t('fellingSites:create.action'));
+    await expect(createButton).toBeVisible();
+    await capture(device, 'calamity');
+
+    await createButton.click();
+    await page
+      .getByText(t('fellingSites:create.sources'))
+      .scrollIntoViewIfNeeded();
+    await capture(device, 'new-from-point');
+
+    await createButton.click();
+    const suggestion = page.getByText(t('fellingSites:prices.fromDamage'));
+    await suggestion.scrollIntoViewIfNeeded();
+    await waitUntilToastHides(device);
+    await capture(device, 'suggested-price');
+
+    await suggestion.click();
+    await expect(getButton(device, t('save'))).toBeVisible();
+    await capture(device, 'suggested-price-form');
+  },
+);
+
+test('new felling site without content', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const [calamity] = await company.addObjects([
+    { type: 'calamity', name: 'West slope', geometry: buildPoint(11.0005) },
+  ]);
+  const path = `/felling-sites/new?ids=${calamity.id}`;
+  const device = await openDevice(company.administrator);
+  const { t } = device;
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path,
+    name: 'new',
+  });
+  await expect(getButton(device, t('fellingSites:create.draw'))).toBeVisible();
+  await capture(device, 'new-empty');
+
+  const deniedDevice = await openDevice(
+    await company.addMember('fieldWorker'),
+    { path },
+  );
+  await expect(
+    deniedDevice.page.getByText(t('state.deniedTitle')),
+  ).toBeVisible();
+  await capture(deniedDevice, 'new-denied');
 });

@@ -5,6 +5,7 @@ import {
   searchParcel,
 } from '../e2e/support/parcels';
 import { expect, test } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
 
 test('parcel page', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   const parcel = await demo.company.getObject('Eichgrund 12/4');
@@ -47,11 +48,14 @@ test('empty parcel and empty search', async ({
   company,
   openDevice,
   capture,
+  consoleMonitor,
 }) => {
-  const device = await openDevice(company.administrator, {
-    path: '/parcel-search',
-  });
+  const device = await openDevice(company.administrator);
   const { page, t } = device;
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: '/parcel-search',
+    name: 'search',
+  });
   await expect(page.getByText(t('parcels:search.emptyTitle'))).toBeVisible();
   await capture(device, 'search-empty');
 

@@ -1,4 +1,3 @@
-import { getRepositoryPath } from '@standbook/dev/repository-paths';
 import { addFellingSite } from '../e2e/support/contracts';
 import { getButton } from '../e2e/support/controls';
 import { confirmDialog } from '../e2e/support/objects';
@@ -17,7 +16,7 @@ test.beforeEach(({ company }) => company.setBilling({ tier: 'pro' }));
 test(
   'signing',
   { tag: '@main' },
-  async ({ company, openDevice, inbox, page, capture }, { project }) => {
+  async ({ company, openDevice, inbox, page, capture }) => {
     const site = await addFellingSite(company);
     const device = await openDevice(company.administrator);
     const buyerEmail = await createDraftForBuyer(device, site.id);
@@ -33,21 +32,14 @@ test(
     await capture({ page }, 'errors');
     await fillSigningPage(page, 'Vera Valley');
     await capture({ page }, 'filled');
+    await page.context().setOffline(true);
+    await submitButton.click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture({ page }, 'offline');
+    await page.context().setOffline(false);
     await submitButton.click();
     await expect(page.locator('.hash')).toBeVisible();
     await capture({ page }, 'signed');
-
-    const download = page.waitForEvent('download');
-    await page.locator('.button').click();
-    await (
-      await download
-    ).saveAs(
-      getRepositoryPath(
-        'screenshots',
-        'signing-page',
-        `signed-copy.${project.name}.pdf`,
-      ),
-    );
   },
 );
 

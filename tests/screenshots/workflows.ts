@@ -1,14 +1,10 @@
-import { writeFile } from 'node:fs/promises';
 import { getButton } from '../e2e/support/controls';
 import { closeSheet } from '../e2e/support/map';
 import { chooseMenuAction, getObjectRow } from '../e2e/support/objects';
-import {
-  addStandGrid,
-  addWorkflow,
-  exportPdf,
-  getRadio,
-} from '../e2e/support/workflows';
+import { addStandGrid, addWorkflow, getRadio } from '../e2e/support/workflows';
 import { expect, test } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
+import { addMemberWithoutPermissions } from './support/roles';
 
 test(
   'workflow list and detail',
@@ -29,10 +25,6 @@ test(
     await thinningRow.click();
     await expect(getButton(device, t('pdf:export'))).toBeVisible();
     await capture(device, 'detail');
-    await writeFile(
-      test.info().outputPath('work-order.pdf'),
-      await exportPdf(device),
-    );
 
     await chooseMenuAction(device, t('workflows:detail.showOnMap'));
     await expect(getButton(device, t('map:selection.selectAll'))).toBeVisible();
@@ -119,46 +111,57 @@ test('empty workflow list and editor', async ({
   await capture(device, 'editor-errors');
 });
 
-test(
-  'planting plans',
-  { tag: '@main' },
-  async ({ demo, openDevice, capture }) => {
-    const device = await openDevice(demo.accounts.forester, {
-      path: '/planting-plans',
-    });
-    const { page, t } = device;
-    const standRow = page.getByRole('button', { name: /^Eichhalde 5 a/ });
-    await expect(standRow).toBeVisible();
-    await capture(device, 'planting-plans');
-
-    await standRow.click();
-    const oakRow = page.getByRole('button', {
-      name: new RegExp(`^${t('terms:species.SEI')}`),
-    });
-    await expect(oakRow).toBeVisible();
-    await capture(device, 'planting-plan');
-    await writeFile(
-      test.info().outputPath('planting-plan.pdf'),
-      await exportPdf(device),
-    );
-
-    await oakRow.click();
-    await page
-      .getByRole('textbox', { name: t('planting:field.share') })
-      .fill('80');
-    await getButton(device, t('save')).click();
-    await expect(page.getByText(/110\s%/)).toBeVisible();
-    await capture(device, 'planting-species');
-  },
-);
-
-test('empty planting plan', async ({ company, openDevice, capture }) => {
-  const [stand] = await addStandGrid(company, ['12 a']);
-  const device = await openDevice(company.administrator, {
-    path: `/objects/${stand?.id}/planting-plan`,
+test('list and detail without content', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const stands = await addStandGrid(company, ['12 a']);
+  const workflowId = await addWorkflow(company, stands, { status: 'done' });
+  const device = await openDevice(company.administrator);
+  const { page, t } = device;
+  const fixtures = { capture, consoleMonitor };
+  await captureQueryStates(fixtures, device, {
+    path: '/workflows',
+    name: 'list',
   });
+  await device.goOffline();
+  await expect(page.getByText(t('workflows:list.noMatchTitle'))).toBeVisible();
+  await capture(device, 'no-match-offline');
+
+  await captureQueryStates(fixtures, device, {
+    path: `/workflows/${workflowId}`,
+    name: 'detail',
+  });
+  await device.openPath(`/workflows/${company.regionId}`);
   await expect(
-    device.page.getByText(device.t('planting:emptyTitle')),
+    page.getByText(t('workflows:detail.missingTitle')),
   ).toBeVisible();
-  await capture(device, 'planting-empty');
+  await capture(device, 'missing');
+});
+
+test('limited roles', async ({ company, openDevice, capture }) => {
+  const stands = await addStandGrid(company, ['12 a']);
+  const workflowId = await addWorkflow(company, stands, {
+    dueDate: '2026-01-15',
+  });
+  const device = await openDevice(await company.addMember('fieldWorker'), {
+    path: `/workflows/${workflowId}`,
+  });
+  const { page, t } = device;
+  await expect(getButton(device, t('pdf:export'))).toBeVisible();
+  await capture(device, 'detail-overdue');
+  await chooseMenuAction(device, t('edit'));
+  await expect(page.getByText(t('workflows:form.limitedRole'))).toBeVisible();
+  await capture(device, 'editor-limited');
+
+  const deniedDevice = await openDevice(
+    await addMemberWithoutPermissions(company),
+    { path: '/workflows' },
+  );
+  await expect(
+    deniedDevice.page.getByText(t('state.deniedTitle')),
+  ).toBeVisible();
+  await capture(deniedDevice, 'denied');
 });
