@@ -18,7 +18,7 @@ interface Waiter {
 export class ChangeNotifier {
   private readonly waiters = new Set<Waiter>();
   private readonly pollTimer = setInterval(
-    () => void this.poll(),
+    () => void this.pollPositions(),
     POLL_INTERVAL_MS,
   );
   private isPolling = false;
@@ -58,7 +58,7 @@ export class ChangeNotifier {
   /** Spares this instance's waiters the rest of the interval. */
   notifyCommit(companyId: string): void {
     if ([...this.waiters].some((waiter) => waiter.companyId === companyId)) {
-      void this.poll();
+      void this.pollPositions();
     }
   }
 
@@ -68,7 +68,7 @@ export class ChangeNotifier {
     this.waiters.forEach((waiter) => waiter.finish(waiter.position));
   }
 
-  private async poll(): Promise<void> {
+  private async pollPositions(): Promise<void> {
     if (this.isPolling || this.waiters.size === 0) {
       return;
     }

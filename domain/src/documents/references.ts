@@ -30,11 +30,11 @@ export function getOwnerId(content: DocumentContent): string | null {
   return typeof ownerId === 'string' ? ownerId : null;
 }
 
-function referTo(id: string | null, entity: Entity): Reference[] {
+function listEntityReferences(id: string | null, entity: Entity): Reference[] {
   return id ? [{ id, entity }] : [];
 }
 
-function referToObject(
+function listObjectReferences(
   id: string | null,
   ...objectTypes: ObjectType[]
 ): Reference[] {
@@ -45,42 +45,44 @@ function referToObject(
 export function listReferences(content: DocumentContent): Reference[] {
   switch (content.entity) {
     case 'region':
-      return referTo(content.operationId, 'operation');
+      return listEntityReferences(content.operationId, 'operation');
     case 'member':
-      return referTo(content.roleId, 'role');
+      return listEntityReferences(content.roleId, 'role');
     case 'geoObject':
-      return referToObject(content.parentId, 'stand', 'subArea');
+      return listObjectReferences(content.parentId, 'stand', 'subArea');
     case 'landUse':
       return [
-        ...referToObject(content.parcelId, 'parcel'),
-        ...referTo(content.contractId, 'contract'),
+        ...listObjectReferences(content.parcelId, 'parcel'),
+        ...listEntityReferences(content.contractId, 'contract'),
       ];
     case 'owner':
-      return referToObject(content.parcelId, 'parcel');
+      return listObjectReferences(content.parcelId, 'parcel');
     case 'workflow':
       return [
-        ...content.objectIds.flatMap((id) => referTo(id, 'geoObject')),
-        ...referTo(content.assigneeId, 'member'),
+        ...content.objectIds.flatMap((id) =>
+          listEntityReferences(id, 'geoObject'),
+        ),
+        ...listEntityReferences(content.assigneeId, 'member'),
       ];
     case 'priceListItem':
     case 'actualCost':
-      return referToObject(content.fellingSiteId, 'fellingSite');
+      return listObjectReferences(content.fellingSiteId, 'fellingSite');
     case 'contract':
       return content.kind === 'stumpage'
         ? [
-            ...referToObject(content.ownerObjectId, 'fellingSite'),
+            ...listObjectReferences(content.ownerObjectId, 'fellingSite'),
             ...content.parentObjects.flatMap(({ id, type }) =>
-              referToObject(id, type),
+              listObjectReferences(id, type),
             ),
           ]
         : [
-            ...referToObject(content.ownerObjectId, 'parcel'),
-            ...referTo(content.landUseId, 'landUse'),
+            ...listObjectReferences(content.ownerObjectId, 'parcel'),
+            ...listEntityReferences(content.landUseId, 'landUse'),
           ];
     case 'plantingPlan':
-      return referToObject(content.standId, 'stand');
+      return listObjectReferences(content.standId, 'stand');
     case 'photo':
-      return referToObject(content.objectId, content.objectType);
+      return listObjectReferences(content.objectId, content.objectType);
     case 'company':
     case 'operation':
     case 'role':

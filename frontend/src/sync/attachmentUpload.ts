@@ -9,7 +9,7 @@ import {
   type Attachment,
 } from './attachmentQueue';
 import { toViolation } from './changeQueue';
-import { runIsolated } from './runIsolated';
+import { runIsolatedTasks } from './runIsolatedTasks';
 import type { SyncContext } from './syncContext';
 
 export async function uploadAttachment(
@@ -67,7 +67,7 @@ export async function uploadReadyAttachments(
       .where(IS_READY_FOR_UPLOAD)
       .orderBy(attachments.byteCount),
   );
-  await runIsolated(readyAttachments, (attachment) =>
+  await runIsolatedTasks(readyAttachments, (attachment) =>
     uploadOrReject(context, attachment, signal),
   );
 }

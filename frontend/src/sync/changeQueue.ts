@@ -77,7 +77,7 @@ export async function loadChangeSets(
 }
 
 /** The revisions stay queued until a later pull of their scope has ended. */
-export async function markApplied(
+export async function markChangeSetsApplied(
   transaction: Transaction,
   changeSetIds: string[],
   appliedAt: number,
@@ -89,7 +89,7 @@ export async function markApplied(
   transaction.markChanged(['syncState']);
 }
 
-export async function markRejected(
+export async function markChangeSetsRejected(
   transaction: Transaction,
   changeSetIds: string[],
   error: Violation,
@@ -115,7 +115,7 @@ export async function rejectWithDependents(
   changeSetIds: string[],
   error: Violation,
 ): Promise<void> {
-  await markRejected(transaction, changeSetIds, error);
+  await markChangeSetsRejected(transaction, changeSetIds, error);
   // Another device's replay cannot resolve this rejection.
   await transaction
     .update(changeSets)

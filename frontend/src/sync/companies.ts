@@ -12,7 +12,7 @@ import {
 } from '../database';
 import { deleteAttachments } from './attachmentFiles';
 import { updateAttachments } from './attachmentQueue';
-import { markRejected } from './changeQueue';
+import { markChangeSetsRejected } from './changeQueue';
 import { matchChangeSetStatus, setRevisionsQueued } from './queuedRevisions';
 import { addScopes, deleteScope } from './scopes';
 import type { SyncContext } from './syncContext';
@@ -115,7 +115,7 @@ export async function removeCompany(
           eq(changeSets.companyId, companyId),
         ),
       );
-    await markRejected(
+    await markChangeSetsRejected(
       transaction,
       pendingRows.map(({ id }) => id),
       { code: 'NOT_A_MEMBER' },

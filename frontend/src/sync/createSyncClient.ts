@@ -37,19 +37,19 @@ export async function createSyncClient(
   const { notifyLocalChange, ...engine } = createSyncEngine(context);
   await notifyLocalChange();
 
-  async function syncAfter<T>(localWrite: Promise<T>): Promise<T> {
+  async function syncAfterWrite<T>(localWrite: Promise<T>): Promise<T> {
     const result = await localWrite;
     await notifyLocalChange();
     return result;
   }
 
   const commitAndSync: SyncClient['commitChangeSet'] = (...parameters) =>
-    syncAfter(commitChangeSet(context, ...parameters));
+    syncAfterWrite(commitChangeSet(context, ...parameters));
 
   function writeAndSync(
     work: (transaction: Transaction) => Promise<void>,
   ): Promise<void> {
-    return syncAfter(database.write(work));
+    return syncAfterWrite(database.write(work));
   }
 
   return {
@@ -73,8 +73,8 @@ export async function createSyncClient(
       ),
     removeRegion: (regionId) =>
       writeAndSync((transaction) => removeRegionScope(transaction, regionId)),
-    retryRejected: (id) => syncAfter(retryRejected(context, id)),
-    discardRejected: (id) => syncAfter(discardRejected(context, id)),
+    retryRejected: (id) => syncAfterWrite(retryRejected(context, id)),
+    discardRejected: (id) => syncAfterWrite(discardRejected(context, id)),
     async restoreConflict(conflict) {
       await commitAndSync(conflict.companyId, [
         conflict.losingContent,

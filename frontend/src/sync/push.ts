@@ -13,8 +13,8 @@ import { uploadAttachment } from './attachmentUpload';
 import {
   listNextBatch,
   loadChangeSets,
-  markApplied,
-  markRejected,
+  markChangeSetsApplied,
+  markChangeSetsRejected,
   rejectWithDependents,
   toViolation,
   type QueueEntry,
@@ -34,11 +34,11 @@ function storeResults(
     const appliedIds = results
       .filter(({ status }) => status === 'applied')
       .map(({ changeSetId }) => changeSetId);
-    await markApplied(transaction, appliedIds, clock.getTime());
+    await markChangeSetsApplied(transaction, appliedIds, clock.getTime());
     for (const result of results) {
       if (result.status === 'rejected') {
         const error = toDomainError(result.error.status, result.error);
-        await markRejected(
+        await markChangeSetsRejected(
           transaction,
           [result.changeSetId],
           toViolation(error),
@@ -94,7 +94,7 @@ async function selectBatch(
 }
 
 /** Pushes each change set that matches `condition`, and returns the server's results. */
-async function pushMatching(
+async function pushMatchingChangeSets(
   context: SyncContext,
   target: PushTarget,
   condition: SQL | undefined,
@@ -145,7 +145,12 @@ export async function pushChangeSets(
   target: PushTarget,
   signal: AbortSignal,
 ): Promise<void> {
-  await pushMatching(context, target, eq(changeSets.status, 'pending'), signal);
+  await pushMatchingChangeSets(
+    context,
+    target,
+    eq(changeSets.status, 'pending'),
+    signal,
+  );
 }
 
 /**
@@ -157,7 +162,7 @@ export async function retryRejectedReplays(
   target: PushTarget,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const results = await pushMatching(
+  const results = await pushMatchingChangeSets(
     context,
     target,
     and(eq(changeSets.status, 'rejected'), eq(changeSets.isReplay, true)),

@@ -2,7 +2,7 @@ import { hasErrorCode, type SyncPosition } from '../api';
 import { getEpoch, removeCompany } from './companies';
 import { pullScope } from './pull';
 import { pushChangeSets, retryRejectedReplays } from './push';
-import { runIsolated } from './runIsolated';
+import { runIsolatedTasks } from './runIsolatedTasks';
 import { findScope, reconcileRegionScopes } from './scopes';
 import type { SyncContext } from './syncContext';
 import type { WorkerRun } from './worker';
@@ -57,7 +57,7 @@ async function pullCompany(
     (transaction) => reconcileRegionScopes(transaction, run.companyId),
     { isDurable: false },
   );
-  await runIsolated(regionScopes, async (scope) => {
+  await runIsolatedTasks(regionScopes, async (scope) => {
     await pullScope(context, scope, run);
   });
   // After the pull, so that the long poll reports whatever this retry missed.

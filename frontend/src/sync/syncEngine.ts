@@ -3,7 +3,7 @@ import { uploadReadyAttachments } from './attachmentUpload';
 import { pruneChangeSets } from './changeQueue';
 import { addCompanies, listCompanyIds } from './companies';
 import { createLongPoll } from './longPoll';
-import { runIsolated } from './runIsolated';
+import { runIsolatedTasks } from './runIsolatedTasks';
 import { createStatusPublisher, recordSyncTime } from './statusPublisher';
 import { syncCompany } from './syncCompany';
 import type { SyncContext } from './syncContext';
@@ -72,7 +72,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   async function syncCompanies(run: WorkerRun): Promise<void> {
     const companyIds = await context.database.read(listCompanyIds);
-    await runIsolated(companyIds, (companyId) =>
+    await runIsolatedTasks(companyIds, (companyId) =>
       syncCompany(context, {
         ...run,
         companyId,

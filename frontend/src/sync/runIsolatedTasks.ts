@@ -5,7 +5,7 @@ import { hasErrorCode, NetworkError } from '../api';
  * the others, and then throws the first error. Stops at once on an error that
  * would recur for every item.
  */
-export async function runIsolated<T>(
+export async function runIsolatedTasks<T>(
   items: T[],
   task: (item: T) => Promise<void>,
 ): Promise<void> {
