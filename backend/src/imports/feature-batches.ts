@@ -7,15 +7,16 @@ import {
   type ObjectType,
   type SkipReason,
 } from '@standbook/domain';
+import { setImmediate } from 'node:timers/promises';
 import type { Executor } from '../database/database';
 import type { ImportScopeDto } from './dto/import.dto';
 import type { OpenedLayer } from './import-files';
 import { ObjectMatcher } from './object-matcher';
 import { iterateObjects } from './objects.repository';
 
-/** A batch holds the company's write lock, so it stays small. */
-const MAX_BATCH_FEATURE_COUNT = 200;
-const MAX_BATCH_VERTEX_COUNT = 100_000;
+/** A batch holds the company's write lock and the event loop, so it stays small. */
+const MAX_BATCH_FEATURE_COUNT = 100;
+const MAX_BATCH_VERTEX_COUNT = 20_000;
 
 /** In the order in which they can contain each other. */
 export const PARENT_TYPES: ObjectType[] = ['stand', 'subArea'];
@@ -94,6 +95,8 @@ export async function* iterateFeatureBatches(
         features.length >= MAX_BATCH_FEATURE_COUNT ||
         vertexCount >= MAX_BATCH_VERTEX_COUNT
       ) {
+        // Lines are read ahead, so without this a forecast would never let other requests run.
+        await setImmediate();
         yield { passType, features };
         features = [];
         vertexCount = 0;

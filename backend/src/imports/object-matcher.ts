@@ -9,8 +9,8 @@ import {
 } from '@standbook/domain';
 import { computeSha256 } from '../media/media-storage';
 
-/** About a centimetre. */
-const COMPARED_DECIMAL_COUNT = 7;
+/** Positions are compared to about a centimetre. */
+const STEPS_PER_DEGREE = 1e7;
 
 interface Candidate {
   id: string;
@@ -26,7 +26,7 @@ export function hashGeometry(geometry: Geometry): string {
       ? [geometry.coordinates]
       : getPaths(geometry).flat();
   const vertices = positions.map((position) =>
-    position.map((value) => value.toFixed(COMPARED_DECIMAL_COUNT)).join(),
+    position.map((value) => Math.round(value * STEPS_PER_DEGREE)).join(),
   );
   return computeSha256([...new Set(vertices)].sort().join(' '));
 }

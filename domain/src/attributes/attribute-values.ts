@@ -25,12 +25,21 @@ const BOOLEAN_LABELS: Record<Language, { true: string; false: string }> = {
   de: { true: 'Ja', false: 'Nein' },
 };
 
+// Built once, because an import looks a definition up for each cell.
+const DEFINITIONS_BY_TYPE = new Map<string, AttributeDefinition[]>(
+  Object.entries(ATTRIBUTE_DESCRIPTIONS).map(([type, descriptions]) => [
+    type,
+    Object.entries(descriptions).map(([key, description]) => ({
+      ...description,
+      key,
+    })),
+  ]),
+);
+
 export function listAttributeDefinitions(
   type: ObjectType,
 ): AttributeDefinition[] {
-  return Object.entries(ATTRIBUTE_DESCRIPTIONS[type]).map(
-    ([key, description]) => ({ ...description, key }),
-  );
+  return [...(DEFINITIONS_BY_TYPE.get(type) ?? [])];
 }
 
 /** Returns undefined for a missing value, an empty text and an empty list. */
