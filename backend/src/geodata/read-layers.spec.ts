@@ -111,7 +111,10 @@ describe('reading a bad file', () => {
   });
 
   it('stops the worker at its memory limit', async () => {
-    const file = buildTextFile('a.geojson', `[${'{},'.repeat(4_000_000)}{}]`);
+    const file = buildTextFile(
+      'a.geojson',
+      `{"geometry":[${'{},'.repeat(4_000_000)}{}]}`,
+    );
 
     await expect(
       readFiles([file], {}, (input) => readInWorker(input, { memoryMb: 96 })),

@@ -4,9 +4,7 @@ import {
   type SourceFeature,
   type SourceLayer,
 } from '@standbook/domain';
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { getFeatureFilePath } from './feature-files';
+import { getFeatureFilePath, writeJsonLines } from './feature-files';
 import { LayerSummary } from './readers/layer-summary';
 import { normaliseGeometry } from './readers/normalise-geometry';
 import {
@@ -90,16 +88,14 @@ async function writeLayer(
   filePath: string,
 ): Promise<SourceLayer | null> {
   const summary = new LayerSummary();
-  async function* createLines(): AsyncGenerator<string> {
+  async function* createFeatures(): AsyncGenerator<SourceFeature> {
     for await (const { properties, geometry } of rawLayer.features) {
       for (const part of normaliseGeometry(geometry)) {
-        const values = summary.addFeature(properties, part);
-        const feature: SourceFeature = { values, geometry: part };
-        yield `${JSON.stringify(feature)}\n`;
+        yield { values: summary.addFeature(properties, part), geometry: part };
       }
     }
   }
-  await pipeline(createLines, createWriteStream(filePath));
+  await writeJsonLines(filePath, createFeatures());
   return summary.toLayer(rawLayer);
 }
 

@@ -1,9 +1,4 @@
-import {
-  createCodeKey,
-  DomainError,
-  parseDecimal,
-  type Position,
-} from '@standbook/domain';
+import { createCodeKey, DomainError, parseDecimal } from '@standbook/domain';
 import Papa from 'papaparse';
 import type {
   RawFeature,
@@ -13,10 +8,11 @@ import type {
 } from './raw-layer';
 import {
   areAxesSwapped,
+  checkSample,
   createCrsQuestion,
   getTypicalPosition,
   listPositions,
-  reprojectPositions,
+  reprojectFeatures,
 } from './reprojection';
 import { checkFeatureCount, getBaseName, readText } from './source-files';
 
@@ -135,27 +131,27 @@ function toFeature(
   };
 }
 
-async function locatePositions(
-  positions: Position[],
+async function locateFeatures(
+  features: RawFeature[],
   file: SourceFile,
   context: ReadContext,
-): Promise<void> {
+): Promise<RawLayer['features']> {
   const { epsgCode } = context;
-  const [x, y] = getTypicalPosition(positions);
+  const positions = listPositions(features);
+  if (positions.length === 0) return features;
+  const sample = getTypicalPosition(positions);
   if (epsgCode === undefined) {
     throw await createCrsQuestion(
       file,
-      [
-        [x, y],
-        [y, x],
-      ],
+      [sample, [sample[1], sample[0]]],
       context,
     );
   }
-  if (await areAxesSwapped([x, y], epsgCode, context)) {
-    positions.forEach((position) => position.reverse());
+  if (await areAxesSwapped(sample, epsgCode, context)) {
+    [sample, ...positions].forEach((position) => position.reverse());
   }
-  await reprojectPositions(file, positions, epsgCode, context);
+  await checkSample(file, sample, epsgCode, context);
+  return reprojectFeatures(file, features, epsgCode, context);
 }
 
 export async function readCsv(
@@ -167,15 +163,13 @@ export async function readCsv(
   const rows = parseRows(text, header, file);
   checkFeatureCount(rows.length);
   const features = rows.map((cells) => toFeature(cells, header));
-  const positions = listPositions(features);
-  if (positions.length > 0) await locatePositions(positions, file, context);
   const hasDecimalCommas = rows.some((cells) =>
     /^[^,]*,\d+\s*$/.test(cells[header.xIndex] ?? ''),
   );
   return [
     {
       name: getBaseName(file),
-      features,
+      features: await locateFeatures(features, file, context),
       decimalSeparator: hasDecimalCommas ? ',' : '.',
     },
   ];

@@ -5,11 +5,12 @@ import {
   QuestionError,
   type CrsSuggestion,
   type RawFeature,
+  type RawLayer,
   type ReadContext,
   type SourceFile,
 } from './raw-layer';
 
-const BATCH_POSITION_COUNT = 100_000;
+const BATCH_POSITION_COUNT = 20_000;
 /** About a millimetre. */
 export const REPROJECTED_DECIMAL_COUNT = 8;
 
@@ -119,24 +120,56 @@ export function getTypicalPosition(positions: Position[]): Position {
 }
 
 /** Overwrites `positions` with their WGS 84 coordinates. */
-export async function reprojectPositions(
+async function reprojectPositions(
   file: SourceFile,
   positions: Position[],
   epsgCode: number,
   context: ReadContext,
 ): Promise<void> {
-  for (let start = 0; start < positions.length; start += BATCH_POSITION_COUNT) {
-    const batch = positions.slice(start, start + BATCH_POSITION_COUNT);
-    const results = await transformPositions(batch, epsgCode, context).catch(
-      () => Promise.reject(createCrsMismatchError(file)),
-    );
-    batch.forEach((position, index) => Object.assign(position, results[index]));
-  }
-  const sample = getTypicalPosition(positions);
+  if (epsgCode === WGS_84_CODE || positions.length === 0) return;
+  const results = await transformPositions(positions, epsgCode, context).catch(
+    () => Promise.reject(createCrsMismatchError(file)),
+  );
+  positions.forEach((position, index) =>
+    Object.assign(position, results[index]),
+  );
+}
+
+/** Throws unless `sample`, a typical position of `file`, fits the system. */
+export async function checkSample(
+  file: SourceFile,
+  sample: Position,
+  epsgCode: number,
+  context: ReadContext,
+): Promise<void> {
+  const position: Position = [...sample];
+  await reprojectPositions(file, [position], epsgCode, context);
   // gdaltransform reports no error for an unknown code, and returns zeros.
   const isUnknownCode =
-    epsgCode !== WGS_84_CODE && sample.every((value) => value === 0);
-  if (isUnknownCode || !isWithinDegrees(sample)) {
+    epsgCode !== WGS_84_CODE && position.every((value) => value === 0);
+  if (isUnknownCode || !isWithinDegrees(position)) {
     throw createCrsMismatchError(file);
   }
+}
+
+/** Works in batches, because each call of GDAL sets the transformation up again. */
+export async function* reprojectFeatures(
+  file: SourceFile,
+  features: RawLayer['features'],
+  epsgCode: number,
+  context: ReadContext,
+): AsyncGenerator<RawFeature> {
+  let batch: RawFeature[] = [];
+  let positionCount = 0;
+  for await (const feature of features) {
+    batch.push(feature);
+    positionCount += listPositions([feature]).length;
+    if (positionCount < BATCH_POSITION_COUNT) continue;
+    await reprojectPositions(file, listPositions(batch), epsgCode, context);
+    yield* batch;
+    batch = [];
+    positionCount = 0;
+  }
+  await reprojectPositions(file, listPositions(batch), epsgCode, context);
+  yield* batch;
 }

@@ -1,6 +1,7 @@
 import { DomainError, IMPORT_LIMITS } from '@standbook/domain';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { QuestionError, type ReadContext, type SourceFile } from './raw-layer';
@@ -29,16 +30,31 @@ export function checkFeatureCount(featureCount: number): void {
 }
 
 /** Asks for the encoding if the bytes are invalid in the one assumed. */
-export async function readText(
+export async function* readTextChunks(
   file: SourceFile,
   { encoding }: ReadContext,
-): Promise<string> {
-  const bytes = await readFile(file.path);
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch {
-    throw new QuestionError({ status: 'needsEncoding', fileName: file.name });
+): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  function decodeBytes(bytes?: Buffer): string {
+    try {
+      return decoder.decode(bytes, { stream: bytes !== undefined });
+    } catch {
+      throw new QuestionError({ status: 'needsEncoding', fileName: file.name });
+    }
   }
+  for await (const bytes of createReadStream(file.path)) {
+    yield decodeBytes(bytes as Buffer);
+  }
+  yield decodeBytes();
+}
+
+export async function readText(
+  file: SourceFile,
+  context: ReadContext,
+): Promise<string> {
+  let text = '';
+  for await (const chunk of readTextChunks(file, context)) text += chunk;
+  return text;
 }
 
 /** Leaves out the resource forks that macOS adds to an archive. */
