@@ -10,6 +10,7 @@ import {
   type SourceFeature,
   type SourceLayer,
 } from '@standbook/domain';
+import { TEST_COMPANY_ID } from '@standbook/domain/src/testing';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -57,15 +58,18 @@ async function readFeatures(
   expected: ExpectedImport,
   outputDirectory: string,
 ): Promise<ReadFeature[]> {
-  const result = await readSourceFiles({
-    files: listPickedFiles(filePath, expected),
-    outputDirectory,
-    // Only a CSV file leaves its coordinate system to the user.
-    epsgCode:
-      expected.format === 'csv'
-        ? Number(expected.crs?.replace('EPSG:', ''))
-        : undefined,
-  });
+  const result = await readSourceFiles(
+    {
+      files: listPickedFiles(filePath, expected),
+      outputDirectory,
+      // Only a CSV file leaves its coordinate system to the user.
+      epsgCode:
+        expected.format === 'csv'
+          ? Number(expected.crs?.replace('EPSG:', ''))
+          : undefined,
+    },
+    { companyId: TEST_COMPANY_ID },
+  );
   if (result.status !== 'ready') {
     throw new Error(`Reading ${filePath} ended with ${result.status}`);
   }
