@@ -25,7 +25,7 @@ export const SYNC_ROUTES = [
       query: pullQuerySchema,
       response: {
         status: 200,
-        description: '500 documents; fewer only at the end or past 4 MB',
+        description: 'Up to 500 documents, or about 4 MB',
         schema: pullPageDto,
         headers: pullHeadersDto,
       },

@@ -57,7 +57,7 @@ export async function readPullPage(
     : 0;
   const afterSequence = cursorSequence ?? 0;
 
-  const { entries, hasMore } = takePage(
+  const { entries, hasMore: hasMoreEntries } = takePage(
     await source.listEntries(afterSequence, LIMITS.pullPageDocumentCount + 1),
     LIMITS.pullPageDocumentCount,
   );
@@ -66,6 +66,9 @@ export async function readPullPage(
     entries.length > 0
       ? await source.listBodies(afterSequence, lastSequence)
       : [];
+  // A document written between both reads has moved behind this page. Without it
+  // the page is not the last one, after which a device drops what it was not sent.
+  const hasMore = hasMoreEntries || bodies.length < entries.length;
   const nextSequence = hasMore
     ? lastSequence
     : Math.max(lastSequence, position.sequence);
