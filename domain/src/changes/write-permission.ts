@@ -1,5 +1,6 @@
 import { isEntity, type AnyDocument, type DocumentContent } from '../documents';
 import {
+  canAddPhoto,
   getPermissionSubject,
   hasPermission,
   isAdministrator,
@@ -44,7 +45,9 @@ export function canWriteDocument(
     return canWriteCompanyDocument(actor, previous, content);
   }
   if (previous === null) {
-    return hasPermission(actor.role, subject, 'c');
+    return content.entity === 'photo'
+      ? canAddPhoto(actor.role, content.objectType)
+      : hasPermission(actor.role, subject, 'c');
   }
   if (content.deleted) {
     return hasPermission(actor.role, subject, 'd');

@@ -1,4 +1,5 @@
 import type { DocumentContent, Role } from '../documents';
+import type { ObjectType } from '../vocabulary';
 import {
   PERMISSION_SUBJECTS,
   type PermissionAction,
@@ -34,6 +35,16 @@ export function hasPermission(
 ): boolean {
   const row = role.perms[subject];
   return action === 'r' ? row.c || row.r || row.u || row.d : row[action];
+}
+
+/** A role that updates workflows documents its work on any object that it reads. */
+export function canAddPhoto(role: RoleAccess, objectType: ObjectType): boolean {
+  return (
+    hasPermission(role, objectType, 'c') ||
+    hasPermission(role, objectType, 'u') ||
+    (hasPermission(role, objectType, 'r') &&
+      hasPermission(role, 'workflow', 'u'))
+  );
 }
 
 export function listReadableSubjects(role: RoleAccess): PermissionSubject[] {

@@ -1,6 +1,7 @@
 import type { AnyDocument } from '../documents';
 import { DomainError } from '../errors';
 import {
+  canAddPhoto,
   canReadDocument,
   getPermissionSubject,
   hasPermission,
@@ -56,11 +57,14 @@ function canOwnMedia({ entity }: AnyDocument): boolean {
 
 /** `owner` is null while the file's change set has not arrived. */
 export function canUploadMedia(
-  { role }: MemberActor,
+  { role, userId }: MemberActor,
   owner: AnyDocument | null,
 ): boolean {
   if (owner && !canOwnMedia(owner)) {
     return false;
+  }
+  if (owner?.entity === 'photo' && owner.createdBy === userId) {
+    return canAddPhoto(role, owner.objectType);
   }
   return PERMISSION_SUBJECTS.filter(
     (subject) => !owner || subject === getPermissionSubject(owner),
