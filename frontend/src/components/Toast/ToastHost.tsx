@@ -11,9 +11,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { ToastOptions } from './showToast';
 import { createStyles } from './Toast.styles';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 /** Clears the header and the map's top bar, so that their buttons stay reachable. */
 const HEADER_CLEARANCE = 76;
+
+/** The library slides and fades whatever the system's setting. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -62,9 +66,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       type="message"
       position="top"
       topOffset={insets.top + HEADER_CLEARANCE}
