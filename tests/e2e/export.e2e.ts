@@ -2,6 +2,7 @@ import type { ExportFeature } from '@standbook/domain';
 
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { chooseMenuAction } from './support/objects';
 import { addStandGrid } from './support/workflows';
 
 test('shares the searched table as GeoJSON without a connection', async ({
@@ -14,7 +15,7 @@ test('shares the searched table as GeoJSON without a connection', async ({
   await device.goOffline();
   await page.getByRole('searchbox', { name: t('table:search') }).fill('buch');
   await expect(page.getByRole('button', { name: /^Tannberg/ })).toBeHidden();
-  await getButton(device, 'Export').click();
+  await chooseMenuAction(device, 'Export');
 
   const { bytes } = await device.receiveFile(() =>
     getButton(device, 'Share as GeoJSON').click(),

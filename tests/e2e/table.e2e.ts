@@ -1,6 +1,11 @@
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { confirmDialog, getObjectRow } from './support/objects';
+import { getSelectionPanel } from './support/map';
+import {
+  chooseMenuAction,
+  confirmDialog,
+  getObjectRow,
+} from './support/objects';
 
 test('scrolling the table loads further pages and renders only nearby rows', async ({
   company,
@@ -53,4 +58,20 @@ test('objects deleted together come back from the Deleted filter', async ({
 
   await expect(page.getByText('3 objects', { exact: true })).toBeVisible();
   await expect(page.getByText('2.49 ha active')).toBeVisible();
+});
+
+test('a selection is shown on the map from the menu', async ({
+  company,
+  openDevice,
+}) => {
+  await company.addObjects([{ name: '12 a' }, { name: '12 b' }]);
+  const device = await openDevice(company.administrator, { path: '/table' });
+  await getButton(device, 'Select objects').click();
+  await getObjectRow(device, '12 b', 'checkbox').click();
+
+  await chooseMenuAction(device, 'Show on the map');
+
+  await expect(getSelectionPanel(device).getByRole('heading')).toHaveText(
+    '12 b',
+  );
 });

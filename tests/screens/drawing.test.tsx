@@ -16,14 +16,8 @@ import type { TestDevice } from './support/TestDevice';
 
 const app = setUpApp();
 
-async function openDrawing(
-  path: string,
-  locationPermission?: 'denied',
-): Promise<TestDevice> {
-  const device = await app.openDevice(app.company.administrator, {
-    path,
-    locationPermission,
-  });
+async function openDrawing(path: string): Promise<TestDevice> {
+  const device = await app.openDevice(app.company.administrator, { path });
   await screen.findByRole('button', { name: 'Add point' });
   aimAt(device, toPosition(50, 50));
   return device;
@@ -177,7 +171,11 @@ describe('drawing', () => {
   });
 
   it('hides walking when location is denied', async () => {
-    await openDrawing('/draw?type=stand', 'denied');
+    const device = await openDrawing('/draw?type=stand');
+    await screen.findByRole('switch', { name: 'Walk' });
+    device.services.location.setPermission('denied');
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Walk' }));
 
     await waitFor(() =>
       expect(screen.queryByRole('switch', { name: 'Walk' })).toBeNull(),

@@ -1,4 +1,5 @@
 import { getBoundsCenter, getPaths, type Position } from '@standbook/domain';
+import { randomUUID } from 'node:crypto';
 import { getButton } from '../e2e/support/controls';
 import {
   aimAt,
@@ -7,7 +8,9 @@ import {
   tapMap,
   waitForDrawingScreen,
 } from '../e2e/support/drawing';
+import { takePhoto } from '../e2e/support/objects';
 import { expect, test, type Device } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
 
 const STAND_NAME = 'Eichhalde 4 a';
 const ZOOM = 16;
@@ -142,13 +145,23 @@ test(
 
     await getButton(device, t('terms:objectType.calamity')).click();
     await waitForDrawingScreen(device);
-    await aimAt(device, offsetPosition(center, [8, 5]), ZOOM);
     await device.setPosition(center);
+    await getButton(device, t('drawing:action.locate')).click();
     await waitForBackdrop(device);
     await capture(device, 'point');
 
     await getButton(device, t('drawing:action.myPosition')).click();
     await capture(device, 'save-point');
+
+    await takePhoto(device);
+    await expect(
+      getButton(device, t('photos:remove', { number: 1 })),
+    ).toBeVisible();
+    await getButton(
+      device,
+      t('drawing:save.saveAndNext'),
+    ).scrollIntoViewIfNeeded();
+    await capture(device, 'save-photo');
   },
 );
 
@@ -183,4 +196,27 @@ test('a walk with a gap', async ({ demo, openDevice, capture }) => {
   ).toBeVisible();
   await waitForBackdrop(device);
   await capture(device, 'walk');
+});
+
+test('drawing without an object or permission', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const device = await openDevice(await company.addMember('fieldWorker'));
+  const { page, t } = device;
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: `/draw?objectId=${randomUUID()}`,
+    name: 'edit',
+  });
+  await expect(
+    page.getByText(t('drawing:draft.objectMissingTitle')),
+  ).toBeVisible();
+  await capture(device, 'edit-missing');
+
+  await getButton(device, t('close')).click();
+  await device.openPath('/draw?type=stand');
+  await expect(page.getByText(t('state.deniedTitle'))).toBeVisible();
+  await capture(device, 'denied');
 });

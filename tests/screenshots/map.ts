@@ -10,6 +10,7 @@ import {
   tapMap,
 } from '../e2e/support/map';
 import { expect, test, type Device } from './support/fixtures';
+import { setQueryFault } from './support/query-states';
 
 const ESTATE_CENTER: Position = [9.445, 49.865];
 
@@ -159,4 +160,33 @@ test('map while its region downloads', async ({
   await device.restart();
   await expect(page.getByText(t('map:download.waitingMessage'))).toBeVisible();
   await capture(device, 'download-waiting');
+});
+
+test('map with a denied action and a failed query', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const [stand] = await company.addObjects([{ name: '12 a' }]);
+  const center = getBoundsCenter(stand.bounds);
+  const device = await openDevice(await company.addMember('fieldWorker'));
+  const { page, t } = device;
+  await setCamera(device, center, 17);
+  await tapMap(device, center);
+  await getButton(device, t('delete')).click();
+  await expect(page.getByText(t('errors:PERMISSION_DENIED'))).toBeVisible();
+  await capture(device, 'denied');
+  await getButton(device, t('close')).click();
+
+  consoleMonitor.allowMessage(/Simulated query failure/);
+  await setQueryFault(device, 'fail');
+  await setCamera(device, center, 16);
+  await expect(page.getByText(t('map:notice.loadFailed'))).toBeVisible();
+  await capture(device, 'error');
+
+  await getButton(device, t('map:search.open')).click();
+  await page.getByRole('searchbox').fill('12');
+  await expect(page.getByText(t('state.errorTitle'))).toBeVisible();
+  await capture(device, 'search-error');
 });

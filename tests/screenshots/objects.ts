@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import type { GeoObjectOf } from '@standbook/domain';
 import { buildSquare } from '@standbook/domain/src/testing';
 import { randomUUID } from 'node:crypto';
@@ -8,7 +9,10 @@ import {
   confirmDialog,
 } from '../e2e/support/objects';
 import { expect, test, type Device } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
+import { fulfillError } from './support/server-errors';
 
+const HISTORY_URL = /documents\/.*\/history/;
 const STAND_NAME = 'Eichhalde 4 a';
 
 const DETAIL_EXAMPLES = {
@@ -157,4 +161,62 @@ test('history and archive', async ({ company, openDevice, capture }) => {
     page.getByText(t('objects:detail.archivedMessage')),
   ).toBeVisible();
   await capture(device, 'archived');
+});
+
+test('an object that cannot be shown', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const [stand] = await company.addObjects([{ name: '12 a' }]);
+  const device = await openDevice(await company.addMember('fieldWorker'));
+  const { page, t } = device;
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: `/objects/${randomUUID()}`,
+    name: 'detail',
+  });
+  await expect(page.getByText(t('objects:detail.missingTitle'))).toBeVisible();
+  await capture(device, 'detail-missing');
+
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: `/objects/${stand.id}/photos`,
+    name: 'photos',
+  });
+  await expect(page.getByText(t('photos:emptyTitle'))).toBeVisible();
+  await capture(device, 'photos-empty');
+
+  await device.openPath(`/objects/${stand.id}/edit`);
+  await expect(page.getByText(t('state.deniedTitle'))).toBeVisible();
+  await capture(device, 'form-denied');
+});
+
+test('a history that cannot be shown', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const [stand] = await company.addObjects([{ name: '12 a' }]);
+  const device = await openDevice(company.administrator);
+  const { page, t } = device;
+  const requestPromise = new Promise<Route>(
+    (resolve) => void page.route(HISTORY_URL, resolve),
+  );
+  await device.openPath(`/objects/${stand.id}/history`);
+  const route = await requestPromise;
+  await capture(device, 'history-loading');
+
+  consoleMonitor.allowMessage(/status of 500/);
+  await page.route(HISTORY_URL, (next) =>
+    fulfillError(next, 500, 'INTERNAL_ERROR'),
+  );
+  await fulfillError(route, 500, 'INTERNAL_ERROR');
+  await expect(page.getByText(t('state.errorTitle'))).toBeVisible();
+  await capture(device, 'history-error');
+
+  await page.route(HISTORY_URL, (next) => fulfillError(next, 404, 'NOT_FOUND'));
+  await getButton(device, t('retry')).click();
+  await expect(page.getByText(t('history:unsyncedTitle'))).toBeVisible();
+  await capture(device, 'history-empty');
 });

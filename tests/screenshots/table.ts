@@ -1,6 +1,8 @@
 import { getButton } from '../e2e/support/controls';
+import { closeSheet } from '../e2e/support/map';
 import { getObjectRow } from '../e2e/support/objects';
 import { expect, test } from './support/fixtures';
+import { captureQueryStates } from './support/query-states';
 
 test('data table', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   const device = await openDevice(demo.accounts.forester, { path: '/table' });
@@ -9,7 +11,9 @@ test('data table', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   await expect(getObjectRow(device, 'Beetle nest')).toBeVisible();
   await capture(device, 'filled');
 
-  await getButton(device, t('table:sort.title')).click();
+  await getButton(device, t('moreActions')).click();
+  await capture(device, 'menu');
+  await page.getByText(t('table:sort.title'), { exact: true }).click();
   await capture(device, 'sort');
   await page
     .getByRole('radio', { name: t('table:sort.nameAscending') })
@@ -21,6 +25,10 @@ test('data table', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   await getButton(device, t('table:selection.selectAll')).click();
   await capture(device, 'selection');
 
+  await getButton(device, t('moreActions')).click();
+  await capture(device, 'selection-menu');
+  await closeSheet(device);
+
   await getButton(device, t('delete')).click();
   await capture(device, 'confirm-delete');
   await getButton(device, t('cancel')).click();
@@ -31,8 +39,17 @@ test('data table', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   await capture(device, 'no-match');
 });
 
-test('empty data table', async ({ company, openDevice, capture }) => {
-  const device = await openDevice(company.administrator, { path: '/table' });
+test('empty data table', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  const device = await openDevice(company.administrator);
+  await captureQueryStates({ capture, consoleMonitor }, device, {
+    path: '/table',
+    name: 'table',
+  });
   await expect(
     device.page.getByText(device.t('table:empty.title')),
   ).toBeVisible();

@@ -41,6 +41,13 @@ test(
     ).toBeVisible();
     await capture(device, 'address-error');
 
+    // A handler that never answers keeps the request pending.
+    await page.route(/GetCapabilities/, () => undefined, { times: 1 });
+    await submitAddress(device, `${mapServer.url}&key=1`);
+    await expect(getButton(device, t('cancel'))).toBeVisible();
+    await capture(device, 'address-loading');
+    await getButton(device, t('cancel')).click();
+
     await submitAddress(device, mapServer.url);
     await expect(page.getByText(SOIL_TITLE)).toBeVisible();
     await capture(device, 'browse');
@@ -100,4 +107,18 @@ test('layers in use', async ({ company, openDevice, capture }) => {
   await openSoilLayer(device);
   await expect(page.getByText(t('wms:problems.offline.message'))).toBeVisible();
   await capture(device, 'edit-offline');
+});
+
+test('layers without permission', async ({ company, openDevice, capture }) => {
+  await addSoilLayer(company, mapServer.url);
+  const device = await openDevice(await company.addMember('fieldWorker'), {
+    path: '/settings/wms',
+  });
+  const { page, t } = device;
+  await expect(page.getByText(t('wms:list.hint'))).toBeVisible();
+  await capture(device, 'list-read-only');
+
+  await device.openPath('/settings/wms/new');
+  await expect(page.getByText(t('state.deniedTitle'))).toBeVisible();
+  await capture(device, 'denied');
 });

@@ -16,6 +16,8 @@ export type AttributeDescription = AttributeValueType & {
   label: Record<Language, string>;
   /** Rarely used, so forms keep it behind "More details". */
   isSecondary?: boolean;
+  /** Known on site, so it is asked for when a new object is saved. */
+  isEssential?: boolean;
 };
 
 /** How one key of `attrs` is labelled, entered and shown. `ATTRIBUTE_SCHEMAS` validates it. */

@@ -21,6 +21,7 @@ const species: AttributeDescription = {
 const diameterCm: AttributeDescription = {
   kind: 'decimal',
   unit: 'cm',
+  isEssential: true,
   label: { en: 'Diameter', de: 'BHD' },
 };
 
@@ -98,7 +99,12 @@ export const ATTRIBUTE_DESCRIPTIONS: {
   stand,
   subArea: stand,
   otherArea: {
-    kind: { kind: 'choice', vocabulary: 'otherAreaKind', label: KIND_LABEL },
+    kind: {
+      kind: 'choice',
+      vocabulary: 'otherAreaKind',
+      isEssential: true,
+      label: KIND_LABEL,
+    },
     notes,
   },
   parcel: {
@@ -134,6 +140,7 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     cause: {
       kind: 'choice',
       vocabulary: 'calamityCause',
+      isEssential: true,
       label: { en: 'Cause', de: 'Ursache' },
     },
     state: {
@@ -149,6 +156,7 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     estimatedVolumeM3: {
       kind: 'decimal',
       unit: 'm³',
+      isEssential: true,
       label: { en: 'Estimated volume', de: 'Geschätzte Menge' },
     },
     treeCount: {
@@ -164,7 +172,7 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     notes,
   },
   valuableTimber: {
-    species,
+    species: { ...species, isEssential: true },
     diameterCm,
     clearStemLengthM: {
       kind: 'decimal',
@@ -184,7 +192,7 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     notes,
   },
   habitatTree: {
-    species,
+    species: { ...species, isEssential: true },
     diameterCm,
     microhabitats: {
       kind: 'multipleChoice',
@@ -207,11 +215,13 @@ export const ATTRIBUTE_DESCRIPTIONS: {
   boundaryStone: {
     cadastralNo: {
       kind: 'text',
+      isEssential: true,
       label: { en: 'Cadastral number', de: 'Katasternummer' },
     },
     visibility: {
       kind: 'choice',
       vocabulary: 'stoneVisibility',
+      isEssential: true,
       label: { en: 'Visibility', de: 'Sichtbarkeit' },
     },
     marking,
@@ -221,6 +231,7 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     kind: {
       kind: 'choice',
       vocabulary: 'huntingFacilityKind',
+      isEssential: true,
       label: KIND_LABEL,
     },
     inspectionDate: {
@@ -230,11 +241,21 @@ export const ATTRIBUTE_DESCRIPTIONS: {
     notes,
   },
   marker: {
-    kind: { kind: 'choice', vocabulary: 'markerKind', label: KIND_LABEL },
+    kind: {
+      kind: 'choice',
+      vocabulary: 'markerKind',
+      isEssential: true,
+      label: KIND_LABEL,
+    },
     notes,
   },
   forestTrack: {
-    kind: { kind: 'choice', vocabulary: 'trackKind', label: KIND_LABEL },
+    kind: {
+      kind: 'choice',
+      vocabulary: 'trackKind',
+      isEssential: true,
+      label: KIND_LABEL,
+    },
     widthM: {
       kind: 'decimal',
       unit: 'm',

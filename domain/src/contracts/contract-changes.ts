@@ -6,7 +6,7 @@ import { NO_VALUE } from './section-builders';
 /** `label` is a section's heading; the other two hold its differing lines. */
 export type ContractChange = Record<'label' | 'before' | 'after', string>;
 
-function listLinesByHeading(
+export function getContractLinesByHeading(
   contract: ContractContent,
   language: Language,
 ): Map<string, string[]> {
@@ -36,8 +36,8 @@ export function listContractChanges(
   after: ContractContent,
   language: Language,
 ): ContractChange[] {
-  const beforeSections = listLinesByHeading(before, language);
-  const afterSections = listLinesByHeading(after, language);
+  const beforeSections = getContractLinesByHeading(before, language);
+  const afterSections = getContractLinesByHeading(after, language);
   return [...new Set([...beforeSections.keys(), ...afterSections.keys()])]
     .map((label) => {
       const beforeLines = beforeSections.get(label) ?? [];

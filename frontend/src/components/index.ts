@@ -1,4 +1,5 @@
 export * from './ActionSheet';
+export * from './AttributeField';
 export * from './AuthLayout';
 export * from './Avatar';
 export * from './Badge';
@@ -66,6 +67,7 @@ export { useAuthorName } from './hooks/useAuthorName';
 export { useConfirmDiscard } from './hooks/useConfirmDiscard';
 export { useDebouncedValue } from './hooks/useDebouncedValue';
 export { useDocumentEdit } from './hooks/useDocumentEdit';
+export { useEditGeometryAction } from './hooks/useEditGeometryAction';
 export { useNameList } from './hooks/useNameList';
 export * from './hooks/useLocation';
 export { useObjectActions } from './hooks/useObjectActions';

@@ -1,5 +1,10 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import type { GeometryKind, ObjectType, Position } from '@standbook/domain';
+import type {
+  GeometryKind,
+  NewPhoto,
+  ObjectType,
+  Position,
+} from '@standbook/domain';
 
 /** A ring without its closing position, a line, or a single point. */
 export interface SketchPath {
@@ -49,9 +54,18 @@ export interface DrawingTarget {
   objectId: string | null;
 }
 
+/** What the user has entered in the save sheet, apart from the name. */
+export interface ObjectDetails {
+  type: ObjectType;
+  activeForest: boolean;
+  attrs: Record<string, unknown>;
+}
+
 export interface DrawingDraft extends DrawingTarget {
   /** `null` until the user replaces the suggested name. */
   name: string | null;
+  details: ObjectDetails | null;
+  photos: NewPhoto[];
   sketch: Sketch;
 }
 
@@ -73,7 +87,10 @@ function isSameTarget(first: DrawingTarget, second: DrawingTarget): boolean {
 
 /** Whether discarding `draft` would lose work. A measurement is never kept. */
 export function hasUnsavedDrawing(draft: DrawingDraft): boolean {
-  return draft.objectType !== null && draft.sketch.undoSteps.length > 0;
+  return (
+    draft.objectType !== null &&
+    (draft.sketch.undoSteps.length > 0 || draft.photos.length > 0)
+  );
 }
 
 export const drawingSlice = createSlice({

@@ -64,19 +64,22 @@ async function createPhoto({ page }: Device): Promise<Buffer> {
   return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 }
 
-/** Starts and ends on the object's detail page. */
-export async function addPhoto(device: Device): Promise<void> {
-  const { page, t } = device;
+/** The camera's stand-in is a file chooser. */
+export async function takePhoto(device: Device): Promise<void> {
   const buffer = await createPhoto(device);
-  await getButton(device, t('photos:add')).click();
   const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(device, t('photos:library')).click(),
+    device.page.waitForEvent('filechooser'),
+    getButton(device, device.t('photos:camera')).click(),
   ]);
   await fileChooser.setFiles({
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     buffer,
   });
-  await page.getByText(t('photos:added', { count: 1 })).waitFor();
+}
+
+/** Starts and ends on the object's detail page. */
+export async function addPhoto(device: Device): Promise<void> {
+  await takePhoto(device);
+  await device.page.getByText(device.t('photos:added', { count: 1 })).waitFor();
 }

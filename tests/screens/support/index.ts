@@ -2,3 +2,4 @@ export * from './actions';
 export * from './setUpApp';
 export type { TestDevice } from './TestDevice';
 export * from './menuActions';
+export * from './photos';

@@ -8,7 +8,10 @@ interface Fixtures {
   consoleMonitor: ConsoleMonitor;
 }
 
-function setQueryFault({ page }: Device, fault: QueryFault): Promise<void> {
+export function setQueryFault(
+  { page }: Device,
+  fault: QueryFault,
+): Promise<void> {
   return page.evaluate((value) => window.sqlite.setQueryFault(value), fault);
 }
 

@@ -7,6 +7,7 @@ import { toCountOptions, useFormat } from '../../locales';
 import { selectIsOffline, useAppSelector } from '../../store';
 import { useStyles } from '../../theme';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { RadioCard } from '../RadioCard';
 import { Sheet } from '../Sheet';
 import { createStyles } from './Export.styles';
@@ -26,7 +27,7 @@ export function ExportSheet({
   objectCount,
   listObjectIds,
 }: ExportSheetProps): ReactElement {
-  const { t } = useTranslation(['export', 'common']);
+  const { t } = useTranslation('export');
   const formatter = useFormat();
   const styles = useStyles(createStyles);
   const shareObjects = useShareObjects();
@@ -65,24 +66,24 @@ export function ExportSheet({
         aria-label={t('sheet.format')}
         style={styles.formats}
       >
-        {EXPORT_FORMATS.map((option) => {
-          const isUnavailable = isOffline && option !== 'geojson';
-          return (
-            <RadioCard
-              key={option}
-              title={t(`formats.${option}.name`)}
-              description={
-                isUnavailable
-                  ? t('common:needsConnection')
-                  : t(`formats.${option}.hint`)
-              }
-              isSelected={option === format}
-              isDisabled={isUnavailable || action.isRunning}
-              onPress={() => setChosenFormat(option)}
-            />
-          );
-        })}
+        {(isOffline ? [format] : EXPORT_FORMATS).map((option) => (
+          <RadioCard
+            key={option}
+            title={t(`formats.${option}.name`)}
+            description={t(`formats.${option}.hint`)}
+            isSelected={option === format}
+            isDisabled={action.isRunning}
+            onPress={() => setChosenFormat(option)}
+          />
+        ))}
       </View>
+      {isOffline && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={t('sheet.offline')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,2 +1,3 @@
 export { FieldChanges } from './FieldChanges';
 export { useFieldChanges } from './useFieldChanges';
+export { useFieldText } from './useFieldText';

@@ -1,22 +1,13 @@
-import {
-  getGeometryKind,
-  isActiveObject,
-  type GeoObject,
-} from '@standbook/domain';
+import { isActiveObject, type GeoObject } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverflowMenu, type SheetAction } from '../ActionSheet';
 import { useFellingSiteAction } from '../FellingSite';
+import { useEditGeometryAction } from '../hooks/useEditGeometryAction';
 import { useObjectActions } from '../hooks/useObjectActions';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 import { RenameSheet } from './RenameSheet';
-
-const GEOMETRY_ACTIONS = {
-  area: { labelKey: 'action.editOutline', icon: 'mci:vector-polyline-edit' },
-  line: { labelKey: 'action.editLine', icon: 'mci:vector-polyline-edit' },
-  point: { labelKey: 'action.move', icon: 'move-outline' },
-} as const;
 
 export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
   const { t } = useTranslation(['objects', 'common']);
@@ -25,7 +16,7 @@ export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
   const { archiveObjects, deleteObjects } = useObjectActions();
   const fellingSiteAction = useFellingSiteAction([object.id]);
   const [isRenaming, setIsRenaming] = useState(false);
-  const { labelKey, icon } = GEOMETRY_ACTIONS[getGeometryKind(object.geometry)];
+  const editGeometryAction = useEditGeometryAction(object);
 
   async function deleteAndLeave(): Promise<void> {
     if ((await deleteObjects([object.id])) && router.canGoBack()) router.back();
@@ -39,14 +30,7 @@ export function ObjectMenu({ object }: { object: GeoObject }): ReactElement {
         setIsRenaming(checkPermission([object.type], 'u'));
       },
     },
-    {
-      label: t(labelKey),
-      icon,
-      onPress: () => {
-        if (checkPermission([object.type], 'u'))
-          router.push(`/draw?objectId=${object.id}`);
-      },
-    },
+    editGeometryAction,
     {
       label: t('action.archive'),
       icon: 'archive-outline',

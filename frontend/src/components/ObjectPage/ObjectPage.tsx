@@ -60,7 +60,7 @@ export function ObjectPage({
   }
 
   const footer = isActiveObject(object) ? (
-    <Row>
+    <Row fitsContent>
       <Button
         variant="outline"
         icon="create-outline"

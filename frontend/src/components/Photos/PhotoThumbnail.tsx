@@ -1,7 +1,6 @@
-import type { Photo } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image } from 'react-native';
+import { ActivityIndicator, Image, View } from 'react-native';
 import { useStyles, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -10,20 +9,22 @@ import { createStyles } from './Photos.styles';
 import { useAttachment } from './useAttachment';
 
 interface PhotoThumbnailProps {
-  photo: Photo;
+  companyId: string;
+  attachmentId: string;
   label: string;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function PhotoThumbnail({
-  photo,
+  companyId,
+  attachmentId,
   label,
   onPress,
 }: PhotoThumbnailProps): ReactElement {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const thumbnail = useAttachment(photo.companyId, photo.thumbnailAttachmentId);
+  const thumbnail = useAttachment(companyId, attachmentId);
 
   if (thumbnail.status === 'missing') {
     return (
@@ -52,18 +53,20 @@ export function PhotoThumbnail({
       </Touchable>
     );
   }
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={thumbnail.status === 'loading'}
-      onPress={onPress}
-      style={styles.tile}
-    >
-      {thumbnail.status === 'ready' ? (
+  const tileProps = {
+    'aria-label': label,
+    'aria-busy': thumbnail.status === 'loading',
+    style: styles.tile,
+    children:
+      thumbnail.status === 'ready' ? (
         <Image source={{ uri: thumbnail.uri }} style={styles.image} />
       ) : (
         <ActivityIndicator aria-hidden color={colors.primary} />
-      )}
-    </Touchable>
+      ),
+  };
+  return onPress ? (
+    <Touchable {...tileProps} onPress={onPress} />
+  ) : (
+    <View {...tileProps} accessible role="img" />
   );
 }

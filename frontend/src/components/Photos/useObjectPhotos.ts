@@ -1,13 +1,17 @@
 import type { Photo } from '@standbook/domain';
-import { useDocuments } from '../../store';
+import { useDocuments, type QueryResult } from '../../store';
 
-/** Oldest first. Undefined while loading. */
-export function useObjectPhotos(objectId: string): Photo[] | undefined {
-  const { data } = useDocuments('photo', { ownerIds: [objectId] });
-  return (
-    data &&
-    [...data].sort((first, second) =>
-      (first.createdAt + first.id).localeCompare(second.createdAt + second.id),
-    )
+function compareCreation(first: Photo, second: Photo): number {
+  return (first.createdAt + first.id).localeCompare(
+    second.createdAt + second.id,
   );
+}
+
+/** Oldest first. */
+export function useObjectPhotos(objectId: string): QueryResult<Photo[]> {
+  const query = useDocuments('photo', { ownerIds: [objectId] });
+  return {
+    ...query,
+    data: query.data && [...query.data].sort(compareCreation),
+  };
 }

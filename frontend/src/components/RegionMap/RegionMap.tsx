@@ -21,8 +21,10 @@ import {
   type MapViewProps,
 } from '../../platform';
 import {
+  filtersCleared,
   selectLayerSettings,
   selectIsOffline,
+  useAppDispatch,
   useAppSelector,
   useVisibleWmsLayers,
   useWorkspace,
@@ -79,6 +81,7 @@ function LoadedRegionMap({
   const theme = useTheme();
   const styles = useStyles(createStyles);
   const { MapView } = useServices();
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const mapRef = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -188,7 +191,11 @@ function LoadedRegionMap({
           />
         )}
         {content.isFilteredOut && (
-          <MapChip icon="funnel-outline" label={t('notice.filteredOut')} />
+          <MapChip
+            icon="funnel-outline"
+            label={t('notice.filteredOut')}
+            onPress={() => dispatch(filtersCleared())}
+          />
         )}
         {content.isDetailHidden && (
           <MapChip

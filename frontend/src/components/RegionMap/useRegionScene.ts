@@ -34,8 +34,10 @@ const EMPTY_CONTENT: MapContent = {
 };
 
 export interface RegionSceneOptions {
-  /** A quiet backdrop to draw on: paler, unfiltered, and without labels or clusters. */
+  /** A quiet backdrop to draw on: paler, unfiltered, and without labels. */
   isDimmed?: boolean;
+  /** A cluster takes the taps on it, so a screen that needs every tap hides them. */
+  hasClusters?: boolean;
   hiddenObjectId?: string;
   selectedIds?: readonly string[];
   /** Outlined above everything else. */
@@ -57,6 +59,7 @@ export function useRegionScene(
   baseMap: BaseMap,
   {
     isDimmed = false,
+    hasClusters = true,
     hiddenObjectId,
     selectedIds,
     highlightedObject,
@@ -93,7 +96,7 @@ export function useRegionScene(
           selectedIds: new Set(selectedIds),
           hiddenObjectId,
           hasLabels: hasLabels && !isDimmed,
-          hasClusters: !isDimmed,
+          hasClusters,
         }),
         highlightedObject && zoom !== undefined
           ? buildHighlightScene(highlightedObject, zoom, context.theme)
@@ -105,6 +108,7 @@ export function useRegionScene(
       selectedIds,
       hiddenObjectId,
       hasLabels,
+      hasClusters,
       isDimmed,
       highlightedObject,
       zoom,

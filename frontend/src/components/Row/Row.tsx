@@ -12,10 +12,16 @@ interface RowProps {
   children: ReactNode;
   /** A child wraps to the next line below this width, which grows with the font scale. */
   minItemWidth?: number;
+  /** Sizes each child by its content instead, so that no button's label wraps. */
+  fitsContent?: boolean;
 }
 
 /** Lays out buttons, fields or tiles side by side in equal widths. */
-export function Row({ children, minItemWidth = 132 }: RowProps): ReactElement {
+export function Row({
+  children,
+  minItemWidth = 132,
+  fitsContent = false,
+}: RowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const items = Children.toArray(children).filter(isValidElement);
@@ -25,7 +31,10 @@ export function Row({ children, minItemWidth = 132 }: RowProps): ReactElement {
       {items.map((item) => (
         <View
           key={item.key}
-          style={[styles.item, { flexBasis: minItemWidth * fontScale }]}
+          style={[
+            styles.item,
+            !fitsContent && { flexBasis: minItemWidth * fontScale },
+          ]}
         >
           {item}
         </View>

@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { createStyles } from './SyncBanner.styles';
+import { createStyles, ICON_SIZE } from './SyncBanner.styles';
 import { useSyncSummary } from './useSyncSummary';
 
 /** Extends the target over the title above the banner. */
@@ -21,37 +22,48 @@ export function SyncBanner({ prefix }: SyncBannerProps): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const router = useRouter();
-  const { status, icon, color, text } = useSyncSummary();
+  const { status, icon, color, text, lastSyncText } = useSyncSummary();
 
   return (
     <Touchable
       accessibilityHint={t('banner.hint')}
       hitSlop={HIT_SLOP}
       onPress={() => router.navigate('/sync')}
-      style={styles.banner}
       testID="sync-banner"
     >
-      {prefix && status.kind === 'synced' ? (
+      <View style={styles.line}>
+        {prefix && status.kind === 'synced' && !lastSyncText ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.prefix}
+          >
+            {prefix} ·
+          </Text>
+        ) : (
+          <Icon name={icon} size={ICON_SIZE} color={color} />
+        )}
+        <Text
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          style={styles.status}
+          testID={`sync-status-${status.kind}`}
+        >
+          {text}
+        </Text>
+      </View>
+      {lastSyncText ? (
         <Text
           variant="caption"
           color="textMuted"
           numberOfLines={1}
-          style={styles.prefix}
+          style={styles.lastSync}
         >
-          {prefix} ·
+          {lastSyncText}
         </Text>
-      ) : (
-        <Icon name={icon} size={15} color={color} />
-      )}
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        style={styles.status}
-        testID={`sync-status-${status.kind}`}
-      >
-        {text}
-      </Text>
+      ) : null}
     </Touchable>
   );
 }

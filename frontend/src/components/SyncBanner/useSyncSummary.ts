@@ -11,19 +11,12 @@ interface SyncSummary {
   icon: IconName;
   color: ColorName;
   text: string;
+  /** A second line with the time of the last sync, when `text` has no room for it. */
+  lastSyncText?: string | null;
 }
 
-/** Appends what is most useful to know: the pending count, otherwise the time of the last sync. */
-function appendDetail(
-  headline: string,
-  status: SyncStatus,
-  t: TFunction<'sync'>,
-  format: Formatter,
-): string {
-  if (status.pendingCount > 0)
-    return `${headline} · ${t('banner.waiting', { count: status.pendingCount })}`;
-  if (status.lastSyncedAt === null) return headline;
-  return `${headline} · ${t('banner.lastSynced', { time: format.recentTime(status.lastSyncedAt) })}`;
+function joinParts(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }
 
 function summarizeStatus(
@@ -33,13 +26,36 @@ function summarizeStatus(
 ): Omit<SyncSummary, 'status'> {
   const attentionCount = status.rejectedCount + status.conflictCount;
   const attentionText = t('banner.attention', { count: attentionCount });
+  const lastSyncText =
+    status.lastSyncedAt === null
+      ? null
+      : t('banner.lastSynced', {
+          time: format.recentTime(status.lastSyncedAt),
+        });
+
+  function describeStoppedQueue(
+    headline: string,
+  ): Pick<SyncSummary, 'text' | 'lastSyncText'> {
+    if (status.pendingCount === 0)
+      return { text: joinParts(headline, lastSyncText) };
+    const waitingText = t('banner.waiting', { count: status.pendingCount });
+    return { text: joinParts(headline, waitingText), lastSyncText };
+  }
+
+  // It stays on one line, so that the bar keeps its height on each save.
+  const syncingText = joinParts(
+    status.pendingCount > 0
+      ? t('banner.sending', { total: format.number(status.pendingCount) })
+      : t('status.syncing'),
+    lastSyncText,
+  );
 
   switch (status.kind) {
     case 'offline':
       return {
         icon: 'cloud-offline-outline',
         color: 'textMuted',
-        text: appendDetail(t('status.offline'), status, t, format),
+        ...describeStoppedQueue(t('status.offline')),
       };
     case 'syncing':
       return {
@@ -49,16 +65,15 @@ function summarizeStatus(
           ? t('banner.downloading', {
               total: format.number(status.downloadedCount),
             })
-          : appendDetail(t('status.syncing'), status, t, format),
+          : syncingText,
       };
     case 'error':
       return {
         icon: 'alert-circle-outline',
         color: 'danger',
-        text:
-          status.reason === 'rejected'
-            ? attentionText
-            : appendDetail(t('status.error'), status, t, format),
+        ...(status.reason === 'rejected'
+          ? { text: attentionText, lastSyncText }
+          : describeStoppedQueue(t('status.error'))),
       };
     case 'synced':
       if (attentionCount > 0)
@@ -66,6 +81,7 @@ function summarizeStatus(
           icon: 'git-compare-outline',
           color: 'warning',
           text: attentionText,
+          lastSyncText,
         };
       return {
         icon: 'cloud-done-outline',

@@ -13,6 +13,8 @@ export const drawing = {
     keepHint: 'Sie können sie jederzeit auf der Karte fortsetzen.',
     discard: 'Zeichnung verwerfen',
     objectMissingTitle: 'Dieses Objekt gibt es nicht mehr',
+    objectMissingMessage:
+      'Schließen Sie diese Seite, um zur Karte zurückzukehren.',
   },
   title: {
     area: 'Neue Fläche',
@@ -83,9 +85,9 @@ export const drawing = {
     titleEdit: 'Änderungen speichern',
     type: 'Typ',
     name: 'Name',
-    kind: 'Art',
     activeForest: 'Aktive Waldfläche',
     activeForestHint: 'Zählt zur Lizenz und erlaubt alle Arbeiten.',
+    saveAndNext: 'Speichern, weiter',
     saved: '{{name}} gespeichert',
     addDetails: 'Details ergänzen',
     more: 'und {{count}} weitere',

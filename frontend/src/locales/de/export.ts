@@ -5,6 +5,7 @@ export const exportTexts = {
     title_other: '{{formattedCount}} Objekte exportieren',
     subtitle: 'Mit Umrissen und Angaben, in WGS 84',
     format: 'Dateiformat',
+    offline: 'GeoPackage, Shapefile, KML und GPX benötigen eine Verbindung.',
     submit: 'Als {{name}} teilen',
   },
   formats: {

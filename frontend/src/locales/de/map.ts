@@ -20,7 +20,7 @@ export const map = {
     detailHidden: 'Hineinzoomen, um alles zu sehen',
     plainFallback: 'Offline: neutraler Hintergrund',
     loadFailed: 'Objekte nicht geladen. Erneut versuchen',
-    filteredOut: 'Hier passt nichts zu den Filtern',
+    filteredOut: 'Keine Treffer. Filter zurücksetzen',
   },
   layers: {
     title: 'Ebenen',
@@ -111,7 +111,7 @@ export const map = {
     otherCount: '{{formattedCount}}\u00a0weitere',
     title: 'Auswahl',
     restricted: 'Eingeschränkt',
-    selectAll: 'Alle im Ausschnitt auswählen',
+    selectAll: 'Alle im Ausschnitt',
     nothingInView: 'In diesem Ausschnitt gibt es nichts auszuwählen.',
     openDetails: 'Details öffnen',
     alsoHere: 'Ebenfalls hier',

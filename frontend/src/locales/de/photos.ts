@@ -1,9 +1,8 @@
 export const photos = {
   title: 'Fotos',
-  add: 'Foto hinzufügen',
   camera: 'Foto aufnehmen',
   library: 'Aus der Galerie wählen',
-  offlineHint: 'Fotos gehen auch ohne Empfang und werden später hochgeladen.',
+  remove: 'Foto {{number}} entfernen',
   added_one: 'Foto hinzugefügt',
   added_other: '{{count}} Fotos hinzugefügt',
   cameraDenied: 'Standbook darf die Kamera nicht verwenden.',
@@ -14,7 +13,9 @@ export const photos = {
     'Das Foto wird geladen, sobald es hochgeladen ist und Sie eine Verbindung haben.',
   retry: 'Neu laden',
   retryLabel: '{{label}} ist nicht auf dem Gerät. Neu laden',
-  noneLeft: 'Keine Fotos',
+  emptyTitle: 'Keine Fotos',
+  emptyMessage:
+    'Nehmen Sie auf der Seite des Objekts eines auf. Das geht auch ohne Empfang.',
   previous: 'Vorheriges',
   next: 'Nächstes',
   share: 'Teilen',

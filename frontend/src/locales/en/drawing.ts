@@ -13,6 +13,7 @@ export const drawing = {
     keepHint: 'Continue it from the map at any time.',
     discard: 'Discard drawing',
     objectMissingTitle: 'This object no longer exists',
+    objectMissingMessage: 'Close this page to go back to the map.',
   },
   title: {
     area: 'New area',
@@ -79,9 +80,9 @@ export const drawing = {
     titleEdit: 'Save changes',
     type: 'Type',
     name: 'Name',
-    kind: 'Kind',
     activeForest: 'Active forest area',
     activeForestHint: 'Counts towards the licence and allows all work.',
+    saveAndNext: 'Save and next',
     saved: '{{name}} saved',
     addDetails: 'Add details',
     more: 'and {{count}} more',

@@ -5,6 +5,7 @@ export const exportTexts = {
     title_other: 'Export {{formattedCount}} objects',
     subtitle: 'With outlines and details, in WGS 84',
     format: 'File format',
+    offline: 'GeoPackage, Shapefile, KML and GPX need a connection.',
     submit: 'Share as {{name}}',
   },
   formats: {

@@ -20,7 +20,7 @@ export const map = {
     detailHidden: 'Zoom in to see everything',
     plainFallback: 'Offline: plain background',
     loadFailed: 'Objects could not be loaded. Try again',
-    filteredOut: 'Nothing here matches the filters',
+    filteredOut: 'Nothing matches here. Clear filters',
   },
   layers: {
     title: 'Layers',

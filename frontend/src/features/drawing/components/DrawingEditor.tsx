@@ -35,7 +35,6 @@ export function DrawingEditor({
   const insets = useSafeAreaInsets();
   const drawing = useDrawing(target, savedObject);
   const { controls, crosshair, editor, gps, saveCheck } = drawing;
-  const { draft } = controls;
   const leaving = useLeaveDrawing(controls);
   const suggestName = useNameSuggestion(target.regionId);
 
@@ -59,6 +58,7 @@ export function DrawingEditor({
           editor={editor}
           gps={gps}
           crosshair={crosshair.position}
+          prefersGps={drawing.location.fix !== null && !crosshair.isAiming}
           isMeasuring={target.objectType === null}
           onHeightChange={setPanelHeight}
           onSaveAtGpsPosition={drawing.startSaveAtGpsPosition}
@@ -70,16 +70,18 @@ export function DrawingEditor({
 
       {target.objectType && saveCheck.checkedGeometry && (
         <SaveSheet
-          regionId={target.regionId}
+          controls={controls}
           type={target.objectType}
           geometry={saveCheck.checkedGeometry}
           savedObject={savedObject}
-          name={draft.name}
           suggestName={suggestName}
-          onNameChange={controls.setName}
           onSaved={(object) => {
             saveCheck.cancelSave();
             leaving.leaveAfterSave(object);
+          }}
+          onSavedInSeries={(object) => {
+            saveCheck.cancelSave();
+            leaving.continueAfterSave(object);
           }}
           onClose={saveCheck.cancelSave}
         />

@@ -59,6 +59,7 @@ export function DrawingMap({
         padding={padding}
         overlay={scene}
         isDimmed
+        hasClusters={isPoint}
         hiddenObjectId={controls.draft.objectId ?? undefined}
         location={location.fix}
         onPress={handlePress}

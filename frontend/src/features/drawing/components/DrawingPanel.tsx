@@ -16,6 +16,8 @@ interface DrawingPanelProps {
   editor: SketchEditor;
   gps: GpsInput;
   crosshair: Position | null;
+  /** True while there is a GPS position and the user has not aimed elsewhere. */
+  prefersGps: boolean;
   isMeasuring: boolean;
   onHeightChange: (height: number) => void;
   onSaveAtGpsPosition: () => unknown;
@@ -27,6 +29,7 @@ export function DrawingPanel({
   editor,
   gps,
   crosshair,
+  prefersGps,
   isMeasuring,
   onHeightChange,
   onSaveAtGpsPosition,
@@ -37,6 +40,9 @@ export function DrawingPanel({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isPoint = editor.sketch.kind === 'point';
+  // In a series the crosshair rests on the previous point, which Save would repeat.
+  const isGpsPrimary =
+    isPoint && prefersGps && !gps.isLocating && editor.handles.length === 0;
 
   return (
     <View
@@ -56,7 +62,7 @@ export function DrawingPanel({
       ) : (
         <SketchTools editor={editor} gps={gps} />
       )}
-      <Row>
+      <Row fitsContent>
         {!isPoint && (
           <Button
             variant="outline"
@@ -67,13 +73,14 @@ export function DrawingPanel({
         )}
         {isPoint && gps.isAvailable && (
           <Button
-            variant="outline"
+            variant={isGpsPrimary ? 'filled' : 'outline'}
             icon={gps.isLocating ? 'close' : 'navigate'}
             label={gps.isLocating ? t('common:cancel') : t('action.myPosition')}
             onPress={gps.isLocating ? gps.stopTask : onSaveAtGpsPosition}
           />
         )}
         <Button
+          variant={isGpsPrimary ? 'outline' : 'filled'}
           icon="checkmark"
           label={t(isMeasuring ? 'common:done' : 'common:save')}
           onPress={onFinish}

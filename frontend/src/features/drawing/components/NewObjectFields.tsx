@@ -1,29 +1,32 @@
 import {
   GEOMETRY_KINDS_BY_TYPE,
   OBJECT_TYPES,
-  OTHER_AREA_KINDS,
   type GeometryKind,
 } from '@standbook/domain';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectField, SwitchField, TextField } from '../../../components';
+import {
+  AttributeField,
+  Row,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../../components';
 import { usePermissions } from '../../../store';
 import { getObjectIcon } from '../../../theme';
-import type { SaveFormValues } from '../lib/saveEdits';
-
-interface NewObjectFieldsProps {
-  control: Control<SaveFormValues>;
-  kind: GeometryKind;
-}
+import { listEssentialAttributes, type SaveFormValues } from '../lib/saveForm';
 
 export function NewObjectFields({
-  control,
   kind,
-}: NewObjectFieldsProps): ReactElement {
+}: {
+  kind: GeometryKind;
+}): ReactElement {
+  const { control } = useFormContext<SaveFormValues>();
   const { t } = useTranslation(['drawing', 'terms']);
   const { can } = usePermissions();
   const selectedType = useWatch({ control, name: 'type' });
+  const attributes = listEssentialAttributes(selectedType);
   const typeOptions = OBJECT_TYPES.filter((type) =>
     GEOMETRY_KINDS_BY_TYPE[type].includes(kind),
   ).map((type) => ({
@@ -49,25 +52,24 @@ export function NewObjectFields({
         selectTextOnFocus
         returnKeyType="done"
       />
+      {attributes.length > 0 && (
+        <Row minItemWidth={160}>
+          {attributes.map((definition) => (
+            <AttributeField
+              key={`${selectedType}.${definition.key}`}
+              definition={definition}
+              name={`attrs.${definition.key}`}
+            />
+          ))}
+        </Row>
+      )}
       {selectedType === 'otherArea' && (
-        <>
-          <SelectField
-            control={control}
-            name="otherAreaKind"
-            label={t('save.kind')}
-            options={OTHER_AREA_KINDS.map((value) => ({
-              value,
-              label: t(`terms:otherAreaKind.${value}`),
-            }))}
-            isClearable
-          />
-          <SwitchField
-            control={control}
-            name="activeForest"
-            label={t('save.activeForest')}
-            hint={t('save.activeForestHint')}
-          />
-        </>
+        <SwitchField
+          control={control}
+          name="activeForest"
+          label={t('save.activeForest')}
+          hint={t('save.activeForestHint')}
+        />
       )}
     </>
   );

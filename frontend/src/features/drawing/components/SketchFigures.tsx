@@ -6,9 +6,6 @@ import { useFormat } from '../../../locales';
 import type { Sketch } from '../../../store';
 import { measureSketch } from '../lib/sketchGeometry';
 
-/** About one metre. */
-const COORDINATE_DECIMALS = 5;
-
 interface SketchFiguresProps {
   sketch: Sketch;
   /** Stands in for a point that has not been placed yet. */
@@ -63,9 +60,7 @@ export function SketchFigures({
     case 'point': {
       const position = sketch.paths[0]?.vertices[0] ?? crosshair;
       const formatDegrees = (degrees?: number): string =>
-        degrees === undefined
-          ? '–'
-          : `${format.number(degrees, COORDINATE_DECIMALS)}°`;
+        degrees === undefined ? '–' : format.degrees(degrees);
       return (
         <Row>
           <FigureTile

@@ -1,5 +1,6 @@
 import { GEOMETRY_KINDS_BY_TYPE, type GeoObject } from '@standbook/domain';
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import {
   drawingDraftChanged,
@@ -16,9 +17,9 @@ import { createSketch, createSketchFromGeometry } from '../lib/sketchGeometry';
 
 export interface DraftControls {
   draft: DrawingDraft;
-  /** `update` receives the latest sketch, so it is safe in asynchronous callbacks. */
+  /** `update` receives the latest draft, so it is safe in asynchronous callbacks. */
+  updateDraft: (update: (draft: DrawingDraft) => Partial<DrawingDraft>) => void;
   updateSketch: (update: (sketch: Sketch) => Sketch) => void;
-  setName: (name: string) => void;
   clearDraft: () => void;
 }
 
@@ -26,13 +27,14 @@ function createDraft(
   target: DrawingTarget,
   savedObject: GeoObject | null,
 ): DrawingDraft {
+  const fields = { ...target, details: null, photos: [] };
   if (savedObject) {
     const sketch = createSketchFromGeometry(savedObject.geometry);
-    return { ...target, name: savedObject.name, sketch };
+    return { ...fields, name: savedObject.name, sketch };
   }
   const kind =
     target.objectType && GEOMETRY_KINDS_BY_TYPE[target.objectType][0];
-  return { ...target, name: null, sketch: createSketch(kind ?? 'area') };
+  return { ...fields, name: null, sketch: createSketch(kind ?? 'area') };
 }
 
 /** Resumes the stored draft of `target`. A new draft is stored with its first change. */
@@ -53,11 +55,13 @@ export function useDraft(
     dispatch(emptyDrawingDraftsCleared());
   }, [dispatch]);
 
-  function updateDraft(update: (draft: DrawingDraft) => DrawingDraft): void {
+  function updateDraft(
+    update: (draft: DrawingDraft) => Partial<DrawingDraft>,
+  ): void {
     dispatch((_dispatch, getState) => {
       const draft = selectDrawingDraft(getState(), target) ?? initialDraft;
-      const changed = update(draft);
-      if (changed.sketch !== draft.sketch || changed.name !== draft.name) {
+      const changed = { ...draft, ...update(draft) };
+      if (!shallowEqual(changed, draft)) {
         dispatch(drawingDraftChanged(changed));
       }
     });
@@ -65,9 +69,9 @@ export function useDraft(
 
   return {
     draft: storedDraft ?? initialDraft,
+    updateDraft,
     updateSketch: (update) =>
-      updateDraft((draft) => ({ ...draft, sketch: update(draft.sketch) })),
-    setName: (name) => updateDraft((draft) => ({ ...draft, name })),
+      updateDraft(({ sketch }) => ({ sketch: update(sketch) })),
     clearDraft: () => dispatch(drawingDraftCleared(target)),
   };
 }

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,9 @@ import {
   objectsSelected,
   useAppDispatch,
 } from '../../../store';
+import { createNextDraft } from '../lib/saveForm';
 import type { DraftControls } from './useDraft';
+import type { SavedObject } from './useSaveObject';
 
 interface LeaveDrawing {
   isAsking: boolean;
@@ -20,12 +22,14 @@ interface LeaveDrawing {
   choices: SheetAction[];
   requestLeave: () => void;
   cancelLeave: () => void;
-  leaveAfterSave: (object: { id: string; name: string }) => void;
+  leaveAfterSave: (object: SavedObject) => void;
+  continueAfterSave: (object: SavedObject) => void;
 }
 
 /** Any other way of leaving, such as a swipe back, keeps the draft. */
 export function useLeaveDrawing({
   draft,
+  updateDraft,
   clearDraft,
 }: DraftControls): LeaveDrawing {
   const { t } = useTranslation('drawing');
@@ -48,20 +52,29 @@ export function useLeaveDrawing({
     else discardAndLeave();
   }
 
-  function leaveAfterSave({ id, name }: { id: string; name: string }): void {
+  function showSavedToast({ id, name }: SavedObject): void {
     const addDetails = {
       label: t('save.addDetails'),
       onPress: () => router.push(`/objects/${id}/edit`),
     };
-    dispatch(objectsSelected([id]));
-    discardAndLeave();
     showToast({
       message: t('save.saved', { name }),
       action: draft.objectId ? undefined : addDetails,
     });
   }
 
-  useAndroidBack(requestLeave);
+  function leaveAfterSave(object: SavedObject): void {
+    dispatch(objectsSelected([object.id]));
+    discardAndLeave();
+    showSavedToast(object);
+  }
+
+  function continueAfterSave(object: SavedObject): void {
+    updateDraft(createNextDraft);
+    showSavedToast(object);
+  }
+
+  useAndroidBack(requestLeave, useIsFocused());
 
   return {
     isAsking,
@@ -82,5 +95,6 @@ export function useLeaveDrawing({
     requestLeave,
     cancelLeave: () => setIsAsking(false),
     leaveAfterSave,
+    continueAfterSave,
   };
 }

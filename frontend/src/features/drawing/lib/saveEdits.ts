@@ -1,47 +1,31 @@
 import {
-  nameSchema,
-  OBJECT_TYPES,
-  OTHER_AREA_KINDS,
+  isBlankInput,
   type DraftOf,
   type GeoObject,
   type StandOverlap,
 } from '@standbook/domain';
-import dayjs from 'dayjs';
-import { z } from 'zod';
 
+import { getToday } from '../../../locales/getToday';
 import { createFieldUpdate, type DocumentEdit } from '../../../sync';
 import type { PlacedObject } from './placement';
-
-export const saveFormSchema = z.object({
-  type: z.enum(OBJECT_TYPES),
-  name: nameSchema,
-  otherAreaKind: z.enum(OTHER_AREA_KINDS).nullable(),
-  activeForest: z.boolean(),
-});
-
-export type SaveFormValues = z.infer<typeof saveFormSchema>;
+import type { SaveFormValues } from './saveForm';
 
 export function buildNewObject(
   object: PlacedObject,
-  { type, name, otherAreaKind }: SaveFormValues,
+  { name, attrs }: SaveFormValues,
 ): DraftOf<'geoObject'> {
-  const fields = { ...object, entity: 'geoObject', name } as const;
-  switch (type) {
-    case 'otherArea':
-      return {
-        ...fields,
-        type,
-        attrs: otherAreaKind ? { kind: otherAreaKind } : {},
-      };
-    case 'calamity':
-      return {
-        ...fields,
-        type,
-        attrs: { detectionDate: dayjs().format('YYYY-MM-DD') },
-      };
-    default:
-      return { ...fields, type };
-  }
+  const enteredAttributes = Object.entries(attrs).filter(
+    ([, value]) => !isBlankInput(value),
+  );
+  return {
+    ...object,
+    entity: 'geoObject',
+    name,
+    attrs: {
+      ...(object.type === 'calamity' && { detectionDate: getToday() }),
+      ...Object.fromEntries(enteredAttributes),
+    },
+  } as DraftOf<'geoObject'>;
 }
 
 export function buildGeometryUpdate(

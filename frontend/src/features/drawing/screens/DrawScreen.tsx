@@ -47,9 +47,13 @@ export function DrawScreen(): ReactElement {
     return renderState(<ErrorState onRetry={objectQuery.refetch} />);
   if (!target || !role || objectQuery.isLoading)
     return renderState(<LoadingState />);
-  if (objectId && !savedObject) {
+  if (objectId && (!savedObject || savedObject.deleted)) {
     return renderState(
-      <EmptyState icon="map-outline" title={t('draft.objectMissingTitle')} />,
+      <EmptyState
+        icon="map-outline"
+        title={t('draft.objectMissingTitle')}
+        message={t('draft.objectMissingMessage')}
+      />,
     );
   }
   if (objectType && !can(objectType, objectId ? 'u' : 'c'))

@@ -5,36 +5,37 @@ import {
   type GeoObject,
 } from '@standbook/domain';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Screen, TextField } from '../../../components';
+import {
+  AttributeField,
+  Button,
+  Notice,
+  Screen,
+  TextField,
+} from '../../../components';
 import { useFormat } from '../../../locales';
 import { useObjectForm } from '../hooks/useObjectForm';
 import { ActiveForestField } from './ActiveForestField';
-import { AttributeField } from './AttributeField';
 
 export function ObjectForm({ object }: { object: GeoObject }): ReactElement {
   const { t } = useTranslation(['objects', 'common']);
   const { language } = useFormat();
   const {
-    control,
+    form,
     isSaving,
     submit,
     areSecondaryFieldsShown,
     showSecondaryFields,
   } = useObjectForm(object);
+  const { control } = form;
   const definitions = listAttributeDefinitions(object.type);
   const secondaryDefinitions = definitions.filter(
     ({ isSecondary }) => isSecondary,
   );
 
   function renderField(definition: AttributeDefinition): ReactElement {
-    return (
-      <AttributeField
-        key={definition.key}
-        control={control}
-        definition={definition}
-      />
-    );
+    return <AttributeField key={definition.key} definition={definition} />;
   }
 
   return (
@@ -63,8 +64,10 @@ export function ObjectForm({ object }: { object: GeoObject }): ReactElement {
       {object.type === 'otherArea' && (
         <ActiveForestField control={control} area={object} />
       )}
-      {definitions.filter(({ isSecondary }) => !isSecondary).map(renderField)}
-      {areSecondaryFieldsShown && secondaryDefinitions.map(renderField)}
+      <FormProvider {...form}>
+        {definitions.filter(({ isSecondary }) => !isSecondary).map(renderField)}
+        {areSecondaryFieldsShown && secondaryDefinitions.map(renderField)}
+      </FormProvider>
       {!areSecondaryFieldsShown && secondaryDefinitions.length > 0 && (
         <Button
           variant="text"

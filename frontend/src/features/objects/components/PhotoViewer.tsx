@@ -10,9 +10,10 @@ import {
   Screen,
   useAttachment,
   useAuthorName,
+  useSharePhoto,
 } from '../../../components';
 import { useFormat } from '../../../locales';
-import { usePhotoActions } from '../hooks/usePhotoActions';
+import { useDeletePhoto } from '../hooks/useDeletePhoto';
 import { ZoomableImage } from './ZoomableImage';
 
 interface PhotoViewerProps {
@@ -30,7 +31,8 @@ export function PhotoViewer({
   const format = useFormat();
   const getAuthorName = useAuthorName(photo.companyId);
   const image = useAttachment(photo.companyId, photo.attachmentId);
-  const { deletePhoto, sharePhoto } = usePhotoActions(photo);
+  const deletePhoto = useDeletePhoto(photo);
+  const sharePhoto = useSharePhoto(photo);
   const index = photos.indexOf(photo);
   const label = t('position', { number: index + 1, total: photos.length });
 
@@ -45,7 +47,7 @@ export function PhotoViewer({
         <IconButton
           icon="share-outline"
           label={t('share')}
-          onPress={() => sharePhoto(image.fileName)}
+          onPress={sharePhoto}
         />
       )}
       <IconButton

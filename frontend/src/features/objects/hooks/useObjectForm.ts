@@ -1,22 +1,20 @@
 import type { GeoObject } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  applyObjectFormValues,
+  createObjectFormSchema,
+  getObjectFormValues,
   showToast,
   useObjectEdit,
   useUnsavedChangesGuard,
   useZodForm,
 } from '../../../components';
-import {
-  applyFormValues,
-  createFormSchema,
-  getFormValues,
-} from '../lib/objectForm';
 
 interface ObjectFormState {
-  control: Control;
+  form: UseFormReturn;
   isSaving: boolean;
   submit: () => Promise<void>;
   areSecondaryFieldsShown: boolean;
@@ -28,19 +26,17 @@ export function useObjectForm(object: GeoObject): ObjectFormState {
   const router = useRouter();
   const { original, saveObject } = useObjectEdit(object);
   const schema = useMemo(
-    () => createFormSchema(original.type),
+    () => createObjectFormSchema(original.type),
     [original.type],
   );
-  const { control, handleSubmit, formState } = useZodForm(
-    schema,
-    getFormValues(original),
-  );
+  const form = useZodForm(schema, getObjectFormValues(original));
+  const { handleSubmit, formState } = form;
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const [areSecondaryFieldsShown, setAreSecondaryFieldsShown] = useState(false);
 
   const submit = handleSubmit(
     async (values) => {
-      if (!(await saveObject(applyFormValues(original, values)))) return;
+      if (!(await saveObject(applyObjectFormValues(original, values)))) return;
       allowLeaving();
       if (router.canGoBack()) router.back();
       else router.replace(`/objects/${object.id}`);
@@ -53,7 +49,7 @@ export function useObjectForm(object: GeoObject): ObjectFormState {
   );
 
   return {
-    control,
+    form,
     isSaving: formState.isSubmitting,
     submit,
     areSecondaryFieldsShown,

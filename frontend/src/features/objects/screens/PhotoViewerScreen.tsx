@@ -1,12 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  LoadingState,
-  Screen,
-  useObjectPhotos,
-} from '../../../components';
+import { Screen, UnavailableState, useObjectPhotos } from '../../../components';
 import { PhotoViewer } from '../components/PhotoViewer';
 
 export function PhotoViewerScreen(): ReactElement {
@@ -16,18 +11,21 @@ export function PhotoViewerScreen(): ReactElement {
     id: string;
     photoId?: string;
   }>();
-  const photos = useObjectPhotos(id);
+  const query = useObjectPhotos(id);
+  const photos = query.data;
   const photo =
     photos?.find((candidate) => candidate.id === photoId) ?? photos?.[0];
 
   if (!photos || !photo) {
     return (
       <Screen title={t('title')} leading="close">
-        {photos ? (
-          <EmptyState icon="images-outline" title={t('noneLeft')} />
-        ) : (
-          <LoadingState />
-        )}
+        <UnavailableState
+          isAllowed
+          query={query}
+          icon="images-outline"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
       </Screen>
     );
   }

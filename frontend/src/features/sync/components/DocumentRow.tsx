@@ -19,14 +19,16 @@ const ENTITY_ICONS: Partial<Record<Entity, IconName>> = {
 interface DocumentRowProps {
   content: DocumentContent;
   /** Follows the document's kind on the second line. */
-  details: string[];
+  details?: string[];
   trailing?: ReactNode;
+  onPress?: () => void;
 }
 
 export function DocumentRow({
   content,
-  details,
+  details = [],
   trailing,
+  onPress,
 }: DocumentRowProps): ReactElement {
   const t = useSyncTranslator();
   const { objectIconColors } = useTheme();
@@ -43,6 +45,12 @@ export function DocumentRow({
       : { icon: ENTITY_ICONS[content.entity] ?? 'document-text-outline' };
 
   return (
-    <ListRow title={title} subtitle={subtitle} trailing={trailing} {...tile} />
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={trailing}
+      onPress={onPress}
+      {...tile}
+    />
   );
 }

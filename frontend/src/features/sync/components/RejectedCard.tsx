@@ -1,3 +1,4 @@
+import type { AnyDocument } from '@standbook/domain';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -8,23 +9,36 @@ import {
   useRunAction,
 } from '../../../components';
 import { useErrorMessage } from '../../../locales';
-import { useSyncClient } from '../../../store';
-import type { QueueItem } from '../../../sync';
+import { useDatabase, useSyncClient } from '../../../store';
+import { listChangeSetDocuments, type QueueItem } from '../../../sync';
 import { useSyncTranslator } from '../hooks/useSyncTranslator';
-import { getCorrectableValues } from '../lib/correction';
+import { isCorrectable } from '../lib/correction';
 import { getDocumentTitle } from '../lib/describeDocument';
-import { CorrectionSheet } from './CorrectionSheet';
 import { QueueItemRow } from './QueueItemRow';
+import { RejectedChangeSheet } from './RejectedChangeSheet';
 
 export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
+  const { document } = item;
   const t = useSyncTranslator();
   const getErrorMessage = useErrorMessage();
   const confirm = useConfirm();
   const runAction = useRunAction();
   const syncClient = useSyncClient();
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const database = useDatabase();
+  const [openDocuments, setOpenDocuments] = useState<AnyDocument[] | null>(
+    null,
+  );
   const [isRetrying, setIsRetrying] = useState(false);
-  const canCorrect = Object.keys(getCorrectableValues(item)).length > 0;
+
+  async function openChange(firstDocument: AnyDocument): Promise<void> {
+    setOpenDocuments(
+      item.action === 'upload'
+        ? [firstDocument]
+        : await database.read((reader) =>
+            listChangeSetDocuments(reader, item.id),
+          ),
+    );
+  }
 
   async function retryItem(): Promise<void> {
     setIsRetrying(true);
@@ -38,7 +52,7 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
   async function discardItem(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('rejected.discardTitle', {
-        name: item.document ? getDocumentTitle(item.document, t) : t('file'),
+        name: document ? getDocumentTitle(document, t) : t('file'),
       }),
       message: t('rejected.discardMessage'),
       confirmLabel: t('common:discard'),
@@ -63,11 +77,13 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
         onPress={retryItem}
       />
       <Row minItemWidth={112}>
-        {canCorrect && (
+        {document && (
           <Button
             variant="outline"
-            label={t('correction.action')}
-            onPress={() => setIsCorrecting(true)}
+            label={t(
+              isCorrectable(item) ? 'correction.action' : 'correction.view',
+            )}
+            onPress={() => runAction(() => openChange(document))}
           />
         )}
         <Button
@@ -76,8 +92,12 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
           onPress={discardItem}
         />
       </Row>
-      {isCorrecting && (
-        <CorrectionSheet item={item} onClose={() => setIsCorrecting(false)} />
+      {openDocuments && (
+        <RejectedChangeSheet
+          item={item}
+          documents={openDocuments}
+          onClose={() => setOpenDocuments(null)}
+        />
       )}
     </Card>
   );

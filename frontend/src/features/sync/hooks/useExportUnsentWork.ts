@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../../components';
+import { getToday } from '../../../locales';
 import { useServices } from '../../../platform';
 import { useDatabase } from '../../../store';
 import { exportUnsentWork } from '../../../sync';
@@ -16,7 +16,7 @@ export function useExportUnsentWork(): () => Promise<boolean> {
     runAction(async () => {
       const json = await database.read(exportUnsentWork);
       await shareSheet.shareFile({
-        name: `${t('export.fileName')} ${dayjs().format('YYYY-MM-DD')}.json`,
+        name: `${t('export.fileName')} ${getToday()}.json`,
         mimeType: 'application/json',
         bytes: new TextEncoder().encode(json),
       });

@@ -1,7 +1,17 @@
 import type { AnyDocument, ErrorCode } from '@standbook/domain';
-import { buildObject } from '@standbook/domain/src/testing';
+import {
+  buildObject,
+  buildStoredDocument,
+  createTestId,
+  TEST_REGION_ID,
+} from '@standbook/domain/src/testing';
 import type { QueueItem } from '../../../sync';
-import { applyCorrection, getCorrectableValues } from './correction';
+import {
+  applyCorrection,
+  createCorrectionSchema,
+  getCorrectionValues,
+  isCorrectable,
+} from './correction';
 
 function buildRejectedItem(
   document: AnyDocument,
@@ -19,42 +29,73 @@ function buildRejectedItem(
   };
 }
 
-describe('getCorrectableValues', () => {
-  const stand = buildObject({ type: 'stand', name: 'Stand 33 b' });
+const stand = buildObject({
+  name: '12 a',
+  attrs: { yieldClass: 'II', extraDetails: { Soil: 'Loam' } },
+});
+const owner = buildStoredDocument({
+  entity: 'owner',
+  id: createTestId(),
+  regionId: TEST_REGION_ID,
+  parcelId: createTestId(),
+  name: 'Ida Brandt',
+  share: 60,
+});
+const documents = [stand, owner];
+const values = getCorrectionValues(
+  buildRejectedItem(stand, 'update', 'PERMISSION_DENIED'),
+  documents,
+);
 
-  it('asks for another region when the region of a new object was removed', () => {
+it('offers no correction of a deletion', () => {
+  expect(
+    isCorrectable(buildRejectedItem(stand, 'delete', 'PERMISSION_DENIED')),
+  ).toBe(false);
+});
+
+describe('createCorrectionSchema', () => {
+  it('requires another region when the region of a new object was removed', () => {
     const item = buildRejectedItem(stand, 'create', 'REGION_REMOVED');
 
-    expect(getCorrectableValues(item)).toEqual({
-      name: 'Stand 33 b',
-      regionId: '',
-    });
+    const { error } = createCorrectionSchema([stand]).safeParse(
+      getCorrectionValues(item, [stand]),
+    );
+
+    expect(error?.issues).toMatchObject([{ path: ['regionId'] }]);
   });
 
-  it('offers nothing for a deletion', () => {
-    const item = buildRejectedItem(stand, 'delete', 'PERMISSION_DENIED');
+  it('reports an invalid value at the field of its document', () => {
+    const { error } = createCorrectionSchema([owner]).safeParse({
+      documents: { [owner.id]: { ...owner, share: 101 } },
+    });
 
-    expect(getCorrectableValues(item)).toEqual({});
+    expect(error?.issues).toMatchObject([
+      { path: ['documents', owner.id, 'share'] },
+    ]);
   });
 });
 
 describe('applyCorrection', () => {
-  const documents = [
-    buildObject({ type: 'stand', name: 'First' }),
-    buildObject({ type: 'stand', name: 'Second' }),
-  ];
+  it('keeps everything that was saved when the form is untouched', () => {
+    const correction = createCorrectionSchema(documents).parse(values);
 
-  it('renames only the first document', () => {
-    expect(applyCorrection(documents, { name: 'Renamed' })).toMatchObject([
-      { name: 'Renamed' },
-      { name: 'Second' },
+    expect(applyCorrection(documents, correction)).toEqual(documents);
+  });
+
+  it('corrects a document after the first', () => {
+    const correction = {
+      documents: { ...values.documents, [owner.id]: { ...owner, share: 40 } },
+    };
+
+    expect(applyCorrection(documents, correction)).toMatchObject([
+      { name: '12 a' },
+      { share: 40 },
     ]);
   });
 
   it('moves every document to the chosen region', () => {
-    expect(applyCorrection(documents, { regionId: 'other' })).toMatchObject([
-      { regionId: 'other' },
-      { regionId: 'other' },
-    ]);
+    expect(
+      applyCorrection(documents, { ...values, regionId: 'other' }),
+    ).toMatchObject([{ regionId: 'other' }, { regionId: 'other' }]);
   });
 });

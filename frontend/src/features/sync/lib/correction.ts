@@ -1,49 +1,79 @@
-import {
-  landUseSchema,
-  nameSchema,
-  percentSchema,
-  type AnyDocument,
-} from '@standbook/domain';
+import { documentContentSchema, type AnyDocument } from '@standbook/domain';
+import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import {
+  applyObjectFormValues,
+  createObjectFormSchema,
+  getObjectFormValues,
+} from '../../../components/AttributeField/objectFormValues';
 import type { QueueItem } from '../../../sync';
 
-/** The fields that can cause a rejection which the user is able to resolve. */
-export const correctionSchema = z
-  .object({
-    name: nameSchema,
-    amount: landUseSchema.shape.amount,
-    share: percentSchema,
-    regionId: z.string().min(1),
-  })
-  .partial();
+export interface Correction {
+  /** The form values of each document, by its id. */
+  documents: Record<string, FieldValues>;
+  /** Present only when the documents need another region. */
+  regionId?: string;
+}
 
-export type Correction = z.infer<typeof correctionSchema>;
+export function isCorrectable({ action, error }: QueueItem): boolean {
+  return (
+    (action === 'create' || action === 'update') &&
+    error?.code !== 'NOT_A_MEMBER'
+  );
+}
 
-/** Returns the current values of the fields that can be corrected in `item`. */
-export function getCorrectableValues({
-  document,
-  action,
-  error,
-}: QueueItem): Correction {
-  if (
-    !document ||
-    action === 'delete' ||
-    action === 'upload' ||
-    error?.code === 'NOT_A_MEMBER'
-  )
-    return {};
+/** A stored document never changes its region, so only a new one can move. */
+export function needsRegion({ action, error }: QueueItem): boolean {
+  return action === 'create' && error?.code === 'REGION_REMOVED';
+}
 
+function mapById<Value>(
+  documents: AnyDocument[],
+  getValue: (document: AnyDocument) => Value,
+): Record<string, Value> {
+  return Object.fromEntries(
+    documents.map((document) => [document.id, getValue(document)]),
+  );
+}
+
+export function createCorrectionSchema(
+  documents: AnyDocument[],
+): z.ZodType<Correction, Correction> {
+  const shape = mapById<z.ZodType<FieldValues, FieldValues>>(
+    documents,
+    (document) =>
+      document.entity === 'geoObject'
+        ? createObjectFormSchema(document.type)
+        : documentContentSchema,
+  );
+  return z.object({
+    documents: z.object(shape),
+    regionId: z.string().min(1).optional(),
+  });
+}
+
+export function getCorrectionValues(
+  item: QueueItem,
+  documents: AnyDocument[],
+): Correction {
   return {
-    ...('name' in document && { name: document.name }),
-    ...(document.entity === 'landUse' && { amount: document.amount }),
-    ...((document.entity === 'owner' || document.entity === 'plantingPlan') && {
-      share: document.share,
-    }),
-    // A stored document never changes its region, so only a new object can move.
-    ...(document.entity === 'geoObject' &&
-      action === 'create' &&
-      error?.code === 'REGION_REMOVED' && { regionId: '' }),
+    documents: mapById(documents, (document) =>
+      document.entity === 'geoObject'
+        ? getObjectFormValues(document)
+        : document,
+    ),
+    ...(needsRegion(item) && { regionId: '' }),
   };
+}
+
+function applyValues(
+  document: AnyDocument,
+  values: FieldValues | undefined,
+): AnyDocument {
+  if (!values) return document;
+  return document.entity === 'geoObject'
+    ? applyObjectFormValues(document, values)
+    : { ...document, ...values };
 }
 
 function moveToRegion(document: AnyDocument, regionId: string): AnyDocument {
@@ -53,15 +83,12 @@ function moveToRegion(document: AnyDocument, regionId: string): AnyDocument {
     : { ...document, regionId };
 }
 
-/** Applies the fields to the first of `documents`, and the region to all of them. */
 export function applyCorrection(
   documents: AnyDocument[],
-  { regionId, ...fields }: Correction,
+  { documents: valuesById, regionId }: Correction,
 ): AnyDocument[] {
   return documents
-    .map((document, index) =>
-      index === 0 ? { ...document, ...fields } : document,
-    )
+    .map((document) => applyValues(document, valuesById[document.id]))
     .map((document) =>
       regionId ? moveToRegion(document, regionId) : document,
     );

@@ -1,7 +1,9 @@
 import type { DocumentContent } from '@standbook/domain';
 import type { TFunction } from 'i18next';
 
-export type SyncTranslator = TFunction<['sync', 'terms', 'common']>;
+export type SyncTranslator = TFunction<
+  ['sync', 'terms', 'common', 'members', 'planting', 'contracts']
+>;
 
 export function getKindLabel(
   content: DocumentContent,
@@ -28,6 +30,12 @@ export function getDocumentTitle(
       return content.assortment;
     case 'contract':
       return content.parties.buyer.name;
+    case 'role':
+      return content.builtinKey
+        ? t(`terms:builtinRole.${content.builtinKey}`)
+        : content.name;
+    case 'member':
+      return content.name || (content.email ?? getKindLabel(content, t));
     case 'wmsLayer':
       return content.title;
     default:

@@ -38,11 +38,15 @@ async function loadSyncOverview(reader: DatabaseReader): Promise<SyncOverview> {
   };
 }
 
-export const { useGetSyncOverviewQuery } = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    getSyncOverview: build.query<SyncOverview, void>({
-      query: () => loadSyncOverview,
-      providesTags: ['syncState', 'conflict', 'geoObject'],
+export const { useGetSyncOverviewQuery, useGetDocumentsByIdQuery } =
+  localApi.injectEndpoints({
+    endpoints: (build) => ({
+      getSyncOverview: build.query<SyncOverview, void>({
+        query: () => loadSyncOverview,
+        providesTags: ['syncState', 'conflict', 'geoObject'],
+      }),
+      getDocumentsById: build.query<AnyDocument[], string[]>({
+        query: (ids) => (reader) => getDocuments(reader, ids),
+      }),
     }),
-  }),
-});
+  });

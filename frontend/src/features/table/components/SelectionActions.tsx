@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,13 +8,12 @@ import {
   useAndroidBack,
   useFellingSiteAction,
   useObjectActions,
-  useShowOnMap,
 } from '../../../components';
 import type { ObjectStatus } from '../../../database';
 
-type BulkAction = keyof ReturnType<typeof useObjectActions>;
+type BulkAction = 'deleteObjects' | 'restoreObjects';
 
-interface SelectionActionsProps {
+export interface SelectionProps {
   ids: string[];
   status: ObjectStatus;
   onDone: () => void;
@@ -23,14 +23,13 @@ export function SelectionActions({
   ids,
   status,
   onDone,
-}: SelectionActionsProps): ReactElement {
-  const { t } = useTranslation(['table', 'common', 'objects']);
+}: SelectionProps): ReactElement {
+  const { t } = useTranslation();
   const actions = useObjectActions();
-  const showOnMap = useShowOnMap();
   const fellingSiteAction = useFellingSiteAction(ids);
   const [runningAction, setRunningAction] = useState<BulkAction | null>(null);
   const isDisabled = ids.length === 0 || runningAction !== null;
-  useAndroidBack(onDone);
+  useAndroidBack(onDone, useIsFocused());
 
   async function runOnSelection(action: BulkAction): Promise<void> {
     setRunningAction(action);
@@ -43,7 +42,7 @@ export function SelectionActions({
     <Button
       variant="danger"
       icon="trash-outline"
-      label={t('common:delete')}
+      label={t('delete')}
       isDisabled={isDisabled}
       isLoading={runningAction === 'deleteObjects'}
       onPress={() => runOnSelection('deleteObjects')}
@@ -52,11 +51,11 @@ export function SelectionActions({
 
   if (status !== 'active') {
     return (
-      <Row>
+      <Row fitsContent>
         {status === 'archived' && deleteButton}
         <Button
           icon="arrow-undo-outline"
-          label={t('common:restore')}
+          label={t('restore')}
           isDisabled={isDisabled}
           isLoading={runningAction === 'restoreObjects'}
           onPress={() => runOnSelection('restoreObjects')}
@@ -67,28 +66,8 @@ export function SelectionActions({
   return (
     <>
       {fellingSiteAction && <Button variant="outline" {...fellingSiteAction} />}
-      <Row>
-        <Button
-          variant="outline"
-          icon="archive-outline"
-          label={t('objects:action.archive')}
-          isDisabled={isDisabled}
-          isLoading={runningAction === 'archiveObjects'}
-          onPress={() => runOnSelection('archiveObjects')}
-        />
+      <Row fitsContent>
         {deleteButton}
-      </Row>
-      <Row>
-        <Button
-          variant="outline"
-          icon="map-outline"
-          label={t('selection.showOnMap')}
-          isDisabled={isDisabled}
-          onPress={() => {
-            onDone();
-            return showOnMap(ids);
-          }}
-        />
         <NewWorkflowButton targetIds={ids} isDisabled={isDisabled} />
       </Row>
     </>

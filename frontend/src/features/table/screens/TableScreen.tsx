@@ -1,10 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ErrorState,
-  ExportButton,
   FilterChips,
   IconButton,
   LoadingState,
@@ -13,14 +11,15 @@ import {
   SyncBanner,
   useDebouncedValue,
 } from '../../../components';
-import { listTableIds, type TableSort } from '../../../database';
+import type { TableSort } from '../../../database';
 import { useFormat } from '../../../locales';
-import { useDatabase, useObjectScope, useWorkspace } from '../../../store';
+import { useObjectScope, useWorkspace } from '../../../store';
 import { useStyles } from '../../../theme';
 import { EmptyTable } from '../components/EmptyTable';
 import { ObjectTable } from '../components/ObjectTable';
 import { SelectionActions } from '../components/SelectionActions';
-import { SortButton } from '../components/SortButton';
+import { SelectionMenu } from '../components/SelectionMenu';
+import { TableMenu } from '../components/TableMenu';
 import { useTableRows } from '../hooks/useTableRows';
 import { useTableSelection } from '../hooks/useTableSelection';
 import { createStyles } from './TableScreen.styles';
@@ -28,12 +27,10 @@ import { createStyles } from './TableScreen.styles';
 const SEARCH_DELAY_MS = 200;
 
 export function TableScreen(): ReactElement {
-  const { t } = useTranslation(['table', 'imports']);
-  const router = useRouter();
+  const { t } = useTranslation('table');
   const format = useFormat();
   const styles = useStyles(createStyles);
   const { region } = useWorkspace();
-  const database = useDatabase();
   const scope = useObjectScope();
   const [typedText, setTypedText] = useState('');
   const [sort, setSort] = useState<TableSort>('nameAscending');
@@ -70,35 +67,32 @@ export function TableScreen(): ReactElement {
     );
   }
 
-  const screenProps = selection.ids
+  const selectionProps = selection.ids && {
+    ids: [...selection.ids],
+    status: scope.status,
+    onDone: selection.end,
+  };
+  const screenProps = selectionProps
     ? {
         title: t('selection.count', {
-          formattedCount: format.number(selection.ids.size),
+          formattedCount: format.number(selectionProps.ids.length),
         }),
         subtitle: t('selection.hint'),
         leading: 'close' as const,
         onLeadingPress: selection.end,
-        footer: (
-          <SelectionActions
-            ids={[...selection.ids]}
-            status={scope.status}
-            onDone={selection.end}
-          />
-        ),
+        actions: <SelectionMenu {...selectionProps} />,
+        footer: <SelectionActions {...selectionProps} />,
       }
     : {
         title: t('title'),
         subtitle: <SyncBanner prefix={region?.name} />,
         leading: 'menu' as const,
         actions: (
-          <>
-            <IconButton
-              icon="mci:file-import-outline"
-              label={t('imports:open')}
-              onPress={() => router.push('/imports/new')}
-            />
-            <SortButton sort={sort} onChange={setSort} />
-          </>
+          <TableMenu
+            query={query}
+            objectCount={totals?.objectCount ?? 0}
+            onSortChange={setSort}
+          />
         ),
       };
 
@@ -117,14 +111,6 @@ export function TableScreen(): ReactElement {
           label={t(selection.ids ? 'selection.selectAll' : 'selection.start')}
           isDisabled={!rows?.length}
           onPress={selection.ids ? selection.selectAll : selection.start}
-        />
-        <ExportButton
-          objectCount={selection.ids?.size ?? totals?.objectCount ?? 0}
-          listObjectIds={() =>
-            selection.ids
-              ? [...selection.ids]
-              : database.read((reader) => listTableIds(reader, query))
-          }
         />
       </View>
       <FilterChips />

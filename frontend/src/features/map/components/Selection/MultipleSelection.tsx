@@ -81,7 +81,7 @@ export function MultipleSelection({
             />
           </View>
         )}
-        <Row>
+        <Row fitsContent>
           {fellingSiteAction && (
             <Button
               variant="outline"

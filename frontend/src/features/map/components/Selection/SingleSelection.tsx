@@ -1,8 +1,4 @@
-import {
-  getGeometryKind,
-  type GeoObject,
-  type Position,
-} from '@standbook/domain';
+import { type GeoObject, type Position } from '@standbook/domain';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +12,10 @@ import {
   OverflowMenu,
   Row,
   SheetHeader,
+  useAddPhotos,
+  useEditGeometryAction,
   useFellingSiteAction,
   useObjectText,
-  usePermissionGuard,
   type SheetAction,
 } from '../../../../components';
 import { useRestrictions } from '../../../../store';
@@ -29,12 +26,6 @@ import { CoveredObjects } from './CoveredObjects';
 import { GuidanceRow } from './GuidanceRow';
 import { createStyles } from './Selection.styles';
 import { SelectionFigures } from './SelectionFigures';
-
-const EDIT_LABEL_KEYS = {
-  area: 'objects:action.editOutline',
-  line: 'objects:action.editLine',
-  point: 'objects:action.move',
-} as const;
 
 interface SingleSelectionProps {
   object: GeoObject;
@@ -47,26 +38,24 @@ export function SingleSelection({
   selection,
   gpsPosition,
 }: SingleSelectionProps): ReactElement {
-  const { t } = useTranslation(['map', 'objects']);
+  const { t } = useTranslation(['map', 'photos']);
   const styles = useStyles(createStyles);
   const router = useRouter();
-  const checkPermission = usePermissionGuard();
+  const editGeometryAction = useEditGeometryAction(object);
+  const { pickPhotos } = useAddPhotos(object);
   const { archiveAction, deleteAction } = useStatusActions(selection);
   const fellingSiteAction = useFellingSiteAction([object.id]);
   const { describe } = useObjectText();
   const isRestricted = useRestrictions([object.id])?.[object.id] !== undefined;
-  const geometryKind = getGeometryKind(object.geometry);
 
   const moreActions: SheetAction[] = [
     ...(fellingSiteAction ? [fellingSiteAction] : []),
     {
-      label: t(EDIT_LABEL_KEYS[geometryKind]),
-      icon: 'mci:vector-polyline-edit',
-      onPress() {
-        if (!checkPermission([object.type], 'u')) return;
-        router.push({ pathname: '/draw', params: { objectId: object.id } });
-      },
+      label: t('photos:camera'),
+      icon: 'camera-outline',
+      onPress: () => pickPhotos('camera'),
     },
+    editGeometryAction,
     {
       label: t('selection.start'),
       icon: 'mci:selection-drag',

@@ -1,19 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import {
-  Button,
-  Notice,
-  Sheet,
-  Text,
-  useRunAction,
-} from '../../../../components';
+import { buildDocument, documentMetadataSchema } from '@standbook/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, Notice, Sheet, useRunAction } from '../../../../components';
 import { useSyncClient } from '../../../../store';
-import { useStyles } from '../../../../theme';
-import { useConflictDifferences } from '../../hooks/useConflictDifferences';
 import { useSyncTranslator } from '../../hooks/useSyncTranslator';
 import { getDocumentTitle } from '../../lib/describeDocument';
 import type { ConflictEntry } from '../../lib/syncOverviewApi';
-import { createStyles } from './ComparisonSheet.styles';
+import { DocumentFields } from '../DocumentFields/DocumentFields';
+import { Differences } from './Differences';
 
 interface ComparisonSheetProps {
   entry: ConflictEntry;
@@ -26,10 +19,18 @@ export function ComparisonSheet({
 }: ComparisonSheetProps): ReactElement {
   const { conflict, current } = entry;
   const t = useSyncTranslator();
-  const styles = useStyles(createStyles);
   const runAction = useRunAction();
   const syncClient = useSyncClient();
-  const differences = useConflictDifferences(entry);
+  // The conflict stores content only, and an object's fields include its measured area.
+  const lost = useMemo(
+    () =>
+      buildDocument(
+        conflict.losingContent,
+        documentMetadataSchema.parse(conflict),
+        current,
+      ),
+    [conflict, current],
+  );
   const [isSaving, setIsSaving] = useState(false);
 
   async function resolveConflict(
@@ -75,33 +76,14 @@ export function ComparisonSheet({
         </>
       }
     >
-      {differences.length === 0 && (
-        <Notice
-          tone="neutral"
-          message={t(
-            current ? 'conflict.noDifferences' : 'conflict.notOnDevice',
-          )}
-        />
+      {current ? (
+        <Differences lost={lost} current={current} />
+      ) : (
+        <>
+          <Notice tone="neutral" message={t('conflict.notOnDevice')} />
+          <DocumentFields document={lost} />
+        </>
       )}
-      {differences.map(({ label, before, after }) => (
-        <View key={label} style={styles.field}>
-          <Text variant="label">{label}</Text>
-          <View style={styles.versions}>
-            <View accessible style={[styles.version, styles.ownVersion]}>
-              <Text variant="caption" color="info">
-                {t('conflict.yours')}
-              </Text>
-              <Text variant="bodyStrong">{before}</Text>
-            </View>
-            <View accessible style={styles.version}>
-              <Text variant="caption" color="textMuted">
-                {t('conflict.current')}
-              </Text>
-              <Text variant="bodyStrong">{after}</Text>
-            </View>
-          </View>
-        </View>
-      ))}
     </Sheet>
   );
 }

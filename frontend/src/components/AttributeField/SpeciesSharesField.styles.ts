@@ -1,4 +1,4 @@
-import { defineStyles } from '../../../theme';
+import { defineStyles } from '../../theme';
 
 export const createStyles = defineStyles((theme) => ({
   row: {

@@ -8,19 +8,16 @@ import { useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  Card,
-  FieldError,
-  IconButton,
-  NumberField,
-  OptionList,
-  ShareBar,
-  Sheet,
-  Text,
-} from '../../../components';
-import { useFormat } from '../../../locales';
-import { useStyles } from '../../../theme';
+import { useFormat } from '../../locales';
+import { useStyles } from '../../theme';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { FieldError, NumberField } from '../Form';
+import { IconButton } from '../IconButton';
+import { OptionList } from '../OptionList';
+import { ShareBar } from '../ShareBar';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { createStyles } from './SpeciesSharesField.styles';
 
 interface SpeciesSharesFieldProps {
@@ -39,7 +36,7 @@ export function SpeciesSharesField({
   const styles = useStyles(createStyles);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { fields, append, remove } = useFieldArray({ control, name });
-  const rows = useWatch({ control, name }) as SpeciesShare[];
+  const rows = (useWatch({ control, name }) ?? []) as SpeciesShare[];
   const shares = rows.map(({ share }) =>
     share !== null && share > 0 ? share : 0,
   );

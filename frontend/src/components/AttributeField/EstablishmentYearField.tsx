@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '../../../components';
+import { NumberField } from '../Form';
 
 interface EstablishmentYearFieldProps {
   control: Control;

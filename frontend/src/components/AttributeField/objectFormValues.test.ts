@@ -1,23 +1,29 @@
 import { OBJECT_TYPES } from '@standbook/domain';
 import { buildObject } from '@standbook/domain/src/testing';
-import { applyFormValues, createFormSchema, getFormValues } from './objectForm';
+import {
+  applyObjectFormValues,
+  createObjectFormSchema,
+  getObjectFormValues,
+} from './objectFormValues';
 
-describe('applyFormValues', () => {
+describe('applyObjectFormValues', () => {
   it.each(OBJECT_TYPES)('changes nothing for an untouched %s form', (type) => {
     const object = buildObject({
       type,
       attrs: { extraDetails: { Source: 'Import' } },
     });
-    const values = createFormSchema(type).parse(getFormValues(object));
+    const values = createObjectFormSchema(type).parse(
+      getObjectFormValues(object),
+    );
 
-    expect(applyFormValues(object, values)).toStrictEqual(object);
+    expect(applyObjectFormValues(object, values)).toStrictEqual(object);
   });
 
   it('adds the edited attribute to the others', () => {
     const stand = buildObject({ attrs: { yieldClass: 'II' } });
 
-    const edited = applyFormValues(stand, {
-      ...getFormValues(stand),
+    const edited = applyObjectFormValues(stand, {
+      ...getObjectFormValues(stand),
       meanHeightM: 28,
     });
 
@@ -27,8 +33,8 @@ describe('applyFormValues', () => {
   it('removes a cleared attribute', () => {
     const stand = buildObject({ attrs: { yieldClass: 'II' } });
 
-    const edited = applyFormValues(stand, {
-      ...getFormValues(stand),
+    const edited = applyObjectFormValues(stand, {
+      ...getObjectFormValues(stand),
       yieldClass: '',
     });
 
@@ -36,11 +42,11 @@ describe('applyFormValues', () => {
   });
 });
 
-describe('createFormSchema', () => {
+describe('createObjectFormSchema', () => {
   it('applies the limits of the attribute schema', () => {
-    const values = { ...getFormValues(buildObject()), meanHeightM: 151 };
+    const values = { ...getObjectFormValues(buildObject()), meanHeightM: 151 };
 
-    const { error } = createFormSchema('stand').safeParse(values);
+    const { error } = createObjectFormSchema('stand').safeParse(values);
 
     expect(error?.issues).toMatchObject([
       { path: ['meanHeightM'], maximum: 150 },

@@ -3,7 +3,7 @@ import {
   type AttributeDefinition,
 } from '@standbook/domain';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import {
   ChipField,
   DateField,
@@ -11,26 +11,25 @@ import {
   SelectField,
   SwitchField,
   TextField,
-} from '../../../components';
-import { useFormat } from '../../../locales';
+} from '../Form';
+import { useFormat } from '../../locales';
 import { EstablishmentYearField } from './EstablishmentYearField';
 import { SpeciesSharesField } from './SpeciesSharesField';
 
 interface AttributeFieldProps {
-  control: Control;
   definition: AttributeDefinition;
+  /** The path in the form's values. The default is the attribute's key. */
+  name?: string;
 }
 
+/** Needs a `FormProvider`. */
 export function AttributeField({
-  control,
   definition,
+  name = definition.key,
 }: AttributeFieldProps): ReactElement {
+  const { control } = useFormContext();
   const { language } = useFormat();
-  const fieldProps = {
-    control,
-    name: definition.key,
-    label: definition.label[language],
-  };
+  const fieldProps = { control, name, label: definition.label[language] };
 
   switch (definition.kind) {
     case 'text':

@@ -1,0 +1,2 @@
+export { AttributeField } from './AttributeField';
+export * from './objectFormValues';
