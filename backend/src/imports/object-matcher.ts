@@ -21,13 +21,11 @@ interface Candidate {
 
 /** Ignores winding, first vertex and the order of parts, all of which formats change. */
 export function hashGeometry(geometry: Geometry): string {
-  const positions =
-    geometry.type === 'Point'
-      ? [geometry.coordinates]
-      : getPaths(geometry).flat();
-  const vertices = positions.map((position) =>
-    position.map((value) => Math.round(value * STEPS_PER_DEGREE)).join(),
-  );
+  const vertices = getPaths(geometry)
+    .flat()
+    .map((position) =>
+      position.map((value) => Math.round(value * STEPS_PER_DEGREE)).join(),
+    );
   return computeSha256([...new Set(vertices)].sort().join(' '));
 }
 

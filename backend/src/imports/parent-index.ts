@@ -1,4 +1,10 @@
-import type { Bounds } from '@standbook/domain';
+import {
+  getBounds,
+  getBoundsCenter,
+  getPaths,
+  type Bounds,
+  type Geometry,
+} from '@standbook/domain';
 import RBush, { type BBox } from 'rbush';
 import type { Executor } from '../database/database';
 import type { ImportScopeDto } from './dto/import.dto';
@@ -17,8 +23,16 @@ export class ParentIndex {
     this.tree.insert({ ...toBox(bounds), id });
   }
 
-  listIntersectingIds(bounds: Bounds): string[] {
-    return this.tree.search(toBox(bounds)).map(({ id }) => id);
+  /** Searches at single positions, because an estate's outline intersects all of its stands. */
+  listCandidateIds(geometry: Geometry): string[] {
+    const positions = [
+      getBoundsCenter(getBounds(geometry)),
+      ...getPaths(geometry).flat(),
+    ];
+    const areas = positions.flatMap((position) =>
+      this.tree.search(toBox([...position, ...position])),
+    );
+    return [...new Set(areas.map(({ id }) => id))];
   }
 }
 

@@ -1,7 +1,6 @@
 import {
   DomainError,
   findDefaultParent,
-  getBounds,
   isEntity,
   validateGeometry,
   type DocumentDraft,
@@ -45,9 +44,7 @@ function getParentCandidates(
 ): Promise<GeoObject[]> {
   const ids = features
     .filter(({ matchId }) => matchId === null)
-    .flatMap(({ object }) =>
-      parentIndex.listIntersectingIds(getBounds(object.geometry)),
-    );
+    .flatMap(({ object }) => parentIndex.listCandidateIds(object.geometry));
   return getObjects(reader, [...new Set(ids)]);
 }
 
