@@ -21,3 +21,4 @@ export * from './planting';
 export * from './protocol';
 export * from './vocabulary';
 export * from './workflows';
+export * from './split-into-pages';

@@ -1,20 +1,19 @@
 import {
-  createExportFeatures,
+  compareSortKeys,
   DomainError,
-  getDocumentsById,
+  EXPORT_PAGE_SIZE,
   getGeometryKind,
-  isEntity,
+  loadExportFeatures,
+  splitIntoPages,
   type ExportFeature,
   type GeometryKind,
   type MemberActor,
 } from '@standbook/domain';
 import type { Executor } from '../database/database';
-import { splitIntoPages } from '../database/pages';
 import { createDocumentReader } from '../documents/documents.repository';
 import { listExportEntries, type ExportEntry } from './exports.repository';
 
 const ENTRY_PAGE_SIZE = 1000;
-const OBJECT_PAGE_SIZE = 100;
 
 /** The objects of one export. Only their ids stay in memory. */
 export interface ExportSource {
@@ -35,12 +34,8 @@ async function* readFeatures(
   objectIds: string[],
 ): AsyncGenerator<ExportFeature> {
   const reader = createDocumentReader(executor, companyId);
-  for (const ids of splitIntoPages(objectIds, OBJECT_PAGE_SIZE)) {
-    const objectsById = await getDocumentsById(reader, ids);
-    const objects = ids
-      .map((id) => objectsById.get(id))
-      .filter((document) => isEntity(document, 'geoObject'));
-    yield* await createExportFeatures(reader, objects);
+  for (const ids of splitIntoPages(objectIds, EXPORT_PAGE_SIZE)) {
+    yield* await loadExportFeatures(reader, ids);
   }
 }
 
@@ -59,7 +54,7 @@ export async function openExportSource(
     }
     entries.push(...page);
   }
-  entries.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+  entries.sort(compareSortKeys);
   const allKinds = [...new Set(entries.map(getKind))];
   return {
     companyId,

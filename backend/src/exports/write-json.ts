@@ -1,35 +1,28 @@
-import type { ExportFeature } from '@standbook/domain';
+import { GEOJSON_FRAME, type ExportFeature } from '@standbook/domain';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-
-async function* serialiseArray(
-  items: AsyncIterable<object>,
-): AsyncGenerator<string> {
-  let separator = '';
-  yield '[';
-  for await (const item of items) {
-    yield `${separator}\n${JSON.stringify(item)}`;
-    separator = ',';
-  }
-  yield '\n]';
-}
 
 /** Writes one item a line. */
 export function writeJsonArray(
   filePath: string,
   items: AsyncIterable<object>,
+  { start, end } = { start: '[\n', end: '\n]' },
 ): Promise<void> {
-  return pipeline(serialiseArray(items), createWriteStream(filePath));
+  async function* serialiseItems(): AsyncGenerator<string> {
+    let separator = '';
+    yield start;
+    for await (const item of items) {
+      yield separator + JSON.stringify(item);
+      separator = ',\n';
+    }
+    yield end;
+  }
+  return pipeline(serialiseItems, createWriteStream(filePath));
 }
 
 export function writeGeoJson(
   filePath: string,
   features: AsyncIterable<ExportFeature>,
 ): Promise<void> {
-  async function* serialiseCollection(): AsyncGenerator<string> {
-    yield '{"type":"FeatureCollection","features":';
-    yield* serialiseArray(features);
-    yield '}';
-  }
-  return pipeline(serialiseCollection, createWriteStream(filePath));
+  return writeJsonArray(filePath, features, GEOJSON_FRAME);
 }

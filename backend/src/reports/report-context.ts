@@ -1,7 +1,7 @@
 import {
-  DomainError,
+  compareNames,
   createFormatter,
-  createSortKey,
+  DomainError,
   TERMS,
   type Formatter,
   type MemberActor,
@@ -58,9 +58,7 @@ export async function getReportScope(
       .filter(({ id, operationId }) =>
         [id, operationId, companyId].includes(scopeId),
       )
-      .sort((left, right) =>
-        createSortKey(left.name) < createSortKey(right.name) ? -1 : 1,
-      ),
+      .sort((left, right) => compareNames(left.name, right.name)),
   };
 }
 

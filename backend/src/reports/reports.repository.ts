@@ -1,10 +1,11 @@
-import type {
-  AnyDocument,
-  Entity,
-  ListedObject,
-  MemberActor,
-  ObjectType,
-  PermissionSubject,
+import {
+  splitIntoPages,
+  type AnyDocument,
+  type Entity,
+  type ListedObject,
+  type MemberActor,
+  type ObjectType,
+  type PermissionSubject,
 } from '@standbook/domain';
 import {
   and,
@@ -20,7 +21,6 @@ import {
 import { alias } from 'drizzle-orm/mysql-core';
 import type { Executor } from '../database/database';
 import { documents } from '../database/schema';
-import { splitIntoPages } from '../database/pages';
 import { matchReadable } from '../documents/documents.repository';
 import type { ReportTexts } from './report-texts';
 

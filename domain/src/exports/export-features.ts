@@ -3,7 +3,7 @@ import {
   listAttributeDefinitions,
   type AttributeValue,
 } from '../attributes';
-import type { DocumentReader } from '../changes';
+import { getDocumentsById, type DocumentReader } from '../changes';
 import { isEntity, type GeoObject, type LandUse } from '../documents';
 import { isAreaGeometry } from '../geometry';
 import {
@@ -19,6 +19,15 @@ export interface ExportFeature {
   geometry: GeoObject['geometry'];
   properties: Record<string, ExportValue>;
 }
+
+/** The number of objects that an export holds in memory at a time. */
+export const EXPORT_PAGE_SIZE = 100;
+
+/** Surrounds the features of a file that is written in parts. */
+export const GEOJSON_FRAME = {
+  start: '{"type":"FeatureCollection","features":[\n',
+  end: '\n]}',
+};
 
 const LIST_SEPARATOR = '|';
 
@@ -73,11 +82,15 @@ function toExportFeature(
   return { type: 'Feature', geometry: object.geometry, properties };
 }
 
-/** Flat columns that an import recognises. The caller checks that `objects` may be read. */
-export async function createExportFeatures(
-  reader: Pick<DocumentReader, 'listByOwner'>,
-  objects: GeoObject[],
+/** Flat columns that an import recognises, in the order of `objectIds`. The caller checks that they may be read. */
+export async function loadExportFeatures(
+  reader: DocumentReader,
+  objectIds: string[],
 ): Promise<ExportFeature[]> {
+  const documentsById = await getDocumentsById(reader, objectIds);
+  const objects = objectIds
+    .map((id) => documentsById.get(id))
+    .filter((document) => isEntity(document, 'geoObject'));
   const landUsesByParcel = new Map<string, LandUse[]>(
     objects.filter(({ type }) => type === 'parcel').map(({ id }) => [id, []]),
   );
@@ -88,20 +101,4 @@ export async function createExportFeatures(
   return objects.map((object) =>
     toExportFeature(object, landUsesByParcel.get(object.id) ?? []),
   );
-}
-
-/** Returns those of `objectIds` that exist and satisfy `canRead`, in the order of their names. */
-export async function loadExportObjects(
-  reader: Pick<DocumentReader, 'getDocuments'>,
-  objectIds: string[],
-  canRead: (object: GeoObject) => boolean,
-): Promise<GeoObject[]> {
-  return (await reader.getDocuments(objectIds))
-    .filter((document) => isEntity(document, 'geoObject'))
-    .filter(canRead)
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
-}
-
-export function serialiseGeoJson(features: ExportFeature[]): string {
-  return JSON.stringify({ type: 'FeatureCollection', features });
 }

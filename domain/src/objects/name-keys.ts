@@ -15,3 +15,21 @@ export function createSortKey(name: string): string {
     (_match, digits: string) => String(digits.length).padStart(2, '0') + digits,
   );
 }
+
+export function compareSortKeys(
+  first: { sortKey: string },
+  second: { sortKey: string },
+): number {
+  return (
+    Number(first.sortKey > second.sortKey) -
+    Number(first.sortKey < second.sortKey)
+  );
+}
+
+/** The order of `sortKey`, for names that have none stored. */
+export function compareNames(first: string, second: string): number {
+  return compareSortKeys(
+    { sortKey: createSortKey(first) },
+    { sortKey: createSortKey(second) },
+  );
+}

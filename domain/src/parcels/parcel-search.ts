@@ -1,4 +1,4 @@
-import { createSearchKey, createSortKey } from '../objects';
+import { compareNames, createSearchKey } from '../objects';
 import {
   createDistrictKey,
   createParcelNumberKey,
@@ -60,12 +60,6 @@ function createMatcher(
     );
 }
 
-function sortNaturally(values: Iterable<string>): string[] {
-  return [...values].sort((left, right) =>
-    createSortKey(left) < createSortKey(right) ? -1 : 1,
-  );
-}
-
 /** Compares parsed parts for equality, and never chooses between districts or sections. */
 export function searchParcels<T extends { attrs: ParcelIdentifier }>(
   parcels: readonly T[],
@@ -81,7 +75,11 @@ export function searchParcels<T extends { attrs: ParcelIdentifier }>(
       matches.map(({ attrs }) => KEY_FACTORIES[field](attrs[field])),
     );
     if (values.size > 1) {
-      return { kind: 'ambiguous', field, values: sortNaturally(values) };
+      return {
+        kind: 'ambiguous',
+        field,
+        values: [...values].sort(compareNames),
+      };
     }
   }
   return { kind: 'found', parcels: matches };
@@ -97,7 +95,7 @@ export function suggestDistricts(
     [...names].map((name) => [createDistrictKey(name), name]),
   );
   const searchKey = createSearchKey(text);
-  return sortNaturally(namesByKey.values()).filter((name) =>
-    createSearchKey(name).includes(searchKey),
-  );
+  return [...namesByKey.values()]
+    .sort(compareNames)
+    .filter((name) => createSearchKey(name).includes(searchKey));
 }

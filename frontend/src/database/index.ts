@@ -16,4 +16,5 @@ export * from './storageError';
 export * from './tableQueries';
 export * from './workflowQueries';
 export * from './parcelQueries';
+export * from './exportQueries';
 export * from './fellingSiteQueries';

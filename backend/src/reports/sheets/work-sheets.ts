@@ -1,4 +1,5 @@
 import {
+  compareSortKeys,
   countPlants,
   countPlantsPerHectare,
   sumDecimals,
@@ -36,7 +37,7 @@ async function addTargets(
     ...row,
     targets: row.document.objectIds
       .flatMap((id) => targetsById.get(id) ?? [])
-      .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1)),
+      .sort(compareSortKeys),
   }));
 }
 

@@ -1,18 +1,12 @@
-import {
-  createExportFeatures,
-  EXPORT_FILE_TYPES,
-  loadExportObjects,
-  serialiseGeoJson,
-  type ExportRequest,
-} from '@standbook/domain';
+import { EXPORT_FILE_TYPES, type ExportRequest } from '@standbook/domain';
 
-import { createDocumentReader } from '../../database';
+import { createGeoJsonFile } from '../../database';
 import { getToday } from '../../locales';
 import { useServices } from '../../platform';
 import {
   useApiClient,
   useDatabase,
-  usePermissions,
+  useReadableTypes,
   useSyncClient,
   useWorkspace,
 } from '../../store';
@@ -26,7 +20,7 @@ type ShareObjects = (
 export function useShareObjects(): ShareObjects {
   const { shareSheet } = useServices();
   const { company, region } = useWorkspace();
-  const { can } = usePermissions();
+  const readableTypes = useReadableTypes();
   const database = useDatabase();
   const api = useApiClient();
   const syncClient = useSyncClient();
@@ -35,14 +29,9 @@ export function useShareObjects(): ShareObjects {
     companyId: string,
     objectIds: string[],
   ): Promise<Uint8Array> {
-    return database.read(async (databaseReader) => {
-      const reader = createDocumentReader(databaseReader, companyId);
-      const objects = await loadExportObjects(reader, objectIds, ({ type }) =>
-        can(type, 'r'),
-      );
-      const features = await createExportFeatures(reader, objects);
-      return new TextEncoder().encode(serialiseGeoJson(features));
-    });
+    return database.read((reader) =>
+      createGeoJsonFile(reader, { companyId, objectIds, readableTypes }),
+    );
   }
 
   async function requestFile(

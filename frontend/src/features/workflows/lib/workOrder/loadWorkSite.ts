@@ -1,4 +1,9 @@
-import type { Calamity, GeoObject, Workflow } from '@standbook/domain';
+import {
+  compareSortKeys,
+  type Calamity,
+  type GeoObject,
+  type Workflow,
+} from '@standbook/domain';
 
 import {
   getDocument,
@@ -46,9 +51,7 @@ export async function loadWorkSite(
     targets,
     plateGroups,
     damagedTimber: await listDamagedTimber(reader, scope, targets.objects),
-    protectedObjects: [...protectedObjectsById.values()].sort(
-      (first, second) => (first.sortKey < second.sortKey ? -1 : 1),
-    ),
+    protectedObjects: [...protectedObjectsById.values()].sort(compareSortKeys),
     rescueMarkers: await listRescueMarkers(reader, scope),
   };
 }
