@@ -1,6 +1,6 @@
 const FOREST_GREEN = '#1f5c3a';
 const LEAF_GREEN = '#7fc79a';
-const CREAM = '#f6efe8';
+const PAPER_WHITE = '#f6efe8';
 
 interface AppIcon {
   fileName: string;
@@ -25,7 +25,7 @@ function drawOpenBook(color: string): string {
 function drawLogo(scale: number, sideColor: string): string {
   return `<g transform="scale(${scale})">
     ${drawFir(-222, 104, 0.5, sideColor)}${drawFir(222, 104, 0.5, sideColor)}
-    ${drawFir(0, 128, 1.02, CREAM)}${drawOpenBook(CREAM)}</g>`;
+    ${drawFir(0, 128, 1.02, PAPER_WHITE)}${drawOpenBook(PAPER_WHITE)}</g>`;
 }
 
 function drawContourLines(): string {
@@ -37,7 +37,7 @@ function drawContourLines(): string {
   return `<g fill="none" stroke="${LEAF_GREEN}" stroke-opacity="0.14" stroke-width="5">${lines.join('')}</g>`;
 }
 
-function drawBackground(): string {
+function drawBackgroundLayer(): string {
   return `<rect x="-512" y="-512" width="1024" height="1024" fill="${FOREST_GREEN}"/>${drawContourLines()}`;
 }
 
@@ -51,8 +51,8 @@ function createIcon(fileName: string, content: string, sizePx = 1024): AppIcon {
 
 // Android masks an adaptive icon to a circle of 61 % of its width.
 export const APP_ICONS: AppIcon[] = [
-  createIcon('icon.png', drawBackground() + drawLogo(1.08, LEAF_GREEN)),
-  createIcon('adaptive-icon-background.png', drawBackground()),
+  createIcon('icon.png', drawBackgroundLayer() + drawLogo(1.08, LEAF_GREEN)),
+  createIcon('adaptive-icon-background.png', drawBackgroundLayer()),
   createIcon('adaptive-icon-foreground.png', drawLogo(0.72, LEAF_GREEN)),
   createIcon('splash-icon.png', drawLogo(1.05, LEAF_GREEN)),
   createIcon('logo.png', drawLogo(1.58, LEAF_GREEN), 288),

@@ -41,7 +41,7 @@ export function createSingleFileParser(limitBytes: number): BodyParser {
   };
 }
 
-export function getUploadedFile({ file }: Request): Buffer {
+export function getFileBytes({ file }: Request): Buffer {
   if (!file) {
     throw new DomainError('VALIDATION_FAILED', {
       path: 'file',

@@ -1,6 +1,6 @@
 import { LIMITS, mediaUploadSchema } from '@standbook/domain';
 import { pipeline } from 'node:stream/promises';
-import { createSingleFileParser, getUploadedFile } from '../http/body-parsers';
+import { createSingleFileParser, getFileBytes } from '../http/body-parsers';
 import { idParamsDto } from '../http/common.dto';
 import { defineRoute } from '../http/route';
 import { fileDto, mediaUploadDto, storedMediaDto } from './dto/media.dto';
@@ -31,12 +31,7 @@ export const MEDIA_ROUTES = [
       ],
     },
     async ({ context, session, body, request }) => {
-      await uploadMedia(
-        context,
-        session.user.id,
-        body,
-        getUploadedFile(request),
-      );
+      await uploadMedia(context, session.user.id, body, getFileBytes(request));
       return { id: body.id };
     },
   ),

@@ -15,7 +15,7 @@ export interface HttpClientOptions {
   baseUrl: string;
   getToken(): string | null;
   /** Called when the server refuses the current token. */
-  onUnauthorized(): void;
+  onSessionRefused(): void;
   adapter?: CreateAxiosDefaults['adapter'];
 }
 
@@ -81,7 +81,7 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       authorization !== undefined &&
       config.headers.Authorization === authorization
     ) {
-      options.onUnauthorized();
+      options.onSessionRefused();
     }
     return apiError;
   }

@@ -8,7 +8,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ChipBar';
 export * from './ChipGroup';
-export * from './ConfirmDialog';
+export * from './ConfirmationDialog';
 export * from './Contracts';
 export * from './Divider';
 export * from './FellingSite';

@@ -107,7 +107,7 @@ function matchVisibleObjects(
   return and(inArray(documents.objectType, [...readableTypes]), IS_NOT_DELETED);
 }
 
-async function summarizeTargets(
+async function summariseTargets(
   reader: DatabaseReader,
   workflowIds: string[],
   readableTypes: readonly ObjectType[],
@@ -169,7 +169,7 @@ export async function listWorkflows(
       sql`${documents}.rowid`,
     )
     .limit(limit);
-  const summaries = await summarizeTargets(
+  const summaries = await summariseTargets(
     reader,
     rows.map(({ id }) => id),
     readableTypes,

@@ -4,7 +4,7 @@ import type { Session } from './sessionSlice';
 import { DEVICE_SCOPE } from './StateStorage';
 import type { StoreContext } from './storeContext';
 
-const SESSION_KEY = 'standbook.session';
+const SESSION_STORAGE_KEY = 'standbook.session';
 
 // The keychain outlives a reinstall and SQLite does not, so a saved session
 // counts only while this marker exists.
@@ -24,7 +24,8 @@ const savedSessionSchema: z.ZodType<SavedSession> = z.object({
 export async function loadSession(
   context: StoreContext,
 ): Promise<SavedSession | null> {
-  const text = await context.services.secureStorage.getItem(SESSION_KEY);
+  const text =
+    await context.services.secureStorage.getItem(SESSION_STORAGE_KEY);
   if (text === null) {
     return null;
   }
@@ -41,9 +42,12 @@ export async function saveSession(
   session: SavedSession,
 ): Promise<void> {
   await stateStorage.writeValue(DEVICE_SCOPE, INSTALLATION_MARKER, true);
-  await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+  await services.secureStorage.setItem(
+    SESSION_STORAGE_KEY,
+    JSON.stringify(session),
+  );
 }
 
 export function deleteSession({ services }: StoreContext): Promise<void> {
-  return services.secureStorage.deleteItem(SESSION_KEY);
+  return services.secureStorage.deleteItem(SESSION_STORAGE_KEY);
 }

@@ -51,7 +51,7 @@ function openUserResources(
     const api = createApiClient({
       baseUrl: services.apiUrl,
       getToken: () => credentials.token,
-      onUnauthorized: () => {
+      onSessionRefused: () => {
         dispatch(expireSession(credentials.token)).catch(reportError);
       },
     });

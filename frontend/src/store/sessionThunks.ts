@@ -28,7 +28,7 @@ export function getApiClient({ services, user }: StoreContext): ApiClient {
     createApiClient({
       baseUrl: services.apiUrl,
       getToken: () => null,
-      onUnauthorized: () => {},
+      onSessionRefused: () => {},
     })
   );
 }

@@ -23,7 +23,7 @@ function toWebMercator(position: Position): [x: number, y: number] {
 }
 
 /** The GetMap address of one image of `size` pixels. `bounds` is in degrees. */
-export function buildImageUrl(
+export function buildGetMapUrl(
   source: WmsSource,
   [west, south, east, north]: Bounds,
   size: MapSize,

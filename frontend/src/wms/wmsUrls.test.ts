@@ -1,4 +1,4 @@
-import { buildImageUrl, getPreviewBounds } from './layerImage';
+import { buildGetMapUrl, getPreviewBounds } from './layerImage';
 import {
   buildCapabilitiesUrl,
   buildTileUrlTemplate,
@@ -70,7 +70,7 @@ describe('request addresses', () => {
 
   it('gives the bounds of an image in Web Mercator metres', () => {
     expect(
-      buildImageUrl(SOURCE, [10, 50, 11, 51], { width: 640, height: 400 }),
+      buildGetMapUrl(SOURCE, [10, 50, 11, 51], { width: 640, height: 400 }),
     ).toContain(
       '&BBOX=1113194.91,6446275.84,1224514.40,6621293.72&WIDTH=640&HEIGHT=400',
     );

@@ -12,7 +12,7 @@ export async function importAllLayers(
   const { imports } = createApiClient({
     baseUrl: apiUrl,
     getToken: () => token,
-    onUnauthorized: () => undefined,
+    onSessionRefused: () => undefined,
   });
   const { signal } = new AbortController();
 

@@ -40,7 +40,7 @@ export class TestDevice {
     this.api = createApiClient({
       baseUrl: account.apiUrl,
       getToken: () => this.account.token,
-      onUnauthorized: () => {
+      onSessionRefused: () => {
         this.unauthorizedCount += 1;
       },
       adapter: this.transport.adapter,

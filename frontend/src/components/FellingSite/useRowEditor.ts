@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../platform';
 import { useCommit } from '../../store';
 import { createFieldUpdate } from '../../sync';
-import { useConfirm } from '../ConfirmDialog';
+import { useConfirm } from '../ConfirmationDialog';
 import { usePermissionGuard } from '../hooks/usePermissionGuard';
 
 export interface RowSheetProps<Row> {

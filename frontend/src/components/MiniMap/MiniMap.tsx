@@ -25,7 +25,7 @@ import { Touchable } from '../Touchable';
 import { createStyles } from './MiniMap.styles';
 import { MiniMapDrawing } from './MiniMapDrawing';
 
-const MAX_NEIGHBOR_COUNT = 150;
+const MAX_NEIGHBOUR_COUNT = 150;
 const POINT_ZOOM = 15.5;
 const SHAPE_ZOOM = 19;
 
@@ -68,7 +68,7 @@ export function MiniMap({
   const { data: nearbyObjects = [] } = useListObjectsInBoundsQuery({
     scope: { ...scope, regionId: object.regionId },
     bounds: getViewport(camera, size).bounds,
-    limit: MAX_NEIGHBOR_COUNT,
+    limit: MAX_NEIGHBOUR_COUNT,
   });
 
   const frameProps = {
@@ -81,7 +81,7 @@ export function MiniMap({
       <MiniMapDrawing
         objects={objects}
         previousGeometry={previousGeometry}
-        neighbors={nearbyObjects.filter(
+        neighbours={nearbyObjects.filter(
           ({ id }) => !objects.some((other) => other.id === id),
         )}
         projection={createProjection(camera, size)}

@@ -21,7 +21,7 @@ const DASH_PATTERN = [6, 4];
 interface MiniMapDrawingProps {
   objects: GeoObject[];
   previousGeometry?: Geometry;
-  neighbors: GeoObject[];
+  neighbours: GeoObject[];
   projection: Projection;
   size: MapSize;
 }
@@ -111,7 +111,7 @@ function PointIcon({
 export function MiniMapDrawing({
   objects,
   previousGeometry,
-  neighbors,
+  neighbours,
   projection,
   size,
 }: MiniMapDrawingProps): ReactElement {
@@ -133,20 +133,20 @@ export function MiniMapDrawing({
     fill: theme.objectColors.parcel,
     fillOpacity: 0.22,
   };
-  const shapes = neighbors
-    .filter((neighbor) => neighbor.geometry.type !== 'Point')
-    .map((neighbor) => ({ neighbor, ...getShapeStyle(neighbor, context) }))
+  const shapes = neighbours
+    .filter((neighbour) => neighbour.geometry.type !== 'Point')
+    .map((neighbour) => ({ neighbour, ...getShapeStyle(neighbour, context) }))
     .sort((first, second) => first.zIndex - second.zIndex);
 
   return (
     <>
       <Svg width={size.width} height={size.height}>
         {shapes.map(
-          ({ neighbor, fillColor, strokeColor, strokeWidth, isDashed }) => (
+          ({ neighbour, fillColor, strokeColor, strokeWidth, isDashed }) => (
             <Path
-              key={neighbor.id}
-              d={toSvgPath(neighbor.geometry, projection)}
-              fill={isAreaGeometry(neighbor.geometry) ? fillColor : 'none'}
+              key={neighbour.id}
+              d={toSvgPath(neighbour.geometry, projection)}
+              fill={isAreaGeometry(neighbour.geometry) ? fillColor : 'none'}
               fillRule="evenodd"
               stroke={strokeColor}
               strokeOpacity={0.7}

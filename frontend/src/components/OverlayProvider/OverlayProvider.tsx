@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ConfirmProvider } from '../ConfirmDialog';
+import { ConfirmProvider } from '../ConfirmationDialog';
 import { ImageCompositorProvider } from '../ImageCompositor';
 import { ToastHost } from '../Toast';
 

@@ -11,7 +11,7 @@ import {
 } from '../../store';
 import { useTheme } from '../../theme';
 import {
-  buildImageUrl,
+  buildGetMapUrl,
   fetchImage,
   formatAttribution,
   WmsError,
@@ -58,7 +58,7 @@ export function useCreateBackgroundLoader(): () => PdfContext['loadBackground'] 
         [...remainingLayers].map(async (layer) => {
           try {
             const dataUri = await fetchImage(
-              buildImageUrl(layer, bounds, size),
+              buildGetMapUrl(layer, bounds, size),
             );
             return [{ layer, dataUri, opacity: layer.opacity / 100 }];
           } catch (error) {

@@ -19,7 +19,7 @@ function joinParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function summarizeStatus(
+function summariseStatus(
   status: SyncStatus,
   t: TFunction<'sync'>,
   format: Formatter,
@@ -98,5 +98,5 @@ export function useSyncSummary(): SyncSummary {
   const format = useFormat();
   const status = useAppSelector(selectSyncStatus);
 
-  return { status, ...summarizeStatus(status, t, format) };
+  return { status, ...summariseStatus(status, t, format) };
 }

@@ -2,7 +2,7 @@ import type { Bounds, MapSize, WmsLayer } from '@standbook/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useWmsImage, type WmsResult } from '../../store';
-import { buildImageUrl, type WmsProblem } from '../../wms';
+import { buildGetMapUrl, type WmsProblem } from '../../wms';
 
 /** Independent of the camera, so that all views of a layer share one request. */
 const PROBE_BOUNDS: Bounds = [10, 50, 10.001, 50.001];
@@ -14,7 +14,7 @@ export function useWmsProbe(
   isVisible: boolean,
 ): Pick<WmsResult<string>, 'problem' | 'retry'> {
   return useWmsImage(
-    isVisible ? buildImageUrl(layer, PROBE_BOUNDS, PROBE_SIZE) : null,
+    isVisible ? buildGetMapUrl(layer, PROBE_BOUNDS, PROBE_SIZE) : null,
   );
 }
 

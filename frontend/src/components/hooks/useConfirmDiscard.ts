@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../ConfirmDialog';
+import { useConfirm } from '../ConfirmationDialog';
 
 /** Returns a function that asks whether unsaved input may be discarded. */
 export function useConfirmDiscard(): () => Promise<boolean> {

@@ -7,7 +7,7 @@ import {
   listChangedFields,
   listConflictingFields,
 } from '../../sync';
-import { useConfirm } from '../ConfirmDialog';
+import { useConfirm } from '../ConfirmationDialog';
 import { useAuthorName } from './useAuthorName';
 
 interface DocumentEdit<Document> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getObjectDigest, type ObjectDigest } from '../../database';
 import { useFormat } from '../../locales';
 import { useCommit, useDatabase } from '../../store';
-import { useConfirm } from '../ConfirmDialog';
+import { useConfirm } from '../ConfirmationDialog';
 import { useNameList } from './useNameList';
 import { usePermissionGuard } from './usePermissionGuard';
 import { useRunAction } from './useRunAction';

@@ -7,7 +7,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { useConfirm } from '../ConfirmDialog';
+import { useConfirm } from '../ConfirmationDialog';
 import { useRunAction } from './useRunAction';
 
 /** Returns a function that says how much work is unsent and signs out once confirmed. */

@@ -12,7 +12,7 @@ import {
 } from '../../../store';
 import { useStyles, useTheme } from '../../../theme';
 import {
-  buildImageUrl,
+  buildGetMapUrl,
   coversPosition,
   getPreviewBounds,
   type OfferedLayer,
@@ -44,7 +44,7 @@ export function LayerPreview({
   const bounds =
     offeredLayer && getPreviewBounds(offeredLayer, camera, PREVIEW_SIZE);
   const image = useWmsImage(
-    bounds ? buildImageUrl(source, bounds, PREVIEW_SIZE) : null,
+    bounds ? buildGetMapUrl(source, bounds, PREVIEW_SIZE) : null,
   );
 
   if (image.problem) {

@@ -27,7 +27,7 @@ export function useTargets(objectIds: string[]): Targets {
     limit,
   });
 
-  function summarizeTargets({ objects, areaHa }: TargetList): string {
+  function summariseTargets({ objects, areaHa }: TargetList): string {
     const name = objectIds.length === 1 ? objects[0]?.name : undefined;
     const subject =
       name ?? t('objectCount', toCountOptions(format, objectIds.length));
@@ -36,7 +36,7 @@ export function useTargets(objectIds: string[]): Targets {
 
   return {
     list,
-    summary: list && objectIds.length > 0 ? summarizeTargets(list) : undefined,
+    summary: list && objectIds.length > 0 ? summariseTargets(list) : undefined,
     showMore: () => setLimit(limit + ROW_COUNT_STEP),
   };
 }

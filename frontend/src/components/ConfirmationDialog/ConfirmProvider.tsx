@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { ConfirmationDialog, type ConfirmOptions } from './ConfirmationDialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
@@ -44,7 +44,7 @@ export function ConfirmProvider({
     <ConfirmContext value={confirm}>
       {children}
       {options && !isHidden && (
-        <ConfirmDialog {...options} onAnswer={handleAnswer} />
+        <ConfirmationDialog {...options} onAnswer={handleAnswer} />
       )}
     </ConfirmContext>
   );

@@ -4,7 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { createStyles } from './ConfirmDialog.styles';
+import { createStyles } from './ConfirmationDialog.styles';
 
 export interface ConfirmOptions {
   title: string;
@@ -14,21 +14,21 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-interface ConfirmDialogProps extends ConfirmOptions {
+interface ConfirmationDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmDialog({
+export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
   onAnswer,
-}: ConfirmDialogProps): ReactElement {
+}: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const cancel = (): void => {
+  const handleCancel = (): void => {
     onAnswer(false);
   };
 
@@ -38,7 +38,7 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={cancel}
+      onRequestClose={handleCancel}
     >
       <View style={styles.scrim}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
@@ -58,7 +58,7 @@ export function ConfirmDialog({
           <Button
             variant="outline"
             label={cancelLabel ?? t('cancel')}
-            onPress={cancel}
+            onPress={handleCancel}
           />
         </View>
       </View>
