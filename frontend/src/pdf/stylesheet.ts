@@ -20,7 +20,7 @@ export function createStylesheet(fonts: PrintFonts, footer: string): string {
 @page {
   size: A4;
   margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
-  @bottom-left { content: ${toCssString(footer)}; ${footerStyle} }
+  @bottom-left { content: ${toCssString(footer)}; padding-right: 12pt; ${footerStyle} }
   @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; ${footerStyle} }
 }
 * { box-sizing: border-box; margin: 0; }
@@ -41,7 +41,7 @@ p + p, table + p, .columns + p { margin-top: 5pt; }
 tr, figure, .unbroken, .callout, .signatures { break-inside: avoid; page-break-inside: avoid; }
 .letterhead { display: flex; justify-content: space-between; gap: 24pt; margin-bottom: 16pt; padding-bottom: 9pt; border-bottom: 1.5pt solid ${colors.primary}; }
 .letterhead strong { font-size: 13pt; color: ${colors.primary}; }
-.letterhead .muted { max-width: 50%; text-align: right; font-size: 8.5pt; }
+.letterhead .muted { flex: none; max-width: 50%; text-align: right; font-size: 8.5pt; }
 .subtitle { margin-top: 2pt; font-size: 11pt; }
 .muted { color: ${colors.textMuted}; }
 .text { white-space: pre-wrap; }
@@ -58,6 +58,8 @@ tfoot { display: table-row-group; break-before: avoid; }
 th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${colors.border}; }
 th { font-size: 8pt; color: ${colors.textMuted}; border-bottom: 1pt solid ${colors.inputBorder}; overflow-wrap: normal; }
 tfoot td { border-top: 1pt solid ${colors.inputBorder}; border-bottom: 0; }
+/* A long name in one column must not break the words of another. */
+td:not(.numeric) { min-width: 90pt; }
 .numeric { width: 1%; text-align: right; white-space: nowrap; }
 figure { margin-top: 14pt; }
 figcaption { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; }

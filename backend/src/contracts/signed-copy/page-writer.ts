@@ -10,7 +10,7 @@ export const PAGE_MARGIN = 50;
 const LINE_HEIGHT_RATIO = 1.45;
 const LABEL_WIDTH = 130;
 const BOX_PADDING = 10;
-const IMAGE_SIZE = { width: 260, height: 130 };
+const IMAGE_SIZE = { width: 200, height: 100 };
 
 const COLORS = {
   text: rgb(0.09, 0.21, 0.12),

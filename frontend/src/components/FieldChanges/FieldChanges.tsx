@@ -29,7 +29,9 @@ export function FieldChanges({
             {change.label}
           </Text>
           <Text color="textMuted">
-            {change.before} → <Text variant="bodyStrong">{change.after}</Text>
+            {change.before}
+            {change.before.includes('\n') ? '\n→ ' : ' → '}
+            <Text variant="bodyStrong">{change.after}</Text>
           </Text>
         </View>
       ))}

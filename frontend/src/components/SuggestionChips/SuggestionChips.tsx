@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Chip } from '../Chip';
+import type { IconName } from '../Icon';
 import { createStyles } from './SuggestionChips.styles';
 
 interface SuggestionChipsProps {
   accessibilityLabel: string;
   suggestions: string[];
+  icon?: IconName;
   onSelect: (suggestion: string) => void;
 }
 
@@ -14,6 +16,7 @@ interface SuggestionChipsProps {
 export function SuggestionChips({
   accessibilityLabel,
   suggestions,
+  icon,
   onSelect,
 }: SuggestionChipsProps): ReactElement | null {
   const styles = useStyles(createStyles);
@@ -24,6 +27,7 @@ export function SuggestionChips({
       {suggestions.map((suggestion) => (
         <Chip
           key={suggestion}
+          icon={icon}
           label={suggestion}
           onPress={() => onSelect(suggestion)}
         />

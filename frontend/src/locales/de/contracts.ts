@@ -4,7 +4,7 @@ export const contracts = {
     label: 'Verträge',
     add: 'Neuer Stockkaufvertrag',
     addHint: 'Übernimmt diesen Hieb und seine Preisliste',
-    addUsage: 'Nutzungsvertrag anlegen',
+    addUsage: 'Vertrag anlegen',
   },
   state: {
     missingTitle: 'Vertrag nicht gefunden',
@@ -72,6 +72,8 @@ export const contracts = {
     invalid: 'Bitte prüfen Sie die markierten Felder.',
     sentWarning:
       'Mit einer Änderung wird der Vertrag wieder zum Entwurf, und der gesendete Link verfällt.',
+    printedWarning:
+      'Eine Änderung verwirft das endgültige PDF. Lassen Sie einen Ausdruck davon danach nicht mehr unterschreiben.',
     signatureWarning:
       'Eine Änderung entfernt die Unterschrift Ihres Unternehmens. Sie können danach erneut unterschreiben.',
     hiddenParents:
@@ -225,5 +227,6 @@ export const contracts = {
       'Dies ist ein Entwurf zur Durchsicht. Er ist kein Angebot und nicht zur Unterschrift bestimmt.',
     signatures: 'Unterschriften',
     map: 'Anlage: Karte',
+    target: { stumpage: 'Hieb', usage: 'Flurstück dieses Vertrags' },
   },
 };

@@ -69,6 +69,8 @@ export const contracts = {
     invalid: 'Please check the marked fields.',
     sentWarning:
       'Saving a change returns this contract to draft and withdraws the e-mailed link.',
+    printedWarning:
+      'Saving a change discards the final PDF. Do not have a printout of it signed afterwards.',
     signatureWarning:
       'Saving a change removes your company’s signature. You can then sign again.',
     hiddenParents:
@@ -217,5 +219,6 @@ export const contracts = {
       'This is a draft for review. It is not an offer and not for signature.',
     signatures: 'Signatures',
     map: 'Annex: map',
+    target: { stumpage: 'Felling site', usage: 'Parcel of this contract' },
   },
 };

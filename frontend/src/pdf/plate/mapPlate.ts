@@ -93,15 +93,19 @@ function renderObjects(
       renderShape(object, toSvgPath(object.geometry, projection)),
     );
   const highlights = targets.map((target) => renderTarget(target, projection));
-  const points = neighbors.map(
-    (object) =>
-      object.geometry.type === 'Point' &&
-      renderPointSymbol(
-        object,
-        projection.project(object.geometry.coordinates),
-      ),
+  return html`${shapes}${highlights}`;
+}
+
+/** Drawn above the labels, because a label must not hide a tree that is to be protected. */
+function renderPoints(neighbors: GeoObject[], projection: Projection): Html[] {
+  return neighbors.flatMap((object) =>
+    object.geometry.type === 'Point'
+      ? renderPointSymbol(
+          object,
+          projection.project(object.geometry.coordinates),
+        )
+      : [],
   );
-  return html`${shapes}${highlights}${points}`;
 }
 
 function listLabels(
@@ -206,6 +210,7 @@ export async function renderMapPlate(
       ${renderObjects(targets, neighbors, projection)}
       ${plate.frames?.map(({ geometry }) => renderFrame(toSvgPath(geometry, projection)))}
       ${renderLabels(listLabels(plate, targets, neighbors), projection, size)}
+      ${renderPoints(neighbors, projection)}
       ${renderScaleBar(context.format, viewport.metersPerPoint, size)}
       ${renderNorthArrow(context.i18n.t('pdf:compass.north'), size)}
     </svg>

@@ -109,6 +109,9 @@ export function ContractForm({
     >
       {isNew && !canReadParents && <Notice message={t('form.hiddenParents')} />}
       {original.status === 'sent' && <Notice message={t('form.sentWarning')} />}
+      {original.status === 'draft' && original.pdfAttachment && (
+        <Notice message={t('form.printedWarning')} />
+      )}
       {original.sellerSignature && (
         <Notice tone="info" message={t('form.signatureWarning')} />
       )}

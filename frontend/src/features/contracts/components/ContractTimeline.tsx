@@ -16,7 +16,6 @@ export function ContractTimeline({
   const { t } = useTranslation(['contracts', 'terms']);
   const format = useFormat();
   const styles = useStyles(createStyles);
-  const steps = listTimelineSteps(contract);
   const pendingText = t(
     contract.status === 'sent' ? 'timeline.waiting' : 'timeline.notYet',
   );
@@ -24,7 +23,7 @@ export function ContractTimeline({
   return (
     <Card testID={`contract-status-${contract.status}`}>
       <View style={styles.steps}>
-        {steps.map(({ status, reachedAt }) => (
+        {listTimelineSteps(contract).map(({ status, reachedAt }) => (
           <View key={status} accessible style={styles.step}>
             <View
               style={[
@@ -33,10 +32,7 @@ export function ContractTimeline({
                 status === 'void' && styles.voidBar,
               ]}
             />
-            <Text
-              variant={steps.length > 3 ? 'captionStrong' : 'bodyStrong'}
-              color={reachedAt ? 'text' : 'textMuted'}
-            >
+            <Text variant="bodyStrong" color={reachedAt ? 'text' : 'textMuted'}>
               {t(`terms:contractStatus.${status}`)}
             </Text>
             <Text variant="caption" color="textMuted">

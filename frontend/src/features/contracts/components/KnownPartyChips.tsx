@@ -30,6 +30,7 @@ export function KnownPartyChips({
   return (
     <SuggestionChips
       accessibilityLabel={t('form.knownParties')}
+      icon="time-outline"
       suggestions={matchingNames.slice(0, MAX_SUGGESTION_COUNT)}
       onSelect={(selectedName) => {
         const party = parties.find(({ name }) => name === selectedName);

@@ -3,6 +3,7 @@ import {
   describeContract,
   SIGNATURE_VIEW_BOX,
   type Contract,
+  type ContractFact,
   type ContractSection,
   type DrawnSignature,
   type ObjectType,
@@ -35,10 +36,8 @@ const STYLE: Html = {
   markup: `<style>
 .contract-facts { display: grid; grid-template-columns: 1fr 1fr; gap: 6pt 18pt; margin-bottom: 6pt; }
 .contract-facts dt, .signer .muted { font-size: 8pt; }
-.contract-facts dd::first-line { font-weight: 700; }
 .totals { width: 50%; margin: 4pt 6pt 6pt auto; }
-.totals div { display: flex; justify-content: space-between; padding: 1pt 0; }
-.totals dd { font-weight: 700; }
+.totals > div { display: flex; justify-content: space-between; padding: 1pt 0; }
 .signer svg { display: block; height: 72pt; }
 .signer p { padding-top: 3pt; border-top: 0.75pt solid ${lightColors.ink}; }
 .draft-notice { margin-top: 10pt; }
@@ -51,6 +50,17 @@ export interface ContractPdfOptions {
   buyerSignature?: DrawnSignature;
 }
 
+function renderFact({ label, value }: ContractFact): Html {
+  const [firstLine, ...otherLines] = value.split('\n');
+  return html`<div>
+    <dt class="muted">${label}</dt>
+    <dd>
+      <strong>${firstLine}</strong>
+      <div class="text">${otherLines.join('\n')}</div>
+    </dd>
+  </div>`;
+}
+
 function renderContractSection({
   key,
   heading,
@@ -58,18 +68,11 @@ function renderContractSection({
   facts,
   paragraphs,
 }: ContractSection): Html {
-  const entries = facts.map(
-    ({ label, value }) =>
-      html`<div>
-        <dt class="muted">${label}</dt>
-        <dd class="text">${value}</dd>
-      </div>`,
-  );
   const className = key === 'prices' ? 'totals' : 'contract-facts';
   return renderSection(heading, [
     table && renderTable(table),
-    entries.length > 0 &&
-      html`<dl class="${className} unbroken">${entries}</dl>`,
+    facts.length > 0 &&
+      html`<dl class="${className} unbroken">${facts.map(renderFact)}</dl>`,
     paragraphs.map(renderParagraph),
   ]);
 }
@@ -92,7 +95,7 @@ function renderSigner(
 /** Null when the role may not read the felling site or parcel. */
 async function renderPlate(
   context: PdfContext,
-  { ownerObjectId }: Contract,
+  { ownerObjectId, kind }: Contract,
 ): Promise<Html | null> {
   const owner = await context.database.read((reader) =>
     getDocument(reader, 'geoObject', ownerObjectId),
@@ -101,7 +104,7 @@ async function renderPlate(
   return renderMapPlate(context, {
     heading: context.i18n.t('contracts:pdf.map'),
     targets: [owner],
-    targetLabel: context.i18n.t(`terms:objectType.${owner.type}`),
+    targetLabel: context.i18n.t(`contracts:pdf.target.${kind}`),
   });
 }
 

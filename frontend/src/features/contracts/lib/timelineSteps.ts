@@ -16,7 +16,10 @@ export function listTimelineSteps(contract: Contract): TimelineStep[] {
   const canBeSent =
     status === 'draft' && listSignatureMethods(contract).includes('email');
   const steps: TimelineStep[] = [{ status: 'draft', reachedAt: createdAt }];
-  if (sentAt || canBeSent) steps.push({ status: 'sent', reachedAt: sentAt });
+  // A fourth step does not fit a phone, and the history has the date.
+  const isVoidedSignature = status === 'void' && signature !== null;
+  if ((sentAt || canBeSent) && !isVoidedSignature)
+    steps.push({ status: 'sent', reachedAt: sentAt });
   if (signature || status !== 'void')
     steps.push({ status: 'signed', reachedAt: signature?.signedAt ?? null });
   // Void is final, so it is the last write.

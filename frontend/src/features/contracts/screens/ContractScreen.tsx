@@ -34,7 +34,11 @@ function ContractPage({ contract }: { contract: Contract }): ReactElement {
   return (
     <Screen
       title={getContractTitle(contract, format.language)}
-      subtitle={`${subject.name} · ${format.hectares(subject.areaHa)}`}
+      subtitle={
+        contract.kind === 'usage'
+          ? subject.name
+          : `${subject.name} · ${format.hectares(subject.areaHa)}`
+      }
       actions={<ContractMenu contract={contract} actions={actions} />}
       footer={
         <ContractFooter
