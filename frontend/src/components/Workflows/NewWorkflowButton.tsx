@@ -24,7 +24,8 @@ export function NewWorkflowButton({
     <Button
       {...buttonProps}
       icon="add"
-      label={t('new')}
+      label={t('newButton')}
+      accessibilityLabel={t('new')}
       onPress={() => startWorkflow(targetIds, regionId)}
     />
   );

@@ -2,6 +2,7 @@ export const workflows = {
   title: 'Maßnahmen',
   one: 'Maßnahme',
   new: 'Neue Maßnahme',
+  newButton: 'Maßnahme',
   count_one: '{{formattedCount}} Maßnahme',
   count_other: '{{formattedCount}} Maßnahmen',
   objectCount_one: '{{formattedCount}} Objekt',
