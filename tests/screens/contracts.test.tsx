@@ -78,12 +78,12 @@ it('names the parcel in the language that a usage contract is given', async () =
     path: `/contracts/new?landUseId=${id}`,
   });
   await fillField('Net rent', '450');
-  await fireEvent.changeText(
+  fireEvent.changeText(
     within(screen.getByTestId('buyer-fields')).getByLabelText('Name'),
     'Lindner Farm',
   );
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
   await pressButton('Save draft');
 
   await waitFor(async () =>

@@ -18,3 +18,21 @@ test('reports', { tag: '@main' }, async ({ demo, openDevice, capture }) => {
   await expect(page.getByText(t('reports:excel.offlineMessage'))).toBeVisible();
   await capture(device, 'offline');
 });
+
+test('failed report', async ({
+  company,
+  openDevice,
+  capture,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowMessage(/503/);
+  const device = await openDevice(company.administrator, { path: '/reports' });
+  const { page, t } = device;
+  await page.route('**/companies/*/reports', (route) =>
+    route.fulfill({ status: 503 }),
+  );
+
+  await getButton(device, t('reports:excel.request')).click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await capture(device, 'error');
+});

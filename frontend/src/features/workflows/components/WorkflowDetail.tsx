@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  ChipBar,
   ChipGroup,
   KeyValueRow,
   Notice,
@@ -89,19 +88,19 @@ export function WorkflowDetail({
         />
       )}
       <TargetsMap objectIds={workflow.objectIds} onPress={showTargets} />
-      <ChipBar>
-        <ChipGroup
-          accessibilityLabel={t('field.status')}
-          options={WORKFLOW_STATUSES.map((value) => ({
-            value,
-            label: t(`terms:workflowStatus.${value}`),
-          }))}
-          value={workflow.status}
-          onSelect={(status) => {
-            if (status !== workflow.status) void changeStatus(workflow, status);
-          }}
-        />
-      </ChipBar>
+
+      <ChipGroup
+        accessibilityLabel={t('field.status')}
+        options={WORKFLOW_STATUSES.map((value) => ({
+          value,
+          label: t(`terms:workflowStatus.${value}`),
+        }))}
+        value={workflow.status}
+        onSelect={(status) => {
+          if (status !== workflow.status) void changeStatus(workflow, status);
+        }}
+      />
+
       {workflow.notes.trim() !== '' && (
         <Card label={t('field.notes')}>
           <Text selectable>{workflow.notes}</Text>
