@@ -101,13 +101,14 @@ test('import in progress', async ({ company, openDevice, capture }) => {
     path: '/imports/new',
   });
   const { page, t } = device;
-  await page.route('**/imports/*/read', () => {}, { times: 1 });
+  await page.route('**/imports/*/read', () => {});
   await chooseFiles(device, INVENTORY_FILE);
   await expect(page.getByText(t('imports:file.reading'))).toBeVisible();
   await capture(device, 'reading');
   await getButton(device, t('cancel')).click();
 
-  await page.route('**/imports/*/forecast', () => {}, { times: 1 });
+  await page.unrouteAll();
+  await page.route('**/imports/*/forecast', () => {});
   await chooseFiles(device, INVENTORY_FILE);
   await confirmStep(device, 'preview');
   await confirmStep(device, 'mapping');
@@ -115,6 +116,7 @@ test('import in progress', async ({ company, openDevice, capture }) => {
   await capture(device, 'review-loading');
 
   await getButton(device, t('back')).click();
+  await page.unrouteAll();
   await device.goOffline();
   await confirmStep(device, 'mapping');
   await expect(getButton(device, t('retry'))).toBeVisible();

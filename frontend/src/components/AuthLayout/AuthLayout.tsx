@@ -8,7 +8,7 @@ import { useStyles, useTheme } from '../../theme';
 import { CONTOUR_PATH } from './contourPaths';
 import { createStyles } from './AuthLayout.styles';
 
-const SUMMIT = { right: 56, top: 96 };
+const CONTOUR_ORIGIN = { right: 56, top: 96 };
 /** Keeps the control below the focused field visible too. */
 const KEYBOARD_CLEARANCE = 96;
 
@@ -33,7 +33,9 @@ export function AuthLayout({
       <StatusBar style="light" />
       <View aria-hidden style={styles.contours}>
         <Svg width={width} height={height}>
-          <G transform={`translate(${width - SUMMIT.right} ${SUMMIT.top})`}>
+          <G
+            transform={`translate(${width - CONTOUR_ORIGIN.right} ${CONTOUR_ORIGIN.top})`}
+          >
             <Path
               d={CONTOUR_PATH}
               fill="none"

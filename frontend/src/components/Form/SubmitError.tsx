@@ -8,6 +8,11 @@ export function SubmitError<Values extends FieldValues, Output>({
 }: {
   control: Control<Values, unknown, Output>;
 }): ReactElement | null {
-  const message = useFormState({ control }).errors.root?.message;
-  return message ? <Notice tone="danger" message={message} /> : null;
+  const error = useFormState({ control }).errors.root;
+  if (!error?.message) return null;
+  return error.type === 'network' ? (
+    <Notice tone="neutral" icon="cloud-offline" message={error.message} />
+  ) : (
+    <Notice tone="danger" message={error.message} />
+  );
 }

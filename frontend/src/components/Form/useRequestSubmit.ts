@@ -1,5 +1,6 @@
 import { DomainError, type ErrorCode } from '@standbook/domain';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { NetworkError } from '../../api';
 import { isExpectedError, useErrorMessage } from '../../locales';
 import { useServices } from '../../platform';
 
@@ -26,7 +27,10 @@ export function useRequestSubmit<Input extends FieldValues, Output>(
           : undefined;
       form.setError(
         field ?? 'root',
-        { message: getErrorMessage(error) },
+        {
+          type: error instanceof NetworkError ? 'network' : 'server',
+          message: getErrorMessage(error),
+        },
         { shouldFocus: field !== undefined },
       );
     }

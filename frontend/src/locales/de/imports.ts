@@ -11,7 +11,7 @@ export const imports = {
     point: 'Punkte',
   },
   file: {
-    destination: 'Nach {{region}}',
+    destination: 'Ziel: {{region}}',
     heading: 'Eigene Geodaten übernehmen',
     message:
       'Bestände, Flurstücke, Wege oder Bäume aus Forsteinrichtung, Kataster oder GPS-Gerät. Sie prüfen alles, bevor es gespeichert wird.',
@@ -33,7 +33,7 @@ export const imports = {
     finished: 'Importiert',
     failed: 'Abgebrochen',
     undoing: 'Rücknahme läuft',
-    undone: 'Rückgängig',
+    undone: 'Zurückgenommen',
   },
   crs: {
     title: 'Koordinatensystem',
@@ -189,7 +189,8 @@ export const imports = {
     showOnMap: 'Zur Karte',
   },
   undo: {
-    title: 'Import zurücknehmen?',
+    title_one: 'Import von 1 Objekt zurücknehmen?',
+    title_other: 'Import von {{formattedCount}} Objekten zurücknehmen?',
     message:
       'Seine neuen Objekte werden gelöscht, geänderte erhalten ihre früheren Werte zurück. Seither bearbeitete Objekte bleiben unverändert.',
     action: 'Zurücknehmen',

@@ -185,7 +185,8 @@ export const imports = {
     showOnMap: 'Show on map',
   },
   undo: {
-    title: 'Undo this import?',
+    title_one: 'Undo the import of 1 object?',
+    title_other: 'Undo the import of {{formattedCount}} objects?',
     message:
       'Its new objects are deleted, and those it updated get their earlier values back. Objects edited since stay as they are.',
     action: 'Undo import',

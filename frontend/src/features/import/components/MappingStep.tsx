@@ -42,27 +42,25 @@ export function MappingStep({
       fileName={fileName}
       onBack={onBack}
       footer={
-        <>
-          {forbiddenTypes.length > 0 && (
-            <Notice
-              tone="danger"
-              icon="lock-closed-outline"
-              title={t('errors:PERMISSION_DENIED')}
-              message={t('mapping.forbidden', {
-                types: forbiddenTypes
-                  .map((type) => t(`terms:objectType.${type}`))
-                  .join(', '),
-              })}
-            />
-          )}
-          <Button
-            label={t('continue')}
-            isDisabled={types.length === 0 || forbiddenTypes.length > 0}
-            onPress={onContinue}
-          />
-        </>
+        <Button
+          label={t('continue')}
+          isDisabled={types.length === 0 || forbiddenTypes.length > 0}
+          onPress={onContinue}
+        />
       }
     >
+      {forbiddenTypes.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="lock-closed-outline"
+          title={t('errors:PERMISSION_DENIED')}
+          message={t('mapping.forbidden', {
+            types: forbiddenTypes
+              .map((type) => t(`terms:objectType.${type}`))
+              .join(', '),
+          })}
+        />
+      )}
       {layer.isMappingRemembered && (
         <Notice
           tone="info"

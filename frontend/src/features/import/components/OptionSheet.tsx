@@ -42,8 +42,11 @@ export function OptionSheet<Value extends string | null>({
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const nullIcon = options[0]?.icon && ('remove-circle-outline' as const);
   const keyedOptions = [
-    ...(nullLabel ? [{ value: NULL_KEY, label: nullLabel }] : []),
+    ...(nullLabel
+      ? [{ value: NULL_KEY, label: nullLabel, icon: nullIcon }]
+      : []),
     ...options.map((option) => ({ ...option, value: toKey(option.value) })),
   ];
 

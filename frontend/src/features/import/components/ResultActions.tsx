@@ -11,8 +11,10 @@ import {
   usePermissionGuard,
   useRunAction,
 } from '../../../components';
+import { toCountOptions, useFormat } from '../../../locales';
 import { cameraMoved, useApiClient, useAppDispatch } from '../../../store';
 import { useImportScope } from '../hooks/useImportScope';
+import { countWritten } from '../lib/importStatus';
 
 interface ResultActionsProps {
   record: Import;
@@ -24,6 +26,7 @@ export function ResultActions({
   onUndoStarted,
 }: ResultActionsProps): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
+  const format = useFormat();
   const api = useApiClient();
   const router = useRouter();
   const dispatch = useAppDispatch();
@@ -44,7 +47,7 @@ export function ResultActions({
     const types = record.account.storedByType.map(({ type }) => type);
     if (!checkPermission(types, 'd')) return;
     const isConfirmed = await confirm({
-      title: t('undo.title'),
+      title: t('undo.title', toCountOptions(format, countWritten(record))),
       message: t('undo.message'),
       confirmLabel: t('undo.action'),
       isDestructive: true,

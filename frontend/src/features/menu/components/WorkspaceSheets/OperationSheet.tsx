@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, useAdministratorGuard } from '../../../../components';
 import { useWorkspace } from '../../../../store';
-import { useRemoveEmpty } from '../../hooks/useRemoveEmpty';
+import { useRemoveIfEmpty } from '../../hooks/useRemoveIfEmpty';
 import { AddOperationSheet } from './AddOperationSheet';
 import { AddRegionSheet } from './AddRegionSheet';
 import type { WorkspaceSheetProps } from './sheetProps';
@@ -23,7 +23,7 @@ export function OperationSheet({
   const { t } = useTranslation('menu');
   const { organisation } = useWorkspace();
   const runAsAdministrator = useAdministratorGuard();
-  const removeEmpty = useRemoveEmpty();
+  const removeIfEmpty = useRemoveIfEmpty();
   const [isAdding, setIsAdding] = useState(false);
   const [emptyOperation, setEmptyOperation] = useState<Operation | null>(null);
   const operations = organisation.operations.filter(
@@ -79,7 +79,7 @@ export function OperationSheet({
                 description: t('operation.removeHint'),
                 icon: 'trash-outline',
                 isDestructive: true,
-                onPress: () => runAsAdministrator(() => removeEmpty(option)),
+                onPress: () => runAsAdministrator(() => removeIfEmpty(option)),
               },
             ]}
           />

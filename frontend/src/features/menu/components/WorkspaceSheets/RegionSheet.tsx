@@ -14,7 +14,7 @@ import {
   useRegionDownloads,
   type DownloadState,
 } from '../../hooks/useRegionDownloads';
-import { useRemoveEmpty } from '../../hooks/useRemoveEmpty';
+import { useRemoveIfEmpty } from '../../hooks/useRemoveIfEmpty';
 import { AddRegionSheet } from './AddRegionSheet';
 import type { WorkspaceSheetProps } from './sheetProps';
 import { WorkspaceOption } from './WorkspaceOption';
@@ -40,7 +40,7 @@ export function RegionSheet({
   const { organisation } = useWorkspace();
   const downloads = useRegionDownloads();
   const runAsAdministrator = useAdministratorGuard();
-  const removeEmpty = useRemoveEmpty();
+  const removeIfEmpty = useRemoveIfEmpty();
   const [isAdding, setIsAdding] = useState(false);
   const companyRegions = organisation.regions.filter(
     ({ companyId }) => companyId === region.companyId,
@@ -81,7 +81,7 @@ export function RegionSheet({
       description: t('region.removeHint'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => runAsAdministrator(() => removeEmpty(option)),
+      onPress: () => runAsAdministrator(() => removeIfEmpty(option)),
     };
   }
 

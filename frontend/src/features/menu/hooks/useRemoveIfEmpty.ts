@@ -6,7 +6,7 @@ import { useCommit, useDatabase, useWorkspace } from '../../../store';
 import { useRegionDownloads } from './useRegionDownloads';
 
 /** Returns a function that removes a region, or an operation with its regions, if they are empty. */
-export function useRemoveEmpty(): (
+export function useRemoveIfEmpty(): (
   target: Operation | Region,
 ) => Promise<unknown> {
   const { t } = useTranslation('menu');
