@@ -15,6 +15,10 @@ const ALLOWED_MESSAGES: { pattern: RegExp; cause: string }[] = [
     pattern: /^could not find scrollable ref!$/,
     cause: 'The web build of bottom-sheet reads a cleared ref on unmount.',
   },
+  {
+    pattern: /^\[Reanimated\] Reduced motion setting is enabled/,
+    cause: 'The tests ask for reduced motion. Development mode only.',
+  },
 ];
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];

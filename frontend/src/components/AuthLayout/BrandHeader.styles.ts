@@ -7,5 +7,12 @@ export const createStyles = defineStyles((theme) => ({
     paddingVertical: theme.spacing.xl,
   },
   logo: { width: 72, height: 72, marginBottom: theme.spacing.sm },
+  compactHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    padding: theme.spacing.md,
+  },
+  compactLogo: { width: 44, height: 44 },
   tagline: { fontSize: 16, lineHeight: 24 },
 }));

@@ -9,7 +9,7 @@ export const auth = {
   signIn: {
     title: 'Anmelden',
     submit: 'Anmelden',
-    setUp: 'Neues Unternehmen anlegen',
+    setUp: 'Unternehmen anlegen',
   },
   expiredSession: {
     title: 'Ihre Sitzung ist beendet',
@@ -28,7 +28,7 @@ export const auth = {
     operationHint: 'Ein Forstbetrieb, den Sie bewirtschaften.',
     regionName: 'Erstes Revier',
     regionHint: 'Ein Teil des Betriebs mit eigener Karte.',
-    submit: 'Unternehmen anlegen',
+    submit: 'Anlegen und starten',
   },
   join: {
     link: 'Ich habe einen Einladungscode',

@@ -58,7 +58,7 @@ export const members = {
   role: {
     title: 'Rolle',
     name: 'Name',
-    namePlaceholder: 'Jagdpächter',
+    namePlaceholder: 'Zum Beispiel Jagdpächter',
     edit: 'Rolle bearbeiten',
     duplicate: 'Duplizieren',
     basedOn: 'Nach der Vorlage {{name}}',

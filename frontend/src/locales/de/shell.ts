@@ -15,14 +15,19 @@ export const shell = {
     showUnsentWork: 'Nicht gesendete Änderungen',
     signOut: 'Abmelden',
     offline: {
-      title: 'Verbindung erforderlich',
+      title: 'Benötigt eine Verbindung',
       message:
         'Ihr Unternehmen ist noch nicht auf diesem Gerät. Es wird geladen, sobald Sie online sind. Danach geht es auch ohne Empfang.',
     },
     error: {
       title: 'Ihr Unternehmen konnte nicht geladen werden',
       message:
-        'Prüfen Sie den freien Speicher dieses Geräts oder versuchen Sie es in einigen Minuten erneut.',
+        'Der Server hat ein Problem. Versuchen Sie es in einigen Minuten erneut.',
+    },
+    storageFull: {
+      title: 'Ihr Unternehmen konnte nicht gespeichert werden',
+      message:
+        'Geben Sie auf diesem Gerät Speicher frei und versuchen Sie es erneut.',
     },
     noCompany: {
       title: 'Sie gehören zu keinem Unternehmen',

@@ -59,7 +59,7 @@ export const members = {
   role: {
     title: 'Role',
     name: 'Name',
-    namePlaceholder: 'Hunting tenant',
+    namePlaceholder: 'For example, Hunting tenant',
     edit: 'Edit role',
     duplicate: 'Duplicate',
     basedOn: 'Based on {{name}}',

@@ -20,8 +20,11 @@ export const shell = {
     },
     error: {
       title: 'Your company could not be loaded',
-      message:
-        'Check that this device has free storage, or try again in a few minutes.',
+      message: 'The server has a problem. Try again in a few minutes.',
+    },
+    storageFull: {
+      title: 'Your company could not be stored',
+      message: 'Free some space on this device, and try again.',
     },
     noCompany: {
       title: 'You are not a member of a company',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Text, type IconName } from '../../../components';
+import { Card, Icon, Text, type IconName } from '../../../components';
 import { useFormat } from '../../../locales';
 import { useStyles } from '../../../theme';
 import type { LicenceOverview } from '../lib/loadLicenceOverview';
@@ -27,7 +27,11 @@ export function ActiveAreaCard({
       variant="brand"
       label={t(isComplete ? 'activeArea' : 'activeAreaAtLeast')}
       accessory={
-        <Badge tone="success" label={t(`menu:tier.${company.tier}`)} />
+        <View style={styles.pill}>
+          <Text variant="badge" color="brand">
+            {t(`menu:tier.${company.tier}`)}
+          </Text>
+        </View>
       }
       testID="licence-summary"
     >

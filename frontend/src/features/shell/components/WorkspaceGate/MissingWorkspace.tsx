@@ -17,13 +17,15 @@ import {
   useSyncClient,
 } from '../../../../store';
 import type { SyncStatus } from '../../../../sync';
+import { useTheme } from '../../../../theme';
 import { MessagePage } from '../MessagePage/MessagePage';
 
-type Cause = 'loading' | 'offline' | 'error' | 'noCompany';
+type Cause = 'loading' | 'offline' | 'error' | 'storageFull' | 'noCompany';
 
 const ICONS = {
   offline: 'cloud-offline-outline',
   error: 'alert-circle-outline',
+  storageFull: 'alert-circle-outline',
   noCompany: 'business-outline',
 } satisfies Record<string, IconName>;
 
@@ -34,7 +36,8 @@ function getCause(status: SyncStatus): Cause {
     case 'offline':
       return 'offline';
     case 'error':
-      return status.reason === 'rejected' ? 'noCompany' : 'error';
+      if (status.reason === 'rejected') return 'noCompany';
+      return status.reason === 'storage' ? 'storageFull' : 'error';
     case 'synced':
       return 'noCompany';
   }
@@ -42,11 +45,13 @@ function getCause(status: SyncStatus): Cause {
 
 export function MissingWorkspace(): ReactElement {
   const { t } = useTranslation(['shell', 'common', 'auth', 'account']);
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const syncClient = useSyncClient();
   const { reportError } = useServices().crashReporter;
   const status = useAppSelector(selectSyncStatus);
   const cause = getCause(status);
+  const isFailure = cause === 'error' || cause === 'storageFull';
   const hasUnsentWork = status.pendingCount + status.rejectedCount > 0;
 
   const actions = (
@@ -95,6 +100,7 @@ export function MissingWorkspace(): ReactElement {
       ) : (
         <EmptyState
           icon={ICONS[cause]}
+          iconTint={isFailure ? colors.danger : undefined}
           title={t(`workspace.${cause}.title`)}
           message={t(`workspace.${cause}.message`)}
         />
