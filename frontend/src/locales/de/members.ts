@@ -83,6 +83,6 @@ export const members = {
     groups: { areas: 'Flächen', points: 'Im Gelände', work: 'Arbeit' },
     workflow: 'Maßnahme',
     contract: 'Vertrag und Preise',
-    note: 'Jedes Recht schließt das Lesen ein. Fotos folgen ihrem Objekt, Nutzungsarten und Eigentümer ihrem Flurstück, Pflanzpläne ihrem Bestand. Archivieren zählt als Ändern. Wer Maßnahmen ändern, aber nicht anlegen darf, ändert nur Status und Notizen.',
+    note: 'Jedes Recht schließt das Lesen ein. Fotos folgen ihrem Objekt, Nutzungsarten und Eigentümer ihrem Flurstück, Pflanzpläne ihrem Bestand. Wer Maßnahmen bearbeitet, darf allem, was er sieht, Fotos hinzufügen. Archivieren zählt als Ändern. Wer Maßnahmen ändern, aber nicht anlegen darf, ändert nur Status und Notizen.',
   },
 };

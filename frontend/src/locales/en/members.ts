@@ -81,6 +81,6 @@ export const members = {
     groups: { areas: 'Areas', points: 'In the field', work: 'Work' },
     workflow: 'Workflow',
     contract: 'Contract and prices',
-    note: 'Any permission includes reading. Photos follow their object, land uses and owners their parcel, and planting plans their stand. Archiving counts as editing. A role that edits workflows but cannot create them changes only status and notes.',
+    note: 'Any permission includes reading. Photos follow their object, land uses and owners their parcel, and planting plans their stand. A role that edits workflows can add photos to whatever it reads. Archiving counts as editing. A role that edits workflows but cannot create them changes only status and notes.',
   },
 };
