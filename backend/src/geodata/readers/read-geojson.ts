@@ -4,6 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { readJsonLines, writeJsonLines } from '../feature-files';
 import { WGS_84_CODE } from './coordinate-systems';
+import { estimateFeatureCount } from './estimate-feature-count';
 import { parseGeoJson } from './parse-geojson';
 import type {
   RawFeature,
@@ -19,7 +20,7 @@ import {
   listPositions,
   reprojectFeatures,
 } from './reprojection';
-import { checkFeatureCount, getBaseName } from './source-files';
+import { checkFeatureCount, getBaseName, readTextChunks } from './source-files';
 
 /** The `crs` member of the 2008 specification, which servers still write. */
 const legacyCrsSchema = z.object({
@@ -60,6 +61,7 @@ export async function readGeoJson(
   file: SourceFile,
   context: ReadContext,
 ): Promise<RawLayer[]> {
+  checkFeatureCount(await estimateFeatureCount(readTextChunks(file, context)));
   const featurePath = path.join(context.scratchDirectory, randomUUID());
   const { sample, declaredCode } = await spoolFeatures(
     file,
