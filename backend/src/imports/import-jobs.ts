@@ -14,7 +14,11 @@ import { runImport } from './run-import';
 import { undoImport } from './undo-import';
 
 /** `userId` is the member who writes. */
-const payloadSchema = z.object({ importId: idSchema, userId: idSchema });
+const payloadSchema = z.object({
+  companyId: idSchema,
+  importId: idSchema,
+  userId: idSchema,
+});
 
 type Payload = z.infer<typeof payloadSchema>;
 

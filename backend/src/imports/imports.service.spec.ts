@@ -175,6 +175,7 @@ describe('an import', () => {
     ).body as ImportDto;
 
     await runImportJob.onFinalFailure(getServer().context, {
+      companyId: company.id,
       importId: id,
       userId: administrator.userId,
     });

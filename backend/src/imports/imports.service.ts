@@ -155,7 +155,7 @@ async function startJob(
         throw new DomainError('IMPORT_ALREADY_RUNNING');
       }
       await updateImport(executor, startedRecord);
-      await job.enqueue(executor, payload);
+      await job.enqueue(executor, { ...payload, companyId: record.companyId });
       return toDto(startedRecord);
     },
   );

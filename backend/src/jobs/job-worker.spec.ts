@@ -132,6 +132,25 @@ it('runs other jobs while a slow one is running', async () => {
   await expect(waitUntilFinished(job)).resolves.toBeUndefined();
 });
 
+it('runs a company’s job while another company has queued three slow ones', async () => {
+  const fastJobFinished = createDeferred();
+  const job = defineJob({
+    kind: randomUUID(),
+    payloadSchema: z.object({ companyId: z.string() }),
+    run: async (_context, { companyId }) =>
+      companyId === 'busy'
+        ? fastJobFinished.promise
+        : fastJobFinished.resolve(),
+  });
+  for (const companyId of ['busy', 'busy', 'busy', 'other']) {
+    await job.enqueue(database, { companyId });
+  }
+
+  startWorker(job);
+
+  await expect(waitUntilFinished(job)).resolves.toBeUndefined();
+});
+
 describe('a deduplication key', () => {
   it('merges jobs that have not started', async () => {
     const job = defineTestJob(jest.fn());

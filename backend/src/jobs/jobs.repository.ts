@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
 import {
   runTransaction,
   type Database,
@@ -18,17 +18,27 @@ export async function insertJob(
     .onDuplicateKeyUpdate({ set: { id: sql`${jobs.id}` } });
 }
 
+// Binary, because the result of json_value has a collation of its own.
+const PAYLOAD_COMPANY_ID = sql`cast(coalesce(json_value(${jobs.payload}, '$.companyId'), '') AS binary)`;
+
 /** Takes the job that has been due longest, and hides it from other workers until `leaseEnd`. */
 export function claimJob(
   database: Database,
   kinds: string[],
   leaseEnd: Date,
+  excludedCompanyIds: string[] = [],
 ): Promise<JobRow | null> {
   return runTransaction(database, async (transaction) => {
     const [job] = await transaction
       .select()
       .from(jobs, { forceIndex: 'jobs_by_run_at' })
-      .where(and(lte(jobs.runAt, new Date()), inArray(jobs.kind, kinds)))
+      .where(
+        and(
+          lte(jobs.runAt, new Date()),
+          inArray(jobs.kind, kinds),
+          notInArray(PAYLOAD_COMPANY_ID, excludedCompanyIds),
+        ),
+      )
       .orderBy(jobs.runAt)
       .limit(1)
       .for('update', { skipLocked: true });
