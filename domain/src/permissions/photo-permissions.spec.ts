@@ -14,7 +14,7 @@ import { canAddPhoto } from './permissions';
 const actor = buildActor('fieldWorker');
 const stand = buildObject();
 
-function buildPhotoDraft(object: GeoObject): DraftOf<'photo'> {
+function buildPhotoOf(object: GeoObject): DraftOf<'photo'> {
   return createPhotoDraft(
     {
       id: createTestId(),
@@ -29,7 +29,7 @@ function buildPhotoDraft(object: GeoObject): DraftOf<'photo'> {
 
 describe('a field worker', () => {
   it('adds a photo to a stand', async () => {
-    const documents = await checkDrafts([buildPhotoDraft(stand)], {
+    const documents = await checkDrafts([buildPhotoOf(stand)], {
       actor,
       storedDocuments: [stand],
     });
@@ -41,7 +41,7 @@ describe('a field worker', () => {
     const parcel = buildObject({ type: 'parcel' });
 
     await expect(
-      checkDrafts([buildPhotoDraft(parcel)], {
+      checkDrafts([buildPhotoOf(parcel)], {
         actor,
         storedDocuments: [parcel],
       }),
@@ -49,7 +49,7 @@ describe('a field worker', () => {
   });
 
   it('deletes no photo', async () => {
-    const photo = buildStoredDocument<'photo'>(buildPhotoDraft(stand));
+    const photo = buildStoredDocument<'photo'>(buildPhotoOf(stand));
 
     await expect(
       checkDrafts([{ ...photo, deleted: true }], {
@@ -65,7 +65,7 @@ describe('a field worker', () => {
   ])(
     'may upload the file of $author stand photo: $expected',
     ({ createdBy, expected }) => {
-      const photo = buildStoredDocument<'photo'>(buildPhotoDraft(stand));
+      const photo = buildStoredDocument<'photo'>(buildPhotoOf(stand));
 
       expect(canUploadMedia(actor, { ...photo, createdBy })).toBe(expected);
     },

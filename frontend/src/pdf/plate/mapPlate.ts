@@ -37,7 +37,7 @@ import {
 
 /** In CSS pixels: the printable width of A4, and a height that fits twice on a page. */
 const PLATE_SIZE: MapSize = { width: 680, height: 380 };
-const MAX_NEIGHBOR_COUNT = 1500;
+const MAX_NEIGHBOUR_COUNT = 1500;
 /** A PDF goes to contractors and buyers, so these appear only as targets. */
 const CONFIDENTIAL_TYPES: ObjectType[] = ['huntingFacility', 'valuableTimber'];
 
@@ -82,10 +82,10 @@ function simplifyObject(object: GeoObject, viewport: MapViewport): GeoObject {
 
 function renderObjects(
   targets: GeoObject[],
-  neighbors: GeoObject[],
+  neighbours: GeoObject[],
   projection: Projection,
 ): Html {
-  const shapes = neighbors
+  const shapes = neighbours
     .filter(({ geometry }) => geometry.type !== 'Point')
     .map((object) => ({ object, zIndex: getPrintStyle(object).zIndex }))
     .sort((first, second) => first.zIndex - second.zIndex)
@@ -97,8 +97,8 @@ function renderObjects(
 }
 
 /** Drawn above the labels, because a label must not hide a tree that is to be protected. */
-function renderPoints(neighbors: GeoObject[], projection: Projection): Html[] {
-  return neighbors.flatMap((object) =>
+function renderPoints(neighbours: GeoObject[], projection: Projection): Html[] {
+  return neighbours.flatMap((object) =>
     object.geometry.type === 'Point'
       ? renderPointSymbol(
           object,
@@ -111,11 +111,11 @@ function renderPoints(neighbors: GeoObject[], projection: Projection): Html[] {
 function listLabels(
   plate: MapPlate,
   targets: GeoObject[],
-  neighbors: GeoObject[],
+  neighbours: GeoObject[],
 ): PlateLabel[] {
-  const namedNeighbors = [
-    ...neighbors.filter(isRescuePoint),
-    ...neighbors.filter(({ type }) => type === 'stand'),
+  const namedNeighbours = [
+    ...neighbours.filter(isRescuePoint),
+    ...neighbours.filter(({ type }) => type === 'stand'),
   ];
   const targetLabels =
     plate.frames ??
@@ -125,7 +125,7 @@ function listLabels(
     }));
   return [
     ...targetLabels.map((label) => ({ ...label, isTarget: true })),
-    ...namedNeighbors.map(({ name, attrs, geometry }) => ({
+    ...namedNeighbours.map(({ name, attrs, geometry }) => ({
       text: ('standCode' in attrs && attrs.standCode) || name,
       geometry,
       isTarget: false,
@@ -133,7 +133,7 @@ function listLabels(
   ];
 }
 
-async function loadNeighbors(
+async function loadNeighbours(
   { database, scope }: PdfContext,
   { targets, landmarks = [] }: MapPlate,
   { bounds }: MapViewport,
@@ -148,7 +148,7 @@ async function loadNeighbors(
       reader,
       { ...scope, regionId, types },
       bounds,
-      MAX_NEIGHBOR_COUNT,
+      MAX_NEIGHBOUR_COUNT,
     ),
   );
   return candidates
@@ -181,7 +181,7 @@ export async function renderMapPlate(
   const targets = plate.targets
     .filter(({ bounds }) => doBoundsIntersect(bounds, viewport.bounds))
     .map(simplify);
-  const neighbors = (await loadNeighbors(context, plate, viewport)).map(
+  const neighbours = (await loadNeighbours(context, plate, viewport)).map(
     simplify,
   );
   const background = await context.loadBackground?.(viewport.bounds, size);
@@ -207,15 +207,15 @@ export async function renderMapPlate(
       stroke-linejoin="round"
     >
       ${background && renderBackground(background, size)}
-      ${renderObjects(targets, neighbors, projection)}
+      ${renderObjects(targets, neighbours, projection)}
       ${plate.frames?.map(({ geometry }) => renderFrame(toSvgPath(geometry, projection)))}
-      ${renderLabels(listLabels(plate, targets, neighbors), projection, size)}
-      ${renderPoints(neighbors, projection)}
+      ${renderLabels(listLabels(plate, targets, neighbours), projection, size)}
+      ${renderPoints(neighbours, projection)}
       ${renderScaleBar(context.format, viewport.metersPerPoint, size)}
       ${renderNorthArrow(context.i18n.t('pdf:compass.north'), size)}
     </svg>
     ${renderCorners(south)}
-    ${renderLegend(context, plate.targetLabel, [...neighbors, ...pointTargets])}
+    ${renderLegend(context, plate.targetLabel, [...neighbours, ...pointTargets])}
     ${background && html`<p class="corners">${background.attribution}</p>`}
   </figure>`;
 }

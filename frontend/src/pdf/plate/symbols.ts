@@ -13,7 +13,7 @@ import { applyOpacity } from '../../theme/colors';
 import { lightTheme } from '../../theme/themes';
 
 const { map: mapColors, objectColors, colors } = lightTheme;
-const NEIGHBOR_FILL_OPACITY = 0.2;
+const NEIGHBOUR_FILL_OPACITY = 0.2;
 const TARGET_FILL_OPACITY = 0.55;
 
 // Outlines differ by type, so that a black-and-white copy stays readable.
@@ -63,7 +63,7 @@ export function getPrintStyle(
   return getShapeStyle(object, {
     theme: lightTheme,
     isSatellite: false,
-    fillOpacity: NEIGHBOR_FILL_OPACITY,
+    fillOpacity: NEIGHBOUR_FILL_OPACITY,
     standColoring: 'type',
     currentYear: new Date().getFullYear(),
   });

@@ -18,7 +18,7 @@ export function DraftPhotos({
 }: DraftPhotosProps): ReactElement {
   const companyId = useAppSelector(selectCompanyId);
 
-  function removePhoto(photoId: string): void {
+  function removeDraftPhoto(photoId: string): void {
     updateDraft(({ photos }) => ({
       photos: photos.filter(({ id }) => id !== photoId),
     }));
@@ -30,7 +30,7 @@ export function DraftPhotos({
         <PhotoStrip
           companyId={companyId}
           photos={draft.photos}
-          onRemove={removePhoto}
+          onRemove={removeDraftPhoto}
         />
       )}
       <AddPhotoButtons picker={picker} />

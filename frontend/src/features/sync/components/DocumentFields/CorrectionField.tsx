@@ -9,12 +9,12 @@ import {
   TextField,
 } from '../../../../components';
 import { useFormat } from '../../../../locales';
-import type { FieldInput } from '../../lib/documentFields';
+import type { CorrectionInput } from '../../lib/documentFields';
 
 interface CorrectionFieldProps {
   name: string;
   label: string;
-  input: FieldInput;
+  input: CorrectionInput;
 }
 
 export function CorrectionField({

@@ -7,7 +7,7 @@ import type {
 import type { sync } from '../../../../locales/en/sync';
 import type { SyncTranslator } from '../describeDocument';
 
-export type FieldInput =
+export type CorrectionInput =
   | { kind: 'text' | 'longText' | 'date' | 'money' }
   | { kind: 'decimal'; unit?: string }
   | { kind: 'choice'; vocabulary: VocabularyName }
@@ -20,7 +20,7 @@ export interface DocumentField {
   /** Empty when the field has no value. */
   text: string;
   /** Absent when the field cannot be corrected. */
-  input?: FieldInput;
+  input?: CorrectionInput;
 }
 
 export interface FieldContext {
@@ -38,11 +38,11 @@ export interface FieldContext {
 export type FieldRow = [
   key: keyof typeof sync.field,
   text: string | null | undefined,
-  input?: FieldInput,
+  input?: CorrectionInput,
 ];
 
-export const TEXT_INPUT: FieldInput = { kind: 'text' };
-export const LONG_TEXT_INPUT: FieldInput = { kind: 'longText' };
+export const TEXT_INPUT: CorrectionInput = { kind: 'text' };
+export const LONG_TEXT_INPUT: CorrectionInput = { kind: 'longText' };
 
 export function toFields(
   rows: FieldRow[],

@@ -1,3 +1,7 @@
-export type { DocumentField, FieldContext, FieldInput } from './documentField';
+export type {
+  DocumentField,
+  FieldContext,
+  CorrectionInput,
+} from './documentField';
 export { listDocumentFields } from './listDocumentFields';
 export { listFieldDifferences } from './listFieldDifferences';

@@ -10,11 +10,11 @@ import {
   LONG_TEXT_INPUT,
   TEXT_INPUT,
   type FieldContext,
-  type FieldInput,
+  type CorrectionInput,
   type FieldRow,
 } from './documentField';
 
-const VOLUME_INPUT: FieldInput = { kind: 'decimal', unit: 'm³' };
+const VOLUME_INPUT: CorrectionInput = { kind: 'decimal', unit: 'm³' };
 
 function describeTargets(
   { objectIds }: Workflow,

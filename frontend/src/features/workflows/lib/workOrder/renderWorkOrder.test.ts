@@ -21,14 +21,14 @@ const stand = buildObject();
 
 interface RenderOptions {
   targets?: GeoObject[];
-  neighbors?: GeoObject[];
+  neighbours?: GeoObject[];
   types?: ObjectType[];
   companyName?: string;
 }
 
 async function renderMarkup({
   targets = [stand],
-  neighbors = [],
+  neighbours = [],
   types = [...OBJECT_TYPES],
   companyName = 'Eichgrund',
 }: RenderOptions): Promise<string> {
@@ -46,7 +46,7 @@ async function renderMarkup({
       format: createFormatter('en'),
       company: { name: companyName, address: '' },
       fonts: { medium: 'data:,', bold: 'data:,' },
-      database: await createTestDatabase([...targets, ...neighbors]),
+      database: await createTestDatabase([...targets, ...neighbours]),
       scope: {
         regionId: TEST_REGION_ID,
         types,
@@ -72,7 +72,7 @@ function buildRescuePoint(name: string, longitude: number): GeoObject {
 describe('renderWorkOrder', () => {
   it('lists a habitat tree 22 m from the outline, but not one at 44 m', async () => {
     const markup = await renderMarkup({
-      neighbors: [
+      neighbours: [
         buildObject({
           type: 'habitatTree',
           name: 'Near oak',
@@ -92,7 +92,7 @@ describe('renderWorkOrder', () => {
 
   it('names the nearest rescue point, then the alternative', async () => {
     const markup = await renderMarkup({
-      neighbors: [
+      neighbours: [
         buildRescuePoint('EG-1', 11.02),
         buildRescuePoint('EG-2', 11.01),
       ],
@@ -124,7 +124,7 @@ describe('renderWorkOrder', () => {
 
   it('keeps neighbouring hunting facilities off the plates', async () => {
     const markup = await renderMarkup({
-      neighbors: [buildObject({ type: 'huntingFacility' })],
+      neighbours: [buildObject({ type: 'huntingFacility' })],
     });
 
     expect(markup).not.toContain('Hunting facility');
@@ -133,7 +133,7 @@ describe('renderWorkOrder', () => {
   it('keeps the damage of a felling site from a role that cannot read calamities', async () => {
     const markup = await renderMarkup({
       targets: [buildObject({ type: 'fellingSite' })],
-      neighbors: [buildObject({ type: 'calamity', attrs: { species: 'FI' } })],
+      neighbours: [buildObject({ type: 'calamity', attrs: { species: 'FI' } })],
       types: ['fellingSite'],
     });
 
