@@ -1,6 +1,8 @@
 import type {
+  DocumentPicker,
   LocationPermission,
   MapViewComponent,
+  Printer,
 } from '@standbook/frontend/src/platform';
 
 import type { DeviceHost } from './deviceHost';
@@ -12,10 +14,7 @@ import {
   createFakeCrashReporter,
   type FakeCrashReporter,
 } from './fakeCrashReporter';
-import {
-  createFakeDocumentPicker,
-  type FakeDocumentPicker,
-} from './fakeDocumentPicker';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeImagePicker, type FakeImagePicker } from './fakeImagePicker';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fakeKeepAwake';
@@ -24,7 +23,6 @@ import {
   createFakePhotoLibrary,
   type FakePhotoLibrary,
 } from './fakePhotoLibrary';
-import { createFakePrinter, type FakePrinter } from './fakePrinter';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import { createFakeMap, type FakeMap } from './map/createFakeMap';
 
@@ -32,7 +30,7 @@ import { createFakeMap, type FakeMap } from './map/createFakeMap';
 export interface FakeDevices {
   connectivity: FakeConnectivity;
   crashReporter: FakeCrashReporter;
-  documentPicker: FakeDocumentPicker;
+  documentPicker: DocumentPicker;
   haptics: FakeHaptics;
   imagePicker: FakeImagePicker;
   keepAwake: FakeKeepAwake;
@@ -40,7 +38,7 @@ export interface FakeDevices {
   map: FakeMap;
   MapView: MapViewComponent;
   photoLibrary: FakePhotoLibrary;
-  printer: FakePrinter;
+  printer: Printer;
   shareSheet: FakeShareSheet;
 }
 
@@ -61,7 +59,7 @@ export function createFakeDevices(
     map,
     MapView: map.MapView,
     photoLibrary: createFakePhotoLibrary(host.downloadFile),
-    printer: createFakePrinter(host),
+    printer: { loadFonts: host.loadFonts, printToPdf: host.renderPdf },
     shareSheet: createFakeShareSheet(host.downloadFile),
   };
 }

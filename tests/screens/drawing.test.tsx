@@ -84,6 +84,37 @@ describe('drawing', () => {
     await waitForArea('0.50 ha');
   });
 
+  it('plays haptic feedback for each added vertex', async () => {
+    const device = await openDrawing('/draw?type=stand');
+
+    tapMap(device, [0, 0], [100, 0]);
+
+    expect(device.services.haptics.playedFeedback).toEqual(['tap', 'tap']);
+  });
+
+  it('moves a selected vertex that is dragged', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    tapMap(device, [0, 0], [100, 0], [100, 100], [100, 100]);
+
+    act(() =>
+      device.services.map.dragMarker(
+        'sketch-selectedVertex-0-2',
+        toPosition(100, 50),
+      ),
+    );
+
+    await waitForArea('0.25 ha');
+  });
+
+  it('ends a walk when the GPS fails', async () => {
+    const device = await openDrawing('/draw?type=stand');
+    await walkThrough(device, [0, 0]);
+
+    act(() => device.services.location.emitError('GPS is off'));
+
+    expect(screen.getByRole('switch', { name: 'Walk' })).not.toBeChecked();
+  });
+
   it('keeps the typed name when the save sheet is closed', async () => {
     const device = await openDrawing('/draw?type=stand');
     tapMap(device, [0, 0], [100, 0], [100, 100]);

@@ -61,6 +61,16 @@ describe('the save sheet', () => {
     expect(await screen.findByText(/1,000/)).toBeOnTheScreen();
   });
 
+  it('leads to the system settings when the camera is denied', async () => {
+    const { services } = await openSaveSheet('marker');
+    services.imagePicker.enqueueResult({ status: 'denied' });
+
+    await pressButton('Take a photo');
+    await pressButton('Settings');
+
+    expect(services.imagePicker.getSettingsOpenCount()).toBe(1);
+  });
+
   it('does not save a removed photo', async () => {
     await takePhoto(await openSaveSheet('marker'));
 

@@ -51,6 +51,13 @@ test('map layers', async ({ demo, openDevice, capture }) => {
   await getButton(device, t('map:screenshot.title')).click();
   await expect(getButton(device, t('map:screenshot.save'))).toBeEnabled();
   await capture(device, 'screenshot');
+  await device.page.evaluate(() =>
+    window.fakeDevices.photoLibrary.denyAccess(),
+  );
+  await getButton(device, t('map:screenshot.save')).click();
+  await expect(device.page.getByText(t('map:screenshot.denied'))).toBeVisible();
+  await capture(device, 'screenshot-denied');
+  await expect(device.page.getByRole('status')).toBeHidden();
   await getButton(device, t('close')).click();
 
   await chooseLayerOption(device, t('map:layers.standColoring.ageClass'));

@@ -33,6 +33,7 @@ test(
 
     await assignRole(company, worker, 'contractor');
     await device.goOnline();
+    await expect(page.getByRole('status')).toBeVisible();
     await expect(page.getByTestId('rejected-item')).toBeVisible();
     await expect(page.getByRole('status')).toBeHidden();
     await capture(device, 'rejected');

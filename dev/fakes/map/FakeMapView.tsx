@@ -4,7 +4,6 @@ import {
   fitCamera,
   getViewport,
   subtractPadding,
-  type Bounds,
   type MapCamera,
   type MapPadding,
   type MapSize,
@@ -41,7 +40,6 @@ export interface MountedMap {
   viewport: MapViewport;
   tapPosition(position: Position): void;
   setCamera(camera: MapCamera): void;
-  fitBounds(bounds: Bounds): void;
 }
 
 export interface MapRegistry {
@@ -152,7 +150,6 @@ export function FakeMapView({
     viewport,
     tapPosition,
     setCamera: (camera) => jumpTo(camera, true),
-    fitBounds: (bounds) => jumpTo(fitCamera(bounds, paddedSize), true),
   }));
 
   useEffect(() => {

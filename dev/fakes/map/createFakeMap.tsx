@@ -1,5 +1,4 @@
 import type {
-  Bounds,
   MapCamera,
   MapViewport,
   PlanePoint,
@@ -17,12 +16,10 @@ import { FakeMapView, type MapRegistry, type MountedMap } from './FakeMapView';
 /** Drives the most recently mounted map, which is the one on top. */
 export interface FakeMap {
   MapView: MapViewComponent;
-  isMounted(): boolean;
   /** Taps as a finger would, so a marker at `position` takes the tap. */
   tapPosition(position: Position): void;
   /** Moves the camera as a gesture would. */
   setCamera(camera: MapCamera): void;
-  fitBounds(bounds: Bounds): void;
   dragMarker(markerId: string, position: Position): void;
   getViewport(): MapViewport;
   /** The point of the map view at which `position` is drawn. */
@@ -44,10 +41,8 @@ export function createFakeMap(connectivity: Connectivity): FakeMap {
 
   return {
     MapView: (props) => <FakeMapView {...props} registry={registry} />,
-    isMounted: () => registry.mountedMaps.length > 0,
     tapPosition: (position) => getTopMap().tapPosition(position),
     setCamera: (camera) => getTopMap().setCamera(camera),
-    fitBounds: (bounds) => getTopMap().fitBounds(bounds),
     dragMarker(markerId, position) {
       const marker = getTopMap().props.markers?.find(
         ({ id }) => id === markerId,

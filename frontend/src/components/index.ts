@@ -68,6 +68,7 @@ export { useConfirmDiscard } from './hooks/useConfirmDiscard';
 export { useDebouncedValue } from './hooks/useDebouncedValue';
 export { useDocumentEdit } from './hooks/useDocumentEdit';
 export { useEditGeometryAction } from './hooks/useEditGeometryAction';
+export { useIsNarrow } from './hooks/useIsNarrow';
 export { useNameList } from './hooks/useNameList';
 export * from './hooks/useLocation';
 export { useObjectActions } from './hooks/useObjectActions';

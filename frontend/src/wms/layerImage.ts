@@ -48,7 +48,7 @@ export function coversPosition(
   return !bounds || intersectsBounds({ type: 'Point', coordinates }, bounds);
 }
 
-/** The place that `camera` shows if the layer covers it, at a scale that the layer draws. */
+/** The bounds that `camera` shows if the layer covers them, at a scale that the layer draws. */
 export function getPreviewBounds(
   layer: Pick<OfferedLayer, 'bounds' | 'minZoom' | 'maxZoom'>,
   camera: MapCamera | undefined,

@@ -36,7 +36,7 @@ export function SpeciesSharesField({
   const styles = useStyles(createStyles);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { fields, append, remove } = useFieldArray({ control, name });
-  const rows = (useWatch({ control, name }) ?? []) as SpeciesShare[];
+  const rows = useWatch({ control, name }) as SpeciesShare[];
   const shares = rows.map(({ share }) =>
     share !== null && share > 0 ? share : 0,
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { useStyles, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from '../Icon';
+import { IsCompactRowContext } from '../Row/RowContext';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { createStyles } from './Button.styles';
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isCompact = useContext(IsCompactRowContext);
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -56,7 +58,9 @@ export function Button({
       testID={testID}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      {icon && !isLoading && !isCompact && (
+        <Icon name={icon} size={20} color={color} />
+      )}
       <Text
         variant="subheading"
         color={color}

@@ -40,6 +40,9 @@ export function NewObjectSheet({
   const router = useRouter();
   const { can } = usePermissions();
   const checkPermission = usePermissionGuard();
+  // A field role would otherwise scroll past locked tiles for each record.
+  const canDrawAreas = SECTIONS[0].types.some((type) => can(type, 'c'));
+  const sections = canDrawAreas ? SECTIONS : [...SECTIONS].reverse();
 
   function openDrawing(type?: ObjectType): void {
     if (type && !checkPermission([type], 'c')) return;
@@ -49,7 +52,7 @@ export function NewObjectSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('picker.title')}>
-      {SECTIONS.map(({ key, types }) => (
+      {sections.map(({ key, types }) => (
         <View key={key} style={styles.section}>
           <Text variant="label">{t(`picker.${key}`)}</Text>
           <View style={styles.grid}>

@@ -1,16 +1,14 @@
 import type { ObjectType } from '@standbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getObjectIcon, useStyles, useTheme } from '../../theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { createStyles } from './NewObjectSheet.styles';
-
-/** Below this width, in font-scaled points, the longest type name needs two columns. */
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 interface ObjectTypeTileProps {
   type: ObjectType;
@@ -27,8 +25,7 @@ export function ObjectTypeTile({
   const { t } = useTranslation('terms');
   const theme = useTheme();
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const isNarrow = useIsNarrow();
   const label = t(`objectType.${type}`);
 
   return (

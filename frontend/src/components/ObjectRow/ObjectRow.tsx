@@ -30,11 +30,11 @@ export function ObjectRow({
 }: ObjectRowProps): ReactElement {
   const { t } = useTranslation('objects');
   const styles = useStyles(createStyles);
-  const { describe, getKeyFigure } = useObjectText();
+  const { getSummary, getKeyFigure } = useObjectText();
   const keyFigure = getKeyFigure(object);
   const isSelectable = isSelected !== undefined;
   const summary = [
-    describe(object),
+    getSummary(object),
     isRestricted && t('summary.restricted'),
     object.archived && t('summary.archived'),
     object.deleted && t('summary.deleted'),

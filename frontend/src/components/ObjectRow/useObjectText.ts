@@ -5,7 +5,7 @@ import { useFormat } from '../../locales';
 import { describeObject, formatKeyFigure } from './objectText';
 
 interface ObjectText {
-  describe: (object: ListedObject) => string;
+  getSummary: (object: ListedObject) => string;
   getKeyFigure: (object: ListedObject) => string | undefined;
 }
 
@@ -14,7 +14,7 @@ export function useObjectText(): ObjectText {
   const format = useFormat();
 
   return {
-    describe: (object) =>
+    getSummary: (object) =>
       describeObject(object, { t, format, currentYear: dayjs().year() }),
     getKeyFigure: (object) => formatKeyFigure(object, format),
   };

@@ -47,7 +47,7 @@ import { useRegionCamera } from './useRegionCamera';
 import { useRegionScene, type RegionSceneOptions } from './useRegionScene';
 
 const CLUSTER_ZOOM_STEP = 2;
-/** From here on, the members of a cluster are within one finger's reach of each other. */
+/** From here on, the members of a cluster are within the tap tolerance of each other. */
 const MAX_CLUSTER_ZOOM = 19;
 
 type ForwardedProps = Pick<
@@ -203,7 +203,7 @@ function LoadedRegionMap({
             label={t('notice.detailHidden')}
           />
         )}
-        {baseMap !== layers.baseMap && (
+        {baseMap !== layers.baseMap && !sceneOptions.isDimmed && (
           <MapChip
             icon="cloud-offline-outline"
             label={t('notice.plainFallback')}

@@ -6,7 +6,9 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createStyles } from './Row.styles';
+import { IsCompactRowContext } from './RowContext';
 
 interface RowProps {
   children: ReactNode;
@@ -24,6 +26,7 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsNarrow() && fitsContent;
   const items = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -36,7 +39,7 @@ export function Row({
             !fitsContent && { flexBasis: minItemWidth * fontScale },
           ]}
         >
-          {item}
+          <IsCompactRowContext value={isCompact}>{item}</IsCompactRowContext>
         </View>
       ))}
     </View>

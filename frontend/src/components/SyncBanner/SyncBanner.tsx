@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStyles } from '../../theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -23,6 +24,8 @@ export function SyncBanner({ prefix }: SyncBannerProps): ReactElement {
   const styles = useStyles(createStyles);
   const router = useRouter();
   const { status, icon, color, text, lastSyncText } = useSyncSummary();
+  const hasRoomForPrefix =
+    !useIsNarrow() && status.kind === 'synced' && !lastSyncText;
 
   return (
     <Touchable
@@ -32,7 +35,7 @@ export function SyncBanner({ prefix }: SyncBannerProps): ReactElement {
       testID="sync-banner"
     >
       <View style={styles.line}>
-        {prefix && status.kind === 'synced' && !lastSyncText ? (
+        {prefix && hasRoomForPrefix ? (
           <Text
             variant="caption"
             color="textMuted"

@@ -15,6 +15,7 @@ export const createStyles = defineStyles((theme) => ({
   danger: { backgroundColor: theme.colors.danger },
   message: { flexShrink: 1, paddingVertical: theme.spacing.md },
   action: {
+    maxWidth: 112,
     minHeight: theme.sizes.touchTarget,
     justifyContent: 'center',
     paddingLeft: theme.spacing.sm,

@@ -89,7 +89,7 @@ export const drawing = {
     activeForestHint: 'Zählt zur Lizenz und erlaubt alle Arbeiten.',
     saveAndNext: 'Speichern, weiter',
     saved: '{{name}} gespeichert',
-    addDetails: 'Details ergänzen',
+    addDetails: 'Ergänzen',
     more: 'und {{count}} weitere',
     checkFailed: 'Die Nachbarobjekte konnten nicht geprüft werden.',
   },

@@ -87,7 +87,7 @@ export function DrawingEditor({
         />
       )}
       <ActionSheet
-        isOpen={leaving.isAsking}
+        isOpen={leaving.isConfirming}
         onClose={leaving.cancelLeave}
         title={t('draft.leaveTitle')}
         actions={leaving.choices}

@@ -17,7 +17,7 @@ import type { DraftControls } from './useDraft';
 import type { SavedObject } from './useSaveObject';
 
 interface LeaveDrawing {
-  isAsking: boolean;
+  isConfirming: boolean;
   /** The answers to the question that leaving an unsaved drawing raises. */
   choices: SheetAction[];
   requestLeave: () => void;
@@ -35,7 +35,7 @@ export function useLeaveDrawing({
   const { t } = useTranslation('drawing');
   const router = useRouter();
   const dispatch = useAppDispatch();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function leaveScreen(): void {
     if (router.canGoBack()) router.back();
@@ -48,7 +48,7 @@ export function useLeaveDrawing({
   }
 
   function requestLeave(): void {
-    if (hasUnsavedDrawing(draft)) setIsAsking(true);
+    if (hasUnsavedDrawing(draft)) setIsConfirming(true);
     else discardAndLeave();
   }
 
@@ -77,7 +77,7 @@ export function useLeaveDrawing({
   useAndroidBack(requestLeave, useIsFocused());
 
   return {
-    isAsking,
+    isConfirming,
     choices: [
       {
         label: t('draft.keep'),
@@ -93,7 +93,7 @@ export function useLeaveDrawing({
       },
     ],
     requestLeave,
-    cancelLeave: () => setIsAsking(false),
+    cancelLeave: () => setIsConfirming(false),
     leaveAfterSave,
     continueAfterSave,
   };

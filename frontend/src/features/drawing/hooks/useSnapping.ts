@@ -51,11 +51,11 @@ export function useSnapping(
   function resolvePosition(position: Position): Position {
     if (!isActive) return position;
     const toleranceM = getSnapToleranceM(viewport.metersPerPoint);
-    const reach = getBoundsAround(position, toleranceM);
+    const searchBounds = getBoundsAround(position, toleranceM);
     const neighbours = objects
       .filter(
         ({ id, bounds }) =>
-          id !== editedObjectId && doBoundsIntersect(bounds, reach),
+          id !== editedObjectId && doBoundsIntersect(bounds, searchBounds),
       )
       .map(({ geometry }) => geometry);
     return snapPosition(position, neighbours, toleranceM);

@@ -12,5 +12,9 @@ export const createStyles = defineStyles((theme) => ({
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.surface,
   },
-  titles: { flex: 1, paddingLeft: theme.spacing.xs },
+  titles: {
+    flex: 1,
+    paddingVertical: theme.spacing.xs,
+    paddingLeft: theme.spacing.xs,
+  },
 }));

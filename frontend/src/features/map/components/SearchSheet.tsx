@@ -48,7 +48,7 @@ export function SearchSheet({
   const results = text === '' ? undefined : query.data;
   const isFiltered = countActiveFilters(filters) > 0;
 
-  function closeWith(action: () => void): void {
+  function closeAndRun(action: () => void): void {
     Keyboard.dismiss();
     onClose();
     action();
@@ -67,7 +67,7 @@ export function SearchSheet({
           icon="scan-outline"
           title={t('search.wholeRegion')}
           hasChevron
-          onPress={() => closeWith(onChooseRegion)}
+          onPress={() => closeAndRun(onChooseRegion)}
         />
       )}
       {query.isError && <ErrorState onRetry={query.refetch} />}
@@ -93,7 +93,7 @@ export function SearchSheet({
           <ObjectRow
             key={object.id}
             object={object}
-            onPress={() => closeWith(() => onChooseObject(object.id))}
+            onPress={() => closeAndRun(() => onChooseObject(object.id))}
           />
         ))}
       </View>

@@ -18,7 +18,7 @@ export interface MapCameraControls {
   getViewport: () => MapViewport | null;
   fitBounds: (bounds: Bounds) => void;
   /** Pans to `position` if the panel that is about to open covers it. */
-  keepVisible: (position: Position) => void;
+  keepPositionVisible: (position: Position) => void;
   handleViewportChange: (viewport: MapViewport, isGesture: boolean) => void;
   handleViewportSettle: (viewport: MapViewport) => void;
 }
@@ -56,7 +56,7 @@ export function useMapCamera(fix: LocationFix | null): MapCameraControls {
       releaseCamera();
       mapRef.current?.fitBounds(bounds);
     },
-    keepVisible(position) {
+    keepPositionVisible(position) {
       keptPositionRef.current = isFollowing ? null : position;
     },
     handleViewportChange(viewport, isGesture) {

@@ -25,10 +25,9 @@ import {
 import { useGetSelectedObjectsQuery } from './mapScreenApi';
 import type { MapCameraControls } from './useMapCamera';
 
-/** In points on screen. */
-const FINGER_REACH = 16;
+const TAP_TOLERANCE_POINTS = 16;
 /** Keeps a tap on a distant view from picking a point that is too small to be drawn. */
-const MAX_FINGER_REACH_M = 150;
+const MAX_TAP_TOLERANCE_M = 150;
 
 export interface MapSelection {
   ids: string[];
@@ -66,8 +65,8 @@ export function useMapSelection(camera: MapCameraControls): MapSelection {
   async function selectAtPosition(position: Position): Promise<void> {
     const metersPerPoint = camera.getViewport()?.metersPerPoint ?? 0;
     const toleranceM = Math.min(
-      FINGER_REACH * metersPerPoint,
-      MAX_FINGER_REACH_M,
+      TAP_TOLERANCE_POINTS * metersPerPoint,
+      MAX_TAP_TOLERANCE_M,
     );
     const hits = await database.read((reader) =>
       listObjectsAtPosition(reader, scope, position, toleranceM),
@@ -78,7 +77,7 @@ export function useMapSelection(camera: MapCameraControls): MapSelection {
       return;
     }
     setTappedObjects(hits);
-    camera.keepVisible(position);
+    camera.keepPositionVisible(position);
     dispatch(hit ? objectsSelected([hit.id]) : selectionCleared());
   }
 

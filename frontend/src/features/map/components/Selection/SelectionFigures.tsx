@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FigureTile, Row } from '../../../../components';
+import { FigureTile, Row, useIsNarrow } from '../../../../components';
 import { useFormat } from '../../../../locales';
 import { useCountWorkflowsQuery, usePermissions } from '../../../../store';
 
@@ -29,6 +29,8 @@ export function SelectionFigures({
       : skipToken,
   );
   const geometryKind = getGeometryKind(object.geometry);
+  // A third tile would wrap, and push the panel's buttons out of view.
+  const hasRoomForWorkflows = !useIsNarrow() || geometryKind !== 'area';
   if (geometryKind === 'point' && openCount === 0) return null;
 
   return (
@@ -47,7 +49,7 @@ export function SelectionFigures({
           value={format.metres(object.perimeterM)}
         />
       )}
-      {canReadWorkflows && (
+      {canReadWorkflows && hasRoomForWorkflows && (
         <FigureTile
           label={t('workflows:title')}
           value={t('workflows:openCount', {

@@ -45,7 +45,7 @@ export function SingleSelection({
   const { pickPhotos } = useAddPhotos(object);
   const { archiveAction, deleteAction } = useStatusActions(selection);
   const fellingSiteAction = useFellingSiteAction([object.id]);
-  const { describe } = useObjectText();
+  const { getSummary } = useObjectText();
   const isRestricted = useRestrictions([object.id])?.[object.id] !== undefined;
 
   const moreActions: SheetAction[] = [
@@ -69,7 +69,7 @@ export function SingleSelection({
       <SheetHeader
         leading={<ObjectTile object={object} size={48} />}
         title={object.name}
-        subtitle={describe(object)}
+        subtitle={getSummary(object)}
         onClose={selection.clear}
       />
       {(isRestricted || object.archived) && (
