@@ -24,8 +24,7 @@ export function NewWorkflowButton({
     <Button
       {...buttonProps}
       icon="add"
-      label={t('newButton')}
-      accessibilityLabel={t('new')}
+      label={t('new')}
       onPress={() => startWorkflow(targetIds, regionId)}
     />
   );

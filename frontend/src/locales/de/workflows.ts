@@ -2,7 +2,6 @@ export const workflows = {
   title: 'Maßnahmen',
   one: 'Maßnahme',
   new: 'Neue Maßnahme',
-  newButton: 'Maßnahme',
   count_one: '{{formattedCount}} Maßnahme',
   count_other: '{{formattedCount}} Maßnahmen',
   objectCount_one: '{{formattedCount}} Objekt',

@@ -2,7 +2,6 @@ export const workflows = {
   title: 'Workflows',
   one: 'Workflow',
   new: 'New workflow',
-  newButton: 'New workflow',
   count_one: '{{formattedCount}} workflow',
   count_other: '{{formattedCount}} workflows',
   objectCount_one: '{{formattedCount}} object',
