@@ -57,7 +57,6 @@ function ContractRow({
 
   return (
     <ListRow
-      icon="document-text-outline"
       title={title}
       subtitle={subtitle}
       accessibilityLabel={[title, subtitle, status].join(', ')}

@@ -19,8 +19,8 @@ export const contracts = {
   timeline: { waiting: 'Ausstehend', notYet: 'Noch nicht' },
   action: {
     signOnDevice: 'Auf dem Gerät unterschreiben',
-    send: 'Per E-Mail senden',
-    sendAgain: 'Erneut senden',
+    send: 'Versenden',
+    sendAgain: 'Neu senden',
     paper: 'Auf Papier unterschreiben',
     void: 'Vertrag aufheben',
     voidAndRedraft: 'Aufheben und neu entwerfen',

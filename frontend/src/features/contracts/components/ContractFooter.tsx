@@ -56,7 +56,7 @@ export function ContractFooter({
   }
   if (contract.status === 'void') {
     return (
-      <Row>
+      <Row fitsContent>
         {renderExportButton('outline')}
         <Button
           icon="copy-outline"
@@ -87,7 +87,7 @@ export function ContractFooter({
         isDisabled={isSending}
         onPress={signOnDevice}
       />
-      <Row>
+      <Row fitsContent>
         {renderExportButton('outline')}
         <Button
           variant="outline"

@@ -116,7 +116,7 @@ function StandPlan({ stand }: { stand: GeoObject }): ReactElement {
       title={t('title')}
       subtitle={stand.name}
       footer={
-        <Row>
+        <Row fitsContent>
           <Button
             variant={hasPlans ? 'outline' : 'filled'}
             icon="add"

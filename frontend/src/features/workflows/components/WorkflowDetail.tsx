@@ -63,7 +63,7 @@ export function WorkflowDetail({
       subtitle={targets.summary}
       actions={<WorkflowMenu workflow={workflow} onShowOnMap={showTargets} />}
       footer={
-        <Row>
+        <Row fitsContent>
           <Button
             variant={nextStatus ? 'outline' : 'filled'}
             icon="share-outline"
