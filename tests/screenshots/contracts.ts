@@ -59,6 +59,7 @@ test(
     await waitUntilToastHides(device);
     await capture(device, 'send');
     await confirmDialog(device, t('contracts:send.confirm'));
+    await expectContractStatus(device, 'sent');
     await expect(page.getByRole('status')).toBeVisible();
     await waitUntilToastHides(device);
     await capture(device, 'sent');
