@@ -91,7 +91,6 @@ export function ContractFooter({
         {renderExportButton('outline')}
         <Button
           variant="outline"
-          icon={isSent ? 'mail-outline' : undefined}
           label={t(isSent ? 'action.sendAgain' : 'action.send')}
           isLoading={isSending}
           onPress={send}
