@@ -53,18 +53,13 @@ export function buildDocument(
   if (content.entity !== 'geoObject') {
     return { ...content, ...metadata };
   }
+  const derivedFields = Object.assign(deriveGeometryFields(content, previous), {
+    activeForest:
+      content.type === 'stand' ||
+      (content.type === 'otherArea' && content.activeForest),
+    searchKey: createSearchKey(content.name),
+    sortKey: createSortKey(content.name),
+  });
   // Several spreads in one literal take over four times as long.
-  return Object.assign(
-    {},
-    content,
-    metadata,
-    deriveGeometryFields(content, previous),
-    {
-      activeForest:
-        content.type === 'stand' ||
-        (content.type === 'otherArea' && content.activeForest),
-      searchKey: createSearchKey(content.name),
-      sortKey: createSortKey(content.name),
-    },
-  );
+  return Object.assign({}, content, metadata, derivedFields);
 }
