@@ -128,7 +128,7 @@ describe('a photo', () => {
     const item = getOnlyItem(await device.read(listRejectedItems));
     device.transport.clearFaults();
 
-    await device.client.retryRejected(item.id);
+    await device.client.retryRejectedItem(item.id);
 
     expect(item.action).toBe('upload');
     expect((await device.sync()).kind).toBe('synced');
@@ -141,7 +141,7 @@ describe('a photo', () => {
     fixture.server.setFaults({ isRefusing: false });
 
     const item = getOnlyItem(await device.read(listRejectedItems));
-    await device.client.retryRejected(item.id);
+    await device.client.retryRejectedItem(item.id);
     await device.sync();
 
     const { mimeType } = await device.api.media.download(photo.attachmentId);

@@ -74,7 +74,7 @@ describe('a rejected change set', () => {
     await fixture.changeRole(device, 'forester');
     await device.sync();
 
-    await device.client.retryRejected(item.id);
+    await device.client.retryRejectedItem(item.id);
 
     expect((await device.sync()).kind).toBe('synced');
     expect(await fixture.listServerNames()).toEqual(['12 b']);
@@ -84,7 +84,7 @@ describe('a rejected change set', () => {
     const { device } = await arrangeDeniedEdit();
     const item = await syncToRejection(device);
 
-    const retry = device.client.retryRejected(item.id);
+    const retry = device.client.retryRejectedItem(item.id);
 
     await expect(retry).rejects.toMatchObject({ code: 'PERMISSION_DENIED' });
     expect(await device.read(listRejectedItems)).toEqual([item]);
@@ -108,7 +108,7 @@ describe('a rejected change set', () => {
     const { device } = await arrangeDeniedEdit();
     const item = await syncToRejection(device);
 
-    await device.client.discardRejected(item.id);
+    await device.client.discardRejectedItem(item.id);
 
     expect(device.client.getStatus().kind).toBe('synced');
   });

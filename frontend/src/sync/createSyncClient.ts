@@ -8,7 +8,7 @@ import {
 } from './attachmentFiles';
 import { commitChangeSet } from './commitChangeSet';
 import { addCompanies } from './companies';
-import { discardRejected, retryRejected } from './rejectedWork';
+import { discardRejectedItem, retryRejectedItem } from './rejectedWork';
 import { addRegionScopes, findScope, removeRegionScope } from './scopes';
 import { loadServerClock } from './serverClock';
 import type { SyncClientOptions, SyncContext } from './syncContext';
@@ -73,8 +73,9 @@ export async function createSyncClient(
       ),
     removeRegion: (regionId) =>
       writeAndSync((transaction) => removeRegionScope(transaction, regionId)),
-    retryRejected: (id) => syncAfterWrite(retryRejected(context, id)),
-    discardRejected: (id) => syncAfterWrite(discardRejected(context, id)),
+    retryRejectedItem: (id) => syncAfterWrite(retryRejectedItem(context, id)),
+    discardRejectedItem: (id) =>
+      syncAfterWrite(discardRejectedItem(context, id)),
     async restoreConflict(conflict) {
       await commitAndSync(conflict.companyId, [
         conflict.losingContent,

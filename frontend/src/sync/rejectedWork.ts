@@ -5,7 +5,7 @@ import type { SyncContext } from './syncContext';
 import { listChangeSetDocuments } from './syncQueries';
 
 /** Commits a rejected change set's content as a new one, or queues files again. */
-export async function retryRejected(
+export async function retryRejectedItem(
   context: SyncContext,
   id: string,
 ): Promise<void> {
@@ -28,7 +28,7 @@ export async function retryRejected(
   });
 }
 
-export function discardRejected(
+export function discardRejectedItem(
   { database }: SyncContext,
   id: string,
 ): Promise<void> {

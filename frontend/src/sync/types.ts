@@ -50,8 +50,8 @@ export interface SyncClient {
   removeRegion(regionId: string): Promise<void>;
 
   /** `id` is that of an item from `listRejectedItems`. */
-  retryRejected(id: string): Promise<void>;
-  discardRejected(id: string): Promise<void>;
+  retryRejectedItem(id: string): Promise<void>;
+  discardRejectedItem(id: string): Promise<void>;
   restoreConflict(conflict: Conflict): Promise<void>;
   dismissConflict(conflict: Conflict): Promise<void>;
 

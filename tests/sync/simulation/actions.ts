@@ -127,7 +127,7 @@ const changeRole: Action = async (participant) => {
   await commitEdits(participant, [{ ...member, roleId: role.id }]);
 };
 
-const retryRejected: Action = async (participant) => {
+const retryRejectedItem: Action = async (participant) => {
   const { device } = participant;
   const [item] = await device.read(listRejectedItems);
   if (item && item.action !== 'upload') {
@@ -178,7 +178,7 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [4, toggleArchivedInBulk],
   [3, addPhoto],
   [10, changeRole],
-  [4, retryRejected],
+  [4, retryRejectedItem],
   [3, restoreConflict],
   [2, downloadRegionAgain],
   [20, syncDevice],

@@ -43,7 +43,7 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
   async function retryItem(): Promise<void> {
     setIsRetrying(true);
     await runAction(
-      () => syncClient.retryRejected(item.id),
+      () => syncClient.retryRejectedItem(item.id),
       t('rejected.queued'),
     );
     setIsRetrying(false);
@@ -60,7 +60,7 @@ export function RejectedCard({ item }: { item: QueueItem }): ReactElement {
     });
     if (isConfirmed)
       await runAction(
-        () => syncClient.discardRejected(item.id),
+        () => syncClient.discardRejectedItem(item.id),
         t('rejected.discarded'),
       );
   }
