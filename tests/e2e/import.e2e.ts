@@ -9,6 +9,7 @@ import {
   runImport,
   waitForStep,
 } from './support/import';
+import { chooseMenuAction } from './support/objects';
 
 const TREES_FILE = createTextFile(
   'trees.csv',
@@ -95,7 +96,7 @@ test('denies an import of a type that the role may not create', async ({
     ],
   };
 
-  await getButton(device, 'Import a file').click();
+  await chooseMenuAction(device, 'Import a file');
   await chooseFiles(
     device,
     createTextFile('stand.geojson', JSON.stringify(polygon)),
