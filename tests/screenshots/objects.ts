@@ -115,6 +115,7 @@ test('photos', async ({ company, openDevice, capture }) => {
     device,
     device.t('photos:position', { number: 2, total: 2 }),
   ).click();
+  await expect(getButton(device, device.t('photos:share'))).toBeVisible();
   await capture(device, 'photo-viewer');
 
   await getButton(device, device.t('photos:previous')).click();
