@@ -1,8 +1,8 @@
-import type { Geometry, MemberActor } from '@standbook/domain';
+import type { Geometry, GeoObject, MemberActor } from '@standbook/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { documents } from '../database/schema';
-import { matchReadable } from '../documents/documents.repository';
+import { matchReadable, parseBody } from '../documents/documents.repository';
 
 export interface ExportEntry {
   id: string;
@@ -18,8 +18,7 @@ export async function listExportEntries(
 ): Promise<ExportEntry[]> {
   const rows = await executor
     .select({
-      id: documents.id,
-      values: sql<string>`cast(json_extract(${documents.body}, '$.sortKey', '$.geometry.type') as char)`,
+      body: sql<string>`cast(json_remove(${documents.body}, '$.geometry.coordinates', '$.attrs') as char)`,
     })
     .from(documents, { forceIndex: 'PRIMARY' })
     .where(
@@ -30,11 +29,8 @@ export async function listExportEntries(
         matchReadable(actor),
       ),
     );
-  return rows.map(({ id, values }) => {
-    const [sortKey, geometryType] = JSON.parse(values) as [
-      string,
-      Geometry['type'],
-    ];
-    return { id, sortKey, geometryType };
+  return rows.map((row) => {
+    const { id, sortKey, geometry } = parseBody<GeoObject>(row);
+    return { id, sortKey, geometryType: geometry.type };
   });
 }

@@ -169,10 +169,7 @@ export async function getReadableTargets(
   const targetsById = new Map<string, Target>();
   for (const pageIds of splitIntoPages(ids, TARGET_PAGE_SIZE)) {
     const rows = await executor
-      .select({
-        id: documents.id,
-        values: sql<string>`cast(json_extract(${documents.body}, '$.name', '$.sortKey', '$.areaHa') as char)`,
-      })
+      .select({ body: selectWithoutGeometry<string>(documents.body) })
       .from(documents)
       .where(
         and(
@@ -182,12 +179,10 @@ export async function getReadableTargets(
           matchReadable(actor),
         ),
       );
-    for (const { id, values } of rows) {
-      const [name, sortKey, areaHa] = JSON.parse(values) as [
-        string,
-        string,
-        number,
-      ];
+    for (const row of rows) {
+      const { id, name, sortKey, areaHa } = JSON.parse(
+        row.body,
+      ) as ListedObject;
       targetsById.set(id, { name, sortKey, areaHa });
     }
   }
